@@ -1,0 +1,104 @@
+import reactNative from '@react-native/eslint-config/flat';
+import globals from 'globals';
+import { builtinModules } from 'node:module';
+
+const TESTS = ['**/*.test.js'];
+
+const NOT_ON_HERMES = 'Hermes, which runs the app on phones, lacks this.';
+
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...[
+      'Buffer',
+      'TextDecoder',
+      'crypto',
+      'structuredClone',
+      'document',
+      'window',
+    ].map(name => ({ name, message: NOT_ON_HERMES })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { property: 'toSorted' },
+      { object: 'Object', property: 'groupBy' },
+      { object: 'Map', property: 'groupBy' },
+      ...['ListFormat', 'RelativeTimeFormat', 'Segmenter'].map(property => ({
+        object: 'Intl',
+        property,
+      })),
+    ].map(entry => ({ ...entry, message: NOT_ON_HERMES })),
+  ],
+};
+
+const tooling = {
+  group: ['**/dev/**', '**/test/**', '**/bench/**'],
+  message: 'Nothing that ships may import development code.',
+};
+const app = {
+  group: ['**/../src/**', 'react', 'react-native*'],
+  message: 'This belongs to the app.',
+};
+const server = {
+  group: ['**/server/**'],
+  message: 'This belongs to the server.',
+};
+const device = {
+  group: ['**/device/**'],
+  message: 'The device is handed in: take it from useDevice().',
+};
+const node = {
+  group: ['node:*', ...builtinModules.map(name => `/${name}`)],
+  message: 'Phones have no Node built-ins.',
+};
+
+const forbidImports = (...patterns) => ({
+  'no-restricted-imports': ['error', { patterns }],
+});
+
+export default [
+  { ignores: ['android/', 'ios/', 'region/', 'coverage/'] },
+  ...reactNative,
+  {
+    languageOptions: { globals: globals.es2021 },
+    rules: {
+      'no-undef': 'error',
+      'no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
+      'react/react-in-jsx-scope': 'off',
+    },
+  },
+  {
+    files: [
+      'server/**',
+      'dev/**',
+      'test/**',
+      'bench/**',
+      '*.config.*',
+      ...TESTS,
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['dev/**', 'test/**'],
+    languageOptions: { globals: { ...globals.browser, ...globals.jest } },
+  },
+  {
+    files: ['src/**/*.js'],
+    ignores: TESTS,
+    rules: { ...hermesRules, ...forbidImports(tooling, server, device, node) },
+  },
+  {
+    files: ['core/**/*.js'],
+    ignores: TESTS,
+    rules: { ...hermesRules, ...forbidImports(tooling, server, app, node) },
+  },
+  {
+    files: ['server/**/*.js'],
+    ignores: TESTS,
+    rules: forbidImports(tooling, app),
+  },
+];
