@@ -1,0 +1,3 @@
+export const OWNER = ['owner'];
+export const OFFICE = ['owner', 'office'];
+export const EVERYONE = ['owner', 'office', 'driver'];

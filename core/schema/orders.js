@@ -1,0 +1,43 @@
+export const orderCollections = {
+  orders: {
+    clientId: 'text',
+    deliveryDate: 'day',
+    lines: 'json', // [{productId, qty}]
+    source: 'text', // manual, excel
+    state: 'text', // new, confirmed, assigned, delivered, cancelled
+    saleDocId: 'text',
+    importId: 'text',
+    note: 'text',
+    createdAt: 'time',
+    createdBy: 'text',
+    deleted: 'bool',
+  },
+  // What happened to an order after it was made.
+  orderEvents: {
+    orderId: 'text',
+    kind: 'text',
+    detail: 'text',
+    at: 'time',
+    userId: 'text',
+  },
+  imports: {
+    fileName: 'text',
+    fingerprint: 'text',
+    orderCount: 'int',
+    at: 'time',
+    userId: 'text',
+    undone: 'bool',
+  },
+  // Columns that a user pointed out, by the header they belong to.
+  sheetLayouts: {
+    kind: 'text',
+    header: 'text',
+    columns: 'json',
+  },
+  // A client's own name for a product.
+  productAliases: {
+    clientId: 'text',
+    alias: 'text',
+    productId: 'text',
+  },
+};
