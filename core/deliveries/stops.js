@@ -1,0 +1,38 @@
+export const isPending = stop => stop.result === 'pending';
+
+export const isFinished = stop =>
+  stop.result === 'done' || stop.result === 'failed';
+
+/** The stops that are on a list, in visiting order. */
+export const stopsOf = (store, listId) =>
+  store.find(
+    'stops',
+    { listId, result: { not: 'removed' } },
+    { orderBy: ['seq', 'id'] },
+  );
+
+/** A list that has lost every stop is gone too. */
+export async function dropEmptyLists(store, listIds) {
+  const ids = [...new Set(listIds)];
+  const kept = new Set((await stopsOf(store, ids)).map(stop => stop.listId));
+  await store.update(
+    'deliveryLists',
+    ids.filter(id => !kept.has(id)).map(id => ({ id, deleted: true })),
+  );
+}
+
+/** Takes orders off whichever lists they wait on. The caller sets the orders' state. */
+export async function removeStopsOf({ store }, orderIds) {
+  const stops = await store.find('stops', {
+    orderId: orderIds,
+    result: 'pending',
+  });
+  await store.update(
+    'stops',
+    stops.map(({ id }) => ({ id, result: 'removed' })),
+  );
+  await dropEmptyLists(
+    store,
+    stops.map(stop => stop.listId),
+  );
+}
