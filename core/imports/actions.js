@@ -1,1 +1,3 @@
-export const actions = [];
+import { importOrders, undoImport } from './orderImports.js';
+
+export const actions = [importOrders, undoImport];

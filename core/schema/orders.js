@@ -22,7 +22,6 @@ export const orderCollections = {
   },
   imports: {
     fileName: 'text',
-    fingerprint: 'text',
     orderCount: 'int',
     at: 'time',
     userId: 'text',

@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { requireRow, reviveRows } from '../actions/rows.js';
+import * as field from '../fields.js';
+import { Problem } from '../Problem.js';
+import { OFFICE } from '../roles.js';
+import { recordOrderEvents } from './events.js';
+import { mergeLines } from './lines.js';
+
+export const MAX_NOTE_LENGTH = 500;
+
+/** The states of an order that has yet to be delivered. */
+export const OPEN_STATES = ['new', 'confirmed', 'assigned'];
+
+export const isOpen = order => OPEN_STATES.includes(order.state);
+
+/** The problem code that says why an order can no longer be changed. */
+export const whyClosed = order =>
+  order.state === 'delivered'
+    ? 'orders.alreadyDelivered'
+    : 'orders.alreadyCancelled';
+
+const lineList = field.listOf(
+  z.object({ productId: field.id, qty: field.qty }),
+);
+
+export const orderFields = z.object({
+  id: field.id,
+  clientId: field.id,
+  deliveryDate: field.day,
+  lines: lineList.transform(mergeLines).pipe(lineList),
+  note: field.optional(field.text(MAX_NOTE_LENGTH)),
+});
+
+/** Stores new orders. A client did order them, so a deleted client or product comes back. */
+export async function insertOrders({ store, at, user }, orders) {
+  await reviveRows(
+    store,
+    'clients',
+    orders.map(order => order.clientId),
+  );
+  await reviveRows(
+    store,
+    'products',
+    orders.flatMap(order => order.lines.map(line => line.productId)),
+  );
+  await store.insert(
+    'orders',
+    orders.map(order => ({ ...order, createdAt: at, createdBy: user.id })),
+  );
+}
+
+export const addOrder = {
+  op: 'addOrder',
+  collection: 'orders',
+  roles: OFFICE,
+  payload: orderFields.extend({
+    state: field.oneOf('new', 'confirmed').default('confirmed'),
+  }),
+  run: (context, order) =>
+    insertOrders(context, [{ ...order, source: 'manual' }]),
+};
+
+/** The day and the state have ops of their own, so a stale form cannot undo them. */
+export const editOrder = {
+  op: 'editOrder',
+  collection: 'orders',
+  roles: OFFICE,
+  payload: orderFields.pick({ id: true, lines: true, note: true }),
+  async run(context, changes) {
+    const order = await requireRow(context.store, 'orders', changes.id);
+    if (!isOpen(order)) {
+      throw new Problem(whyClosed(order));
+    }
+    await reviveRows(
+      context.store,
+      'products',
+      changes.lines.map(line => line.productId),
+    );
+    await context.store.update('orders', [changes]);
+    await recordOrderEvents(context, [{ orderId: order.id, kind: 'edited' }]);
+  },
+};
