@@ -1,0 +1,49 @@
+// What signing in and joining ask for, shared by the app's forms and the server.
+import { z } from 'zod';
+import * as field from '../fields.js';
+import { EVERYONE } from '../roles.js';
+import { businessFields } from './business.js';
+
+export const CODE_LENGTH = 6;
+export const CODE_MINUTES = 10;
+export const CODE_ATTEMPTS = 5;
+
+export const INVITE_LENGTH = 8;
+export const INVITE_DAYS = 7;
+
+export const codeRequestFields = z.object({
+  email: field.email,
+  language: field.oneOf('ko', 'en').default('ko'),
+});
+
+export const codeFields = z.object({
+  email: field.email,
+  code: z
+    .string('common.required')
+    .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'signIn.codeIncomplete'),
+});
+
+const displayName = field.text(50);
+
+export const newBusinessFields = businessFields
+  .pick({ name: true, regNo: true, representative: true, address: true })
+  .extend({ displayName: field.optional(displayName) });
+
+export const inviteFields = z.object({
+  role: field.oneOf(...EVERYONE),
+  note: field.optional(displayName),
+});
+
+export const joinFields = z.object({
+  code: z
+    .string('common.required')
+    .overwrite(typed => typed.replace(/[\s-]/g, '').toUpperCase())
+    .regex(
+      new RegExp(`^[A-Z\\d]{${INVITE_LENGTH}}$`),
+      'signIn.inviteIncomplete',
+    ),
+  displayName,
+});
+
+/** 'K7Q2M9XD' as 'K7Q2-M9XD', which is easier to read out. */
+export const formatInviteCode = code => `${code.slice(0, 4)}-${code.slice(4)}`;
