@@ -1,1 +1,22 @@
-export const actions = [];
+import { adjustStock } from './adjustments.js';
+import { discardDraft, saveDraft } from './drafts.js';
+import { openBalances, openStock } from './opening.js';
+import { recordPayment, reversePayment } from './payments.js';
+import { postPurchase } from './purchases.js';
+import { postReturn } from './returns.js';
+import { postSale } from './sales.js';
+import { voidDocument } from './voids.js';
+
+export const actions = [
+  postSale,
+  postPurchase,
+  postReturn,
+  saveDraft,
+  discardDraft,
+  voidDocument,
+  recordPayment,
+  reversePayment,
+  adjustStock,
+  openStock,
+  openBalances,
+];

@@ -2,22 +2,24 @@ export const bookCollections = {
   lots: {
     productId: 'text',
     receivedAt: 'time',
-    qtyIn: 'qty',
+    qtyIn: 'qty', // 0 for a negative lot, and once its document is voided
     qtyLeft: 'qty',
     unitCost: 'won',
-    purchaseId: 'text',
-    negative: 'bool',
+    valueLeft: 'won',
+    purchaseId: 'text', // the purchase, or client's return, that brought it
+    negative: 'bool', // stands in for goods that left before they were bought
   },
   moves: {
     productId: 'text',
     lotId: 'text',
     qty: 'qty', // negative for out
     value: 'won', // what the move adds to the stock's worth
-    kind: 'text',
+    kind: 'text', // a document's kind, or adjust, scrap, opening
     refId: 'text',
     lineNo: 'int',
-    date: 'day',
+    date: 'day', // the document's, also when a later action moves its goods
     at: 'time',
+    cause: 'text', // post, void, recost
     reason: 'text',
   },
   documents: {
@@ -47,7 +49,10 @@ export const bookCollections = {
     voidedAt: 'time',
     deleted: 'bool', // a discarded draft
   },
+  // One entry for each document, payment and opening balance, under the same id.
+  // Payments and returns are negative, and are used up as they settle the others.
   ledger: {
+    kind: 'text', // a document's kind, or payment, refund, reversal, opening
     clientId: 'text',
     docId: 'text',
     direction: 'text', // receivable, payable
@@ -61,7 +66,7 @@ export const bookCollections = {
   payments: {
     clientId: 'text',
     direction: 'text', // receivable (money in), payable (money out)
-    amount: 'won', // negative for a reversal
+    amount: 'won', // negative for a reversal or a refund
     method: 'text', // cash, transfer, card
     date: 'day',
     at: 'time',
@@ -73,8 +78,8 @@ export const bookCollections = {
     userId: 'text',
   },
   allocations: {
-    paymentId: 'text',
-    ledgerId: 'text',
-    amount: 'won',
+    paymentId: 'text', // the entry that pays: a payment, a return or an advance
+    ledgerId: 'text', // the entry that is paid
+    amount: 'won', // negative when an earlier allocation is undone
   },
 };

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { saveRows } from '../actions/rows.js';
+import { clientPriceId } from '../catalog/prices.js';
+import * as field from '../fields.js';
+import { signatureField } from '../paper/signature.js';
+import { OFFICE } from '../roles.js';
+import { documentFields, postDocument, resultOf } from './documents.js';
+import { closeDraft } from './drafts.js';
+import { flagDriverPrices } from './driverPrices.js';
+import { priceLine } from './lines.js';
+
+export const saleFields = documentFields.extend({
+  signature: field.optional(signatureField),
+  photoFileId: field.optional(field.rowId),
+});
+
+/** Posts a sale, made in the office or at the door. */
+export async function recordSale(context, sale) {
+  const document = await postDocument(context, {
+    ...sale,
+    kind: 'sale',
+    lines: sale.lines.map(priceLine),
+  });
+  await flagDriverPrices(context, document);
+  return document;
+}
+
+async function keepAsFinalPrices({ store, at }, sale, productIds) {
+  const { clientId, lines } = sale;
+  const prices = lines
+    .filter(line => productIds.includes(line.productId))
+    .map(({ productId, unitPrice }) => ({
+      id: clientPriceId(clientId, productId),
+      clientId,
+      productId,
+      finalUnitPrice: unitPrice,
+      updatedAt: at,
+    }));
+  await saveRows(store, 'clientPrices', prices);
+}
+
+export const postSale = {
+  op: 'postSale',
+  collection: 'documents',
+  roles: OFFICE,
+  payload: saleFields.extend({
+    draftId: field.optional(field.id),
+    // The products whose price on this sale is the client's from now on.
+    keepPrices: z.array(field.id).max(field.MAX_LINES).default([]),
+  }),
+  async run(context, { draftId, keepPrices, ...sale }) {
+    const document = await recordSale(context, sale);
+    await keepAsFinalPrices(context, sale, keepPrices);
+    await closeDraft(context, draftId, document);
+    return resultOf(document);
+  },
+};
