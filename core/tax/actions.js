@@ -1,1 +1,11 @@
-export const actions = [];
+import { cancelTaxInvoice } from './cancel.js';
+import { markTaxInvoicesFiled, markTaxInvoiceUnfiled } from './filing.js';
+import { issueTaxInvoice, issueTaxInvoices } from './issue.js';
+
+export const actions = [
+  issueTaxInvoice,
+  issueTaxInvoices,
+  cancelTaxInvoice,
+  markTaxInvoicesFiled,
+  markTaxInvoiceUnfiled,
+];

@@ -1,0 +1,110 @@
+import { Problem } from '@dalguji/core/Problem.js';
+import { readStatus } from './status.js';
+import { pause, within } from './timing.js';
+
+const CONNECT_MS = 12_000;
+const CALL_MS = 8_000;
+const QUICK_ANSWER_MS = 800;
+// A printer refuses a new link until it has noticed that the last one ended.
+const HANG_UP_MS = 500;
+// Some printers answer only once they have printed what came before the question.
+const BUSY_ANSWER_MS = 15_000;
+// A printer serves one phone at a time, so an unused link is given up.
+const IDLE_MS = 60_000;
+
+const FAULTS = {
+  coverOpen: 'printing.coverOpen',
+  outOfPaper: 'printing.outOfPaper',
+  printerError: 'printing.printerError',
+};
+
+function assertNoFault(status) {
+  if (FAULTS[status]) {
+    throw new Problem(FAULTS[status]);
+  }
+}
+
+const withTimeouts = link => ({
+  ...link,
+  write: bytes => within(CALL_MS, link.write(bytes)),
+  read: () => within(CALL_MS, link.read()),
+});
+
+/** The link to one printer, opened when needed and again after it has slept. */
+export function createConnection(bluetooth, printer) {
+  let link = null;
+  let idleTimer;
+
+  async function disconnect() {
+    clearTimeout(idleTimer);
+    link = null;
+    // This fails when the link is already gone, which is what was wanted.
+    await within(CALL_MS, bluetooth.disconnect(printer)).catch(() => {});
+  }
+
+  async function close() {
+    if (link) {
+      await disconnect();
+    }
+  }
+
+  function closeWhenIdle() {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(close, IDLE_MS);
+  }
+
+  async function reconnect(connectMs) {
+    if (link) {
+      await disconnect();
+      await pause(HANG_UP_MS);
+    }
+    try {
+      link = withTimeouts(await within(connectMs, bluetooth.connect(printer)));
+      return await readStatus(link, QUICK_ANSWER_MS);
+    } catch (error) {
+      await disconnect();
+      throw error instanceof Problem
+        ? error
+        : new Problem('printing.outOfRange', { name: printer.name });
+    }
+  }
+
+  // A link to a sleeping printer can swallow bytes without an error, so an old
+  // link is trusted only if the printer answers on it.
+  async function wake(connectMs = CONNECT_MS) {
+    clearTimeout(idleTimer);
+    const onOldLink = link
+      ? await readStatus(link, QUICK_ANSWER_MS).catch(() => 'silent')
+      : 'silent';
+    const status =
+      onOldLink === 'silent' ? await reconnect(connectMs) : onOldLink;
+    closeWhenIdle();
+    return status;
+  }
+
+  async function writeInChunks(bytes) {
+    for (let at = 0; at < bytes.length; at += link.chunkSize) {
+      closeWhenIdle();
+      await link.write(bytes.subarray(at, at + link.chunkSize));
+      await pause(link.pauseMs);
+    }
+  }
+
+  /** Sends the bytes once, then asks the printer whether they came out. */
+  async function send(bytes) {
+    const before = await wake();
+    assertNoFault(before);
+    const answers = before !== 'silent';
+
+    const after = await writeInChunks(bytes)
+      .then(() => readStatus(link, answers ? BUSY_ANSWER_MS : QUICK_ANSWER_MS))
+      .catch(() => 'lost');
+    if (after === 'lost' || (answers && after === 'silent')) {
+      await close();
+      throw new Problem('printing.linkLost');
+    }
+    assertNoFault(after);
+  }
+
+  return { wake, send, close };
+}

@@ -1,0 +1,72 @@
+import { Problem } from '@dalguji/core/Problem.js';
+import { createConnection } from './connection.js';
+
+// Time to find the PIN and type it into the system's dialog.
+const PAIR_MS = 45_000;
+
+/**
+ * The phone's receipt printer. `paired` is the one chosen last time, as
+ * {id, name, transport}, and `remember` keeps a new choice. Every failure is a
+ * Problem of its own, and nothing is ever printed again by itself.
+ */
+export function createPrinter({ bluetooth, permissions, paired, remember }) {
+  let connection = paired && createConnection(bluetooth, paired);
+  let lastJob = Promise.resolve();
+
+  function inTurn(job) {
+    const result = lastJob.then(job);
+    lastJob = result.catch(() => {});
+    return result;
+  }
+
+  // Android 12 ends an app that touches Bluetooth unpermitted, so this comes first.
+  async function assertUsable() {
+    const permission = await permissions.request('bluetooth');
+    if (permission === 'blocked') {
+      throw new Problem('printing.permissionBlocked');
+    }
+    if (permission !== 'granted') {
+      throw new Problem('printing.permissionRefused');
+    }
+    if (!(await bluetooth.isOn())) {
+      throw new Problem('printing.bluetoothOff');
+    }
+  }
+
+  /** Reports the printers in reach until the function that it gives is called. */
+  async function startScan(onFound) {
+    await assertUsable();
+    return bluetooth.startScan(onFound);
+  }
+
+  async function pair(printer) {
+    await assertUsable();
+    await connection?.close();
+    const candidate = createConnection(bluetooth, printer);
+    await candidate.wake(PAIR_MS);
+    connection = candidate;
+    remember(printer);
+  }
+
+  async function forget() {
+    await connection?.close();
+    connection = null;
+    remember(null);
+  }
+
+  async function print(bytes) {
+    if (!connection) {
+      throw new Problem('printing.notPaired');
+    }
+    await assertUsable();
+    await connection.send(bytes);
+  }
+
+  return {
+    startScan,
+    pair: printer => inTurn(() => pair(printer)),
+    print: bytes => inTurn(() => print(bytes)),
+    forget: () => inTurn(forget),
+    close: () => inTurn(() => connection?.close()),
+  };
+}
