@@ -39,9 +39,10 @@ export class Stockroom {
     }
   }
 
-  /** A document's moves. Its lots are then at hand too, even the empty ones. */
+  /** A document's moves of these products. Their lots, even empty ones, are then at hand. */
   async recall(refId) {
-    const moves = await this.store.find('moves', { refId });
+    const all = await this.store.find('moves', { refId });
+    const moves = all.filter(move => this.products.has(move.productId));
     const missing = moves.filter(move => !this.lots.has(move.lotId));
     const lotIds = [...new Set(missing.map(move => move.lotId))];
     this.hold((await this.store.getMany('lots', lotIds)).values());
