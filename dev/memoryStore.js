@@ -1,43 +1,57 @@
+import { Problem } from '@dalguji/core/Problem.js';
 import { completeRow } from '@dalguji/core/schema/completeRow.js';
 import { collections } from '@dalguji/core/schema/index.js';
+import { conditionsOf, orderOf } from '@dalguji/core/store/conditions.js';
 
-const COMPARISONS = {
-  gt: (value, bound) => value !== null && value > bound,
-  gte: (value, bound) => value !== null && value >= bound,
-  lt: (value, bound) => value !== null && value < bound,
-  lte: (value, bound) => value !== null && value <= bound,
-  not: (value, other) => value !== other,
-};
-
-function meets(value, condition) {
-  if (Array.isArray(condition)) {
-    return condition.includes(value);
-  }
-  if (condition !== null && typeof condition === 'object') {
-    return Object.entries(condition).every(([name, bound]) =>
-      COMPARISONS[name](value, bound),
-    );
-  }
-  return value === condition;
+function oneOf(values) {
+  const wanted = new Set(values);
+  return value => wanted.has(value);
 }
 
-const inOrder = orderBy => (a, b) => {
-  for (const term of orderBy) {
-    const name = term.replace('-', '');
-    if (a[name] !== b[name]) {
-      const ascending = a[name] < b[name] ? -1 : 1;
-      return term === name ? ascending : -ascending;
-    }
-  }
-  return 0;
+const TESTS = {
+  equals: wanted => value => value !== null && value === wanted,
+  not: other => value => value !== other,
+  in: oneOf,
+  inOrNull: oneOf,
+  isNull: () => value => value === null,
+  notNull: () => value => value !== null,
+  gt: bound => value => value !== null && value > bound,
+  gte: bound => value => value !== null && value >= bound,
+  lt: bound => value => value !== null && value < bound,
+  lte: bound => value => value !== null && value <= bound,
 };
 
-/** One business's rows in memory, behind the store that actions run against. */
-export function createMemoryStore() {
-  const tables = Object.fromEntries(
-    Object.keys(collections).map(name => [name, new Map()]),
+function matcherOf(collection, where) {
+  const checks = conditionsOf(collection, where).map(
+    ({ field, test, value }) => ({ field, passes: TESTS[test](value) }),
   );
-  const copyOf = row => JSON.parse(JSON.stringify(row));
+  return row => checks.every(({ field, passes }) => passes(row[field]));
+}
+
+const comesFirst = (a, b) => a === null || (b !== null && a < b);
+
+const inOrder = terms => (a, b) => {
+  const term = terms.find(({ field }) => a[field] !== b[field]);
+  return comesFirst(a[term.field], b[term.field]) === term.descending ? 1 : -1;
+};
+
+const copyOf = row => JSON.parse(JSON.stringify(row));
+
+export const emptyTables = () =>
+  Object.fromEntries(Object.keys(collections).map(name => [name, new Map()]));
+
+/**
+ * One business's rows in memory, behind the store that actions run against.
+ * `onWrite(collection, id)` is called before each row is written.
+ */
+export function createMemoryStore({
+  tables = emptyTables(),
+  onWrite = () => {},
+} = {}) {
+  function write(collection, fields) {
+    onWrite(collection, fields.id);
+    tables[collection].set(fields.id, completeRow(collection, fields));
+  }
 
   return {
     async get(collection, id) {
@@ -46,18 +60,14 @@ export function createMemoryStore() {
 
     async getMany(collection, ids) {
       const table = tables[collection];
-      return new Map(
-        ids.filter(id => table.has(id)).map(id => [id, copyOf(table.get(id))]),
-      );
+      const known = ids.filter(id => table.has(id)).sort();
+      return new Map(known.map(id => [id, copyOf(table.get(id))]));
     },
 
-    async find(collection, where = {}, { orderBy = ['id'], limit } = {}) {
-      const conditions = Object.entries(where);
+    async find(collection, where = {}, { orderBy, limit } = {}) {
       return [...tables[collection].values()]
-        .filter(row =>
-          conditions.every(([name, condition]) => meets(row[name], condition)),
-        )
-        .sort(inOrder(orderBy))
+        .filter(matcherOf(collection, where))
+        .sort(inOrder(orderOf(collection, orderBy)))
         .slice(0, limit)
         .map(copyOf);
     },
@@ -65,19 +75,16 @@ export function createMemoryStore() {
     async insert(collection, rows) {
       for (const row of rows) {
         if (tables[collection].has(row.id)) {
-          throw new Error(`${collection} already has ${row.id}`);
+          throw new Problem('sync.alreadyRecorded');
         }
-        tables[collection].set(row.id, completeRow(collection, copyOf(row)));
+        write(collection, copyOf(row));
       }
     },
 
     async update(collection, patches) {
       const table = tables[collection];
       for (const patch of patches.filter(({ id }) => table.has(id))) {
-        table.set(
-          patch.id,
-          completeRow(collection, { ...table.get(patch.id), ...copyOf(patch) }),
-        );
+        write(collection, { ...table.get(patch.id), ...copyOf(patch) });
       }
     },
   };

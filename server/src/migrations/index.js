@@ -1,0 +1,44 @@
+import * as accounts from './accounts.js';
+import * as attention from './attention.js';
+import * as books from './books.js';
+import * as businesses from './businesses.js';
+import * as catalog from './catalog.js';
+import * as deliveries from './deliveries.js';
+import * as files from './files.js';
+import * as orders from './orders.js';
+import * as tax from './tax.js';
+import * as team from './team.js';
+
+// In the order they run. A released one never changes; a new one goes at the end.
+const migrations = {
+  businesses,
+  team,
+  catalog,
+  books,
+  orders,
+  deliveries,
+  tax,
+  attention,
+  accounts,
+  files,
+};
+
+async function down() {
+  throw new Error('Migrations only go forward: restore a database backup.');
+}
+
+const migrationSource = {
+  getMigrations: async () => Object.keys(migrations),
+  getMigrationName: name => name,
+  getMigration: async name => ({ up: migrations[name].up, down }),
+};
+
+/**
+ * Brings the database up to date. Knex's own lock does not cover making its
+ * tables, so processes that start together first queue on an advisory lock.
+ */
+export const migrate = knex =>
+  knex.transaction(async lock => {
+    await lock.raw("select pg_advisory_xact_lock(hashtext('migrations'))");
+    await knex.migrate.latest({ migrationSource });
+  });

@@ -1,0 +1,37 @@
+const bindable = value =>
+  typeof value === 'boolean' ? Number(value) : (value ?? null);
+
+/**
+ * Gives one SQLite connection to one piece of work at a time, so that no reader
+ * sees the middle of a transaction. The work gets `execute(sql, params)`.
+ */
+export function shareConnection(handle) {
+  const execute = (sql, params = []) =>
+    handle.execute(sql, params.map(bindable));
+  let lastInLine = Promise.resolve();
+
+  function inTurn(work) {
+    const result = lastInLine.then(() => work(execute));
+    lastInLine = result.catch(() => {});
+    return result;
+  }
+
+  async function atomically(work) {
+    await execute('BEGIN IMMEDIATE');
+    try {
+      const result = await work(execute);
+      await execute('COMMIT');
+      return result;
+    } catch (error) {
+      // After some errors, such as a full disk, SQLite has already rolled back.
+      await execute('ROLLBACK').catch(() => {});
+      throw error;
+    }
+  }
+
+  return {
+    read: inTurn,
+    transaction: work => inTurn(() => atomically(work)),
+    close: () => inTurn(() => handle.close()),
+  };
+}

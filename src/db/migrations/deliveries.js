@@ -1,0 +1,41 @@
+export const statements = [
+  `CREATE TABLE deliveryLists (
+    id TEXT PRIMARY KEY NOT NULL,
+    date TEXT,
+    driverId TEXT,
+    state TEXT,
+    startLat REAL,
+    startLng REAL,
+    departAt TEXT,
+    returnToStart INTEGER NOT NULL DEFAULT 0,
+    approximate INTEGER NOT NULL DEFAULT 0,
+    seconds INTEGER,
+    meters INTEGER,
+    shape TEXT,
+    closedAt TEXT,
+    deleted INTEGER NOT NULL DEFAULT 0
+  )`,
+  'CREATE INDEX deliveryListsByDate ON deliveryLists (date)',
+  'CREATE INDEX deliveryListsByDriver ON deliveryLists (driverId, date)',
+  'CREATE INDEX deliveryListsByState ON deliveryLists (state, date)',
+
+  `CREATE TABLE stops (
+    id TEXT PRIMARY KEY NOT NULL,
+    listId TEXT,
+    driverId TEXT,
+    orderId TEXT,
+    clientId TEXT,
+    date TEXT,
+    seq INTEGER,
+    eta TEXT,
+    warning TEXT,
+    result TEXT,
+    arrivedAt TEXT,
+    failReason TEXT,
+    saleDocId TEXT
+  )`,
+  'CREATE INDEX stopsByList ON stops (listId, seq)',
+  'CREATE INDEX stopsByOrder ON stops (orderId)',
+  'CREATE INDEX stopsByDate ON stops (date, result)',
+  'CREATE INDEX stopsByClient ON stops (clientId, date)',
+];
