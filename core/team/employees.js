@@ -4,10 +4,16 @@ import * as field from '../fields.js';
 import { Problem } from '../Problem.js';
 import { EVERYONE, OWNER } from '../roles.js';
 
-/** Refuses to take away a business's only active owner. */
+export const activeOwners = store =>
+  store.find('users', { role: 'owner', active: true });
+
+export async function isLastOwner(store, userId) {
+  const owners = await activeOwners(store);
+  return owners.length === 1 && owners[0].id === userId;
+}
+
 export async function assertNotLastOwner(store, userId) {
-  const owners = await store.find('users', { role: 'owner', active: true });
-  if (owners.every(owner => owner.id === userId)) {
+  if (await isLastOwner(store, userId)) {
     throw new Problem('employees.lastOwner');
   }
 }

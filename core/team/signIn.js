@@ -32,6 +32,8 @@ export const newBusinessFields = businessFields
 export const inviteFields = z.object({
   role: field.oneOf(...EVERYONE),
   note: field.optional(displayName),
+  // A former user whose place, with its lists and work log, is taken up again.
+  userId: field.optional(field.id),
 });
 
 export const joinFields = z.object({

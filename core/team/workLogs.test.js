@@ -1,0 +1,52 @@
+import { aBusiness, anId, TODAY } from '../../test/builders.js';
+import { minutesWorked } from './workLogs.js';
+
+const anEntry = fields => ({
+  id: anId(),
+  date: TODAY,
+  startTime: '07:30',
+  ...fields,
+});
+
+test('an entry belongs to whoever wrote it, whatever it claims', async () => {
+  const { store, owner, driver, perform } = await aBusiness();
+  const entry = anEntry({ userId: owner.id });
+
+  await perform('saveWorkLog', entry, { as: driver });
+
+  expect((await store.get('workLogs', entry.id)).userId).toBe(driver.id);
+});
+
+test.each(['saveWorkLog', 'deleteWorkLog'])(
+  'not even the owner may %s for an employee',
+  async op => {
+    const { driver, perform } = await aBusiness();
+    const entry = anEntry();
+    await perform('saveWorkLog', entry, { as: driver });
+
+    await expect(perform(op, entry)).rejects.toThrow('common.notAllowed');
+  },
+);
+
+test("a driver cannot link his entry to another driver's list", async () => {
+  const { clerk, driver, add, perform } = await aBusiness();
+  const list = await add('deliveryLists', { driverId: clerk.id });
+
+  await expect(
+    perform('saveWorkLog', anEntry({ deliveryListId: list.id }), {
+      as: driver,
+    }),
+  ).rejects.toThrow('common.notAllowed');
+});
+
+test('a day from 07:30 to 16:10 is 520 minutes', () => {
+  expect(minutesWorked({ startTime: '07:30', endTime: '16:10' })).toBe(520);
+});
+
+test('a night from 22:00 to 06:00 is eight hours', () => {
+  expect(minutesWorked({ startTime: '22:00', endTime: '06:00' })).toBe(480);
+});
+
+test('a shift that has not ended counts for nothing yet', () => {
+  expect(minutesWorked({ startTime: '07:30', endTime: null })).toBe(0);
+});

@@ -1,0 +1,33 @@
+import { Router } from 'express';
+import { codeFields, codeRequestFields } from '@dalguji/core/team/signIn.js';
+import { validate } from '@dalguji/core/validate.js';
+import { formBody } from '../http/jsonBody.js';
+import { authenticate } from './authenticate.js';
+import { sendCode } from './codes.js';
+import { endSession } from './sessions.js';
+import { signIn } from './signIn.js';
+
+const RESEND_AFTER_SECONDS = 30;
+
+export function authRoutes(deps) {
+  const router = Router();
+
+  router.post('/auth/code', formBody, async (req, res) => {
+    const request = validate(codeRequestFields, req.body);
+    await sendCode(deps, { ...request, ip: req.ip });
+    res.json({ resendAfterSeconds: RESEND_AFTER_SECONDS });
+  });
+
+  router.post('/auth/verify', formBody, async (req, res) => {
+    const guess = validate(codeFields, req.body);
+    const { token, user } = await signIn(deps, { ...guess, ip: req.ip });
+    res.json({ token, user, deactivated: user?.active === false });
+  });
+
+  router.post('/auth/sign-out', authenticate(deps), async (req, res) => {
+    await endSession(deps.store, req.session.token);
+    res.status(204).end();
+  });
+
+  return router;
+}
