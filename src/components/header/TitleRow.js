@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, sizes, space } from '../../theme/tokens.js';
+import { IconButton } from '../buttons/IconButton.js';
+import { Row } from '../layout/Row.js';
+import { AppText } from '../text/AppText.js';
+import { MenuButton } from './MenuButton.js';
+
+export function TitleRow({ title, action, onBack }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row gap="none" style={styles.row}>
+      <IconButton
+        icon={ArrowLeft}
+        label={t('common.back')}
+        onBrand
+        onPress={onBack ?? navigation.goBack}
+      />
+      <AppText role="heading" variant="heading" onBrand grow numberOfLines={2}>
+        {title}
+      </AppText>
+      {action && <IconButton onBrand {...action} />}
+      <MenuButton />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.control,
+    paddingLeft: space.xs,
+    paddingRight: space.sm,
+    backgroundColor: colors.slate,
+  },
+});

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { useBottomInset } from '../../hooks/useBottomInset.js';
+import { colors, radius, shadows, space } from '../../theme/tokens.js';
+import { AppText } from '../text/AppText.js';
+import { Stack } from './Stack.js';
+
+/** Holds a screen's main buttons above the home bar or the keyboard. */
+export function Footer({ note, onLayout, children }) {
+  const paddingBottom = useBottomInset() + space.md;
+  return (
+    <Stack
+      gap="sm"
+      onLayout={onLayout}
+      style={[styles.footer, { paddingBottom }]}
+    >
+      {note ? (
+        <AppText variant="secondary" align="center">
+          {note}
+        </AppText>
+      ) : null}
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopLeftRadius: radius.tile,
+    borderTopRightRadius: radius.tile,
+    backgroundColor: colors.card,
+    boxShadow: shadows.footer,
+  },
+});

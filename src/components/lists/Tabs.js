@@ -1,0 +1,69 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, sizes, space } from '../../theme/tokens.js';
+import { Touchable } from '../buttons/Touchable.js';
+import { Stack } from '../layout/Stack.js';
+import { AppText } from '../text/AppText.js';
+import { TabPages } from './TabPages.js';
+
+function TabBar({ tabs, value, onChange }) {
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs.map(tab => (
+          <Touchable
+            key={tab.value}
+            role="tab"
+            label={tab.label}
+            aria-selected={tab.value === value}
+            onPress={() => onChange(tab.value)}
+            style={[styles.tab, tab.value === value && styles.chosen]}
+          >
+            <AppText
+              variant="strong"
+              tone={tab.value === value ? 'brand' : 'neutral'}
+            >
+              {tab.label}
+            </AppText>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+/** Underlined tabs. With `renderPage` they fill the height and can be swiped. */
+export function Tabs({ renderPage, ...tabs }) {
+  if (!renderPage) {
+    return <TabBar {...tabs} />;
+  }
+  return (
+    <Stack grow>
+      <TabBar {...tabs} />
+      <TabPages {...tabs} renderPage={renderPage} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    marginTop: -space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
+  tabs: { gap: space.lg },
+  tab: {
+    minWidth: sizes.touch,
+    minHeight: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: colors.brand },
+});

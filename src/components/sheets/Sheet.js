@@ -1,0 +1,107 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../../hooks/useBottomInset.js';
+import { useDevice } from '../../hooks/useDevice.js';
+import { useEntrance } from '../../hooks/useEntrance.js';
+import { colors, radius, space } from '../../theme/tokens.js';
+import { IconButton } from '../buttons/IconButton.js';
+import { Toasts } from '../feedback/Toasts.js';
+import { Row } from '../layout/Row.js';
+import { Stack } from '../layout/Stack.js';
+import { AppText } from '../text/AppText.js';
+import { ConfirmDialog } from './ConfirmDialog.js';
+
+function Panel({ title, onClose, footer, scroll = true, tall, children }) {
+  const { t } = useTranslation();
+  const translateY = useEntrance({ from: 80, to: 0 });
+  const place = {
+    paddingBottom: useBottomInset(),
+    transform: [{ translateY }],
+  };
+  return (
+    <Animated.View style={[styles.panel, tall && styles.tall, place]}>
+      <Row style={styles.head}>
+        <AppText role="heading" variant="heading" grow>
+          {title}
+        </AppText>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </Row>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.body, tall && styles.fill]}>{children}</View>
+      )}
+      {footer ? (
+        <Stack gap="sm" style={styles.footer}>
+          {footer}
+        </Stack>
+      ) : null}
+    </Animated.View>
+  );
+}
+
+/** A panel from the bottom of the screen. `tall` gives it the whole height, for a list. */
+export function Sheet({ visible, ...panel }) {
+  const { KeyboardAvoidingView } = useDevice().views;
+  const { top } = useSafeAreaInsets();
+  if (!visible) {
+    return null;
+  }
+  // A modal is a window of its own, so it needs its own gestures, questions and toasts.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={panel.onClose}
+    >
+      <GestureHandlerRootView style={styles.backdrop}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => panel.onClose()}
+            style={[!panel.tall && styles.fill, { minHeight: top + space.xl }]}
+          />
+          <Panel {...panel} />
+        </KeyboardAvoidingView>
+        <ConfirmDialog />
+        <Toasts />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  fill: { flex: 1 },
+  tall: { flexGrow: 1 },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.tile,
+    borderTopRightRadius: radius.tile,
+    backgroundColor: colors.card,
+  },
+  head: { padding: space.sm, paddingLeft: space.lg },
+  body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
+});

@@ -1,0 +1,6 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+/** A form checked by the same zod rules that its action is checked by. */
+export const useZodForm = (schema, defaultValues) =>
+  useForm({ resolver: zodResolver(schema), defaultValues });
