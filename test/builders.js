@@ -70,8 +70,7 @@ function createNumbering() {
  * A business in memory with an owner, a clerk and a driver. `perform` runs an
  * action as the server would, by default as the owner and a second after the last.
  */
-export async function aBusiness() {
-  const store = createMemoryStore();
+export async function aBusiness({ store = createMemoryStore() } = {}) {
   const nextNumber = createNumbering();
   let now = OPENING_TIME;
 

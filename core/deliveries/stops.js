@@ -36,3 +36,27 @@ export async function removeStopsOf({ store }, orderIds) {
     stops.map(stop => stop.listId),
   );
 }
+
+/**
+ * Numbers a list's stops: the finished ones first, then the pending ones in the
+ * order and with the times given, then any that the author did not know of.
+ */
+export async function arrangeStops(store, listId, timedStops) {
+  const stops = await stopsOf(store, listId);
+  const pendingIds = new Set(stops.filter(isPending).map(stop => stop.id));
+  const timedIds = new Set(timedStops.map(stop => stop.id));
+  const arranged = [
+    ...stops.filter(isFinished),
+    ...timedStops.filter(stop => pendingIds.has(stop.id)),
+    ...stops.filter(stop => isPending(stop) && !timedIds.has(stop.id)),
+  ];
+  await store.update(
+    'stops',
+    arranged.map(({ id, eta, warning }, index) => ({
+      id,
+      eta,
+      warning,
+      seq: index + 1,
+    })),
+  );
+}

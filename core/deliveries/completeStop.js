@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { resultOf } from '../books/documents.js';
+import { recordSale, saleFields } from '../books/sales.js';
+import * as field from '../fields.js';
+import { Problem } from '../Problem.js';
+import { EVERYONE } from '../roles.js';
+import { markOrders } from './orderStates.js';
+import { markUnderWay, ownStop } from './rounds.js';
+import { isPending, removeStopsOf } from './stops.js';
+
+/** What the office should hear about a delivery that it did not expect. */
+function surpriseIn(stop, order) {
+  if (order.state === 'delivered') {
+    return 'round.deliveredTwice';
+  }
+  if (order.state === 'cancelled' || order.deleted) {
+    return 'round.deliveredCancelled';
+  }
+  const isOnAnotherList = order.state === 'assigned' && !isPending(stop);
+  return stop.result === 'removed' || isOnAnotherList
+    ? 'round.deliveredReassigned'
+    : null;
+}
+
+/**
+ * Turns a stop's order into a sale, with its payment. The goods have left the
+ * van, so the delivery wins over whatever the office did to the order meanwhile.
+ */
+export const completeStop = {
+  op: 'completeStop',
+  collection: 'stops',
+  roles: EVERYONE,
+  payload: z.object({
+    stopId: field.id,
+    sale: saleFields.omit({ clientId: true }),
+  }),
+  async run(context, { stopId, sale }) {
+    const { store, at, flag } = context;
+    const stop = await ownStop(context, stopId);
+    // One stop never makes two sales. The refusal keeps the second report,
+    // with its payment, where the office can compare it with the first.
+    if (stop.result === 'done') {
+      throw new Problem('round.alreadyDelivered');
+    }
+
+    const { clientId, orderId, listId } = stop;
+    const order = await store.get('orders', orderId);
+    const document = await recordSale(context, {
+      ...sale,
+      clientId,
+      orderId,
+      listId,
+    });
+    const saleDocId = document.id;
+
+    await store.update('stops', [
+      {
+        id: stopId,
+        result: 'done',
+        arrivedAt: at,
+        failReason: null,
+        saleDocId,
+      },
+    ]);
+    await markUnderWay(context, listId);
+    await removeStopsOf(context, [orderId]);
+    await markOrders(context, [orderId], 'delivered');
+    await store.update('orders', [
+      { id: orderId, saleDocId: order.saleDocId ?? saleDocId, deleted: false },
+    ]);
+
+    const surprise = surpriseIn(stop, order);
+    if (surprise) {
+      flag(surprise, {
+        collection: 'documents',
+        id: saleDocId,
+        details: { name: document.parties.client.name },
+      });
+    }
+    return resultOf(document);
+  },
+};

@@ -1,0 +1,103 @@
+import { aDeliveryDay } from '../../test/deliveryDay.js';
+
+let day, order, list, stop;
+beforeEach(async () => {
+  day = await aDeliveryDay();
+  await day.perform('openStock', {
+    date: '2027-01-01',
+    rows: [{ productId: day.rice.id, qty: 100_000, unitCost: 800 }],
+  });
+  order = await day.addOrder();
+  list = await day.assign([order]);
+  [stop] = list.stops;
+});
+
+const sales = () => day.store.find('documents');
+
+test('a delivery turns the order into a sale', async () => {
+  const sale = await day.deliver(stop);
+
+  expect(await day.stored('orders', order)).toMatchObject({
+    state: 'delivered',
+    saleDocId: sale.id,
+  });
+});
+
+test('the sale is for what was handed over, not what was ordered', async () => {
+  await day.deliver(stop, { units: 2 });
+
+  expect(await sales()).toMatchObject([{ total: 2200 }]);
+});
+
+test('cash at the door settles the sale', async () => {
+  const sale = await day.deliver(stop, {
+    payment: { method: 'cash', amount: 3300 },
+  });
+
+  expect((await day.stored('ledger', sale)).state).toBe('settled');
+});
+
+test('one stop never makes two sales', async () => {
+  await day.deliver(stop);
+
+  await expect(day.deliver(stop, { as: day.clerk })).rejects.toThrow(
+    'round.alreadyDelivered',
+  );
+  expect(await sales()).toHaveLength(1);
+});
+
+test("a driver cannot complete another driver's stop", async () => {
+  const stranger = await day.add('users');
+
+  await expect(day.deliver(stop, { as: stranger })).rejects.toThrow(
+    'common.notAllowed',
+  );
+});
+
+test('a delivery wins over a cancellation, and is flagged', async () => {
+  await day.perform('cancelOrders', { ids: [order.id] });
+
+  await day.deliver(stop);
+
+  expect((await day.stored('orders', order)).state).toBe('delivered');
+  expect(await day.flags()).toEqual(['round.deliveredCancelled']);
+});
+
+test('a delivery brings back a list that the office had emptied', async () => {
+  await day.perform('cancelOrders', { ids: [order.id] });
+
+  await day.deliver(stop);
+
+  expect(await day.stored('deliveryLists', list)).toMatchObject({
+    deleted: false,
+    state: 'inProgress',
+  });
+});
+
+test('delivering a handed-over stop spares the second driver the trip', async () => {
+  const other = await day.assign([order], day.clerk);
+
+  await day.deliver(stop);
+
+  expect((await day.stored('stops', other.stops[0])).result).toBe('removed');
+  expect(await day.flags()).toEqual(['round.deliveredReassigned']);
+});
+
+test('when two drivers deliver one order, both sales post', async () => {
+  const other = await day.assign([order], day.clerk);
+  await day.deliver(other.stops[0], { as: day.clerk });
+
+  await day.deliver(stop);
+
+  expect(await sales()).toHaveLength(2);
+  expect(await day.flags()).toEqual(['round.deliveredTwice']);
+});
+
+test('a failed stop can be delivered on a second try, with no flag', async () => {
+  await day.fail(stop);
+
+  await day.deliver(stop);
+
+  expect((await day.stored('stops', stop)).result).toBe('done');
+  expect(await day.flags()).toEqual([]);
+});

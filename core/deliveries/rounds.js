@@ -1,0 +1,123 @@
+import { z } from 'zod';
+import { requireRow } from '../actions/rows.js';
+import * as field from '../fields.js';
+import { Problem } from '../Problem.js';
+import { EVERYONE } from '../roles.js';
+import { assertOwnsList } from './access.js';
+import { markOrders } from './orderStates.js';
+import { routeFields, timedStopFields } from './routeFields.js';
+import { arrangeStops, isPending, stopsOf } from './stops.js';
+
+export const failReasonField = field.text(200);
+
+// A list that the office has emptied still answers: its driver may not know yet.
+async function ownList(context, listId) {
+  const list = await context.store.get('deliveryLists', listId);
+  assertOwnsList(context, list);
+  if (!list) {
+    throw new Problem('common.notFound');
+  }
+  return list;
+}
+
+export async function ownStop(context, stopId) {
+  const stop = await requireRow(context.store, 'stops', stopId);
+  assertOwnsList(context, stop);
+  return stop;
+}
+
+/** A list with a finished stop is under way, even one that the office had emptied. */
+export async function markUnderWay({ store }, listId) {
+  const { state, deleted } = await store.get('deliveryLists', listId);
+  if (state === 'planned' || deleted) {
+    const next = state === 'planned' ? 'inProgress' : state;
+    await store.update('deliveryLists', [
+      { id: listId, state: next, deleted: false },
+    ]);
+  }
+}
+
+/** The stops keep their reason, and the orders that waited on them are free again. */
+async function failStops(context, stops, { reason, arrivedAt }) {
+  await context.store.update(
+    'stops',
+    stops.map(({ id }) => ({
+      id,
+      result: 'failed',
+      failReason: reason,
+      arrivedAt,
+    })),
+  );
+  await markOrders(
+    context,
+    stops.filter(isPending).map(stop => stop.orderId),
+    'failed',
+    reason,
+  );
+}
+
+export const startRound = {
+  op: 'startRound',
+  collection: 'deliveryLists',
+  roles: EVERYONE,
+  payload: z.object({ listId: field.id }),
+  async run(context, { listId }) {
+    const list = await ownList(context, listId);
+    if (list.state === 'planned') {
+      await context.store.update('deliveryLists', [
+        { id: listId, state: 'inProgress' },
+      ]);
+    }
+  },
+};
+
+export const reorderStops = {
+  op: 'reorderStops',
+  collection: 'stops',
+  roles: EVERYONE,
+  payload: z.object({
+    listId: field.id,
+    route: routeFields,
+    stops: field.listOf(timedStopFields),
+  }),
+  async run(context, { listId, route, stops }) {
+    await ownList(context, listId);
+    await arrangeStops(context.store, listId, stops);
+    await context.store.update('deliveryLists', [{ id: listId, ...route }]);
+  },
+};
+
+export const failStop = {
+  op: 'failStop',
+  collection: 'stops',
+  roles: EVERYONE,
+  payload: z.object({ stopId: field.id, reason: failReasonField }),
+  async run(context, { stopId, reason }) {
+    const stop = await ownStop(context, stopId);
+    if (stop.result === 'done') {
+      throw new Problem('round.alreadyDelivered');
+    }
+    await failStops(context, [stop], { reason, arrivedAt: context.at });
+    await markUnderWay(context, stop.listId);
+  },
+};
+
+/** Ends a round. The stops that were never reached fail, with the reason given. */
+export const closeRound = {
+  op: 'closeRound',
+  collection: 'deliveryLists',
+  roles: EVERYONE,
+  payload: z.object({ listId: field.id, reason: failReasonField }),
+  async run(context, { listId, reason }) {
+    const { store, at } = context;
+    const list = await ownList(context, listId);
+    if (list.state === 'closed') {
+      return;
+    }
+    const unreached = (await stopsOf(store, listId)).filter(isPending);
+    await failStops(context, unreached, { reason, arrivedAt: null });
+    await store.update('deliveryLists', [
+      { id: listId, state: 'closed', closedAt: at },
+    ]);
+  },
+};

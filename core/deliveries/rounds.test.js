@@ -1,0 +1,65 @@
+import { aDeliveryDay } from '../../test/deliveryDay.js';
+import { stopsOf } from './stops.js';
+
+let day, orders, list;
+beforeEach(async () => {
+  day = await aDeliveryDay();
+  orders = [await day.addOrder(), await day.addOrder(), await day.addOrder()];
+  list = await day.assign(orders);
+});
+
+const asDriver = (op, payload) =>
+  day.perform(op, { listId: list.id, ...payload }, { as: day.driver });
+
+test('a failed stop keeps its reason', async () => {
+  await day.fail(list.stops[0], '휴무');
+
+  expect(await day.stored('stops', list.stops[0])).toMatchObject({
+    result: 'failed',
+    failReason: '휴무',
+  });
+});
+
+test('the order of a failed stop is confirmed again', async () => {
+  await day.fail(list.stops[0]);
+
+  expect((await day.stored('orders', orders[0])).state).toBe('confirmed');
+});
+
+test('a failure needs a reason', async () => {
+  await expect(day.fail(list.stops[0], ' ')).rejects.toThrow('common.required');
+});
+
+test('a failure does not bring a cancelled order back', async () => {
+  await day.perform('cancelOrders', { ids: [orders[0].id] });
+
+  await day.fail(list.stops[0]);
+
+  expect((await day.stored('orders', orders[0])).state).toBe('cancelled');
+});
+
+test('reordering puts what is left after what is finished', async () => {
+  const [a, b, c] = list.stops;
+  await day.deliver(b);
+
+  await asDriver('reorderStops', { stops: [c, a] });
+
+  expect(await stopsOf(day.store, list.id)).toMatchObject([b, c, a]);
+});
+
+test('closing a round frees the orders that were not reached', async () => {
+  await day.deliver(list.stops[0]);
+
+  await asDriver('closeRound', { reason: '방문 못 함' });
+
+  const states = (await day.store.find('orders')).map(order => order.state);
+  expect(states).toEqual(['delivered', 'confirmed', 'confirmed']);
+});
+
+test('a closed round does not start again', async () => {
+  await asDriver('closeRound', { reason: '방문 못 함' });
+
+  await asDriver('startRound');
+
+  expect((await day.stored('deliveryLists', list)).state).toBe('closed');
+});

@@ -1,0 +1,51 @@
+import { sumOf } from '../amounts.js';
+import { METHODS } from '../books/payments.js';
+
+/** Lines added up by product, in the order of their names. */
+export function totalsByProduct(lines) {
+  const totals = new Map();
+  for (const { productId, name, unit, qty } of lines) {
+    const sum = (totals.get(productId)?.qty ?? 0) + qty;
+    totals.set(productId, { productId, name, unit, qty: sum });
+  }
+  return [...totals.values()].sort((a, b) => (a.name < b.name ? -1 : 1));
+}
+
+/** What is in the van: all that was loaded, less what was sold, plus what was taken back. */
+export function leftInVan(loadedLines, documents) {
+  const handedOver = documents
+    .flatMap(document => document.lines)
+    .map(line => ({ ...line, qty: -line.qty }));
+  return totalsByProduct([...loadedLines, ...handedOver]).filter(
+    total => total.qty > 0,
+  );
+}
+
+/** What a round's sales left unpaid. One client's old debt never offsets another's new one. */
+function leftOnCredit(documents, payments) {
+  const owed = new Map();
+  const add = (clientId, amount) =>
+    owed.set(clientId, (owed.get(clientId) ?? 0) + amount);
+  documents.forEach(({ clientId, total }) => add(clientId, total));
+  payments.forEach(({ clientId, amount }) => add(clientId, -amount));
+  return [...owed.values()].reduce(
+    (sum, amount) => sum + Math.max(amount, 0),
+    0,
+  );
+}
+
+/** A round's money, from its posted documents and its payments. */
+export function takingsOf(documents, payments) {
+  const receivedBy = method =>
+    sumOf(
+      payments.filter(payment => payment.method === method),
+      'amount',
+    );
+  return {
+    salesTotal: sumOf(documents, 'total'),
+    received: Object.fromEntries(
+      METHODS.map(method => [method, receivedBy(method)]),
+    ),
+    onCredit: leftOnCredit(documents, payments),
+  };
+}
