@@ -1,1 +1,53 @@
-export const actions = [];
+import { z } from 'zod';
+import { requireRow } from '../actions/rows.js';
+import * as field from '../fields.js';
+import { Problem } from '../Problem.js';
+import { OFFICE, OWNER } from '../roles.js';
+import { canBeApplied, mayDismiss } from './rules.js';
+
+/**
+ * Runs a refused action after all. It stays its author's, of the time he did it,
+ * but has the owner's rights. If it still cannot be done, the entry stays open.
+ */
+const applyAttention = {
+  op: 'applyAttention',
+  collection: 'attention',
+  roles: OWNER,
+  payload: z.object({ id: field.rowId }),
+  async run({ store, user, runAs }, { id }) {
+    const entry = await requireRow(store, 'attention', id);
+    if (entry.state === 'applied') {
+      return null;
+    }
+    if (!canBeApplied(entry)) {
+      throw new Problem('sync.cannotApply');
+    }
+    await store.update('attention', [
+      { id, state: 'applied', resolvedBy: user.id },
+    ]);
+    return runAs({ id: entry.userId, role: user.role }, entry);
+  },
+};
+
+const dismissAttention = {
+  op: 'dismissAttention',
+  collection: 'attention',
+  roles: OFFICE,
+  payload: z.object({ ids: field.listOf(field.rowId) }),
+  async run({ store, user }, { ids }) {
+    const entries = await store.find('attention', { id: ids, state: 'open' });
+    if (!entries.every(entry => mayDismiss(user, entry))) {
+      throw new Problem('common.notAllowed');
+    }
+    await store.update(
+      'attention',
+      entries.map(({ id }) => ({
+        id,
+        state: 'dismissed',
+        resolvedBy: user.id,
+      })),
+    );
+  },
+};
+
+export const actions = [applyAttention, dismissAttention];

@@ -26,10 +26,14 @@ function numbering(counters) {
   };
 }
 
-function changesSince({ tables, versions }, since, limit) {
-  const page = Object.entries(versions)
-    .flatMap(([collection, byId]) =>
-      [...byId].map(([id, version]) => ({ collection, id, version })),
+function changesSince({ tables, versions }, since, { collections, limit }) {
+  const page = collections
+    .flatMap(collection =>
+      [...versions[collection]].map(([id, version]) => ({
+        collection,
+        id,
+        version,
+      })),
     )
     .filter(({ version }) => version > since)
     .sort((a, b) => a.version - b.version)
@@ -69,8 +73,8 @@ export function createMemoryBusiness({
       outcomes.set(outcome.id, outcome);
     },
 
-    changesSince: async (since, limit) =>
-      changesSince({ tables, versions }, since, limit),
+    changesSince: async (since, options) =>
+      changesSince({ tables, versions }, since, options),
 
     async startEpoch() {
       for (const name of Object.keys(tables).filter(key => key !== 'users')) {

@@ -14,6 +14,7 @@ import { createRateLimits } from './http/rateLimits.js';
 import { replyToError } from './http/replyToError.js';
 import { inviteRoutes } from './invites/routes.js';
 import { RATES } from './limits.js';
+import { syncRoutes } from './sync/routes.js';
 
 function forbidCaching(_req, res, next) {
   res.set('Cache-Control', 'no-store');
@@ -41,6 +42,7 @@ export function createApp({ trustProxy = 0, rates = RATES, ...given }) {
   app.use(requireMember);
   app.use(inviteRoutes(deps), fileRoutes(deps), backupRoutes(deps));
   app.use(jsonBody);
+  app.use(syncRoutes(deps));
 
   app.use((_req, _res, next) => next(notFound()));
   app.use(replyToError(deps.logger));

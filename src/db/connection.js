@@ -30,6 +30,7 @@ export function shareConnection(handle) {
   }
 
   return {
+    execute: (sql, params) => inTurn(() => execute(sql, params)),
     read: inTurn,
     transaction: work => inTurn(() => atomically(work)),
     close: () => inTurn(() => handle.close()),

@@ -1,3 +1,4 @@
+import { keyValues } from './keyValues.js';
 import { migrations } from './migrations/index.js';
 import { newId } from './newId.js';
 import { openConnection } from './openConnection.js';
@@ -9,16 +10,15 @@ export const dbNameOf = user => `dalguji-${user.businessId}-${user.id}`;
 
 /**
  * Opens a user's own database. Subscribers hear what caused each change:
- * 'action' (done on this phone), 'pull', or 'local' (a phone-only table).
+ * 'action' (done on this phone), 'pull', 'local' (a phone-only table), or
+ * 'progress' (sync got further, with nothing new for screens).
  */
 export async function openDb({ database, clock }, user) {
   const connection = await openConnection(database, dbNameOf(user), migrations);
-  const executeAlone = (sql, params) =>
-    connection.read(execute => execute(sql, params));
   const listeners = new Set();
 
   const db = {
-    ...createReader(executeAlone, user),
+    ...createReader(connection.execute, user),
 
     /** Runs several reads with no write in between. */
     read: work =>
@@ -36,9 +36,11 @@ export async function openDb({ database, clock }, user) {
     nextProvisionalNumber: day =>
       connection.transaction(execute => nextProvisionalNumber(execute, day)),
 
+    drafts: keyValues(connection.execute, 'drafts'),
+
     /** Writes to a table that is not synced. */
     async run(sql, params) {
-      await executeAlone(sql, params);
+      await connection.execute(sql, params);
       db.announce('local');
     },
 

@@ -2,6 +2,7 @@ import { actionsByOp } from '@dalguji/core/actions/index.js';
 import { runAction } from '@dalguji/core/actions/runAction.js';
 import { Problem } from '@dalguji/core/Problem.js';
 import { MAX_PAYLOAD_BYTES } from '@dalguji/core/store/protocol.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { createUndoableStore } from '../sync/beforeImages.js';
 import { appendToOutbox } from '../sync/outbox.js';
 import { readSyncState } from '../sync/syncState.js';
@@ -9,7 +10,7 @@ import { readSyncState } from '../sync/syncState.js';
 // A row that the server could never take in would block every row behind it.
 function asSent(payload) {
   const json = JSON.stringify(payload);
-  if (new TextEncoder().encode(json).length > MAX_PAYLOAD_BYTES) {
+  if (utf8fromStringLoose(json).length > MAX_PAYLOAD_BYTES) {
     throw new Problem('sync.tooLarge');
   }
   return JSON.parse(json);

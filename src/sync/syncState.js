@@ -1,10 +1,12 @@
 import { keyValues } from '../db/keyValues.js';
 
 const NEVER_SYNCED = {
-  // Where the next pull goes on from, as the server gave it.
+  // Where the tables have got to, as the server put it: {epoch, role, since, …}.
   cursor: null,
   // False until the first sync is complete, and again while data is replaced.
   ready: false,
+  // How much of such a load is done, from 0 to 1.
+  progress: 0,
   lastSyncAt: null,
 };
 
@@ -12,5 +14,7 @@ export async function readSyncState(execute) {
   return (await keyValues(execute, 'syncState').get('pull')) ?? NEVER_SYNCED;
 }
 
-export const writeSyncState = (execute, state) =>
-  keyValues(execute, 'syncState').set('pull', { ...NEVER_SYNCED, ...state });
+export async function updateSyncState(execute, changes) {
+  const state = await readSyncState(execute);
+  await keyValues(execute, 'syncState').set('pull', { ...state, ...changes });
+}

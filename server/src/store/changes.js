@@ -1,25 +1,34 @@
 import { tables } from './tables.js';
 
-const versionsOf = ([collection, table]) => `(
-  select '${collection}' as collection, version from ${table.name}
+const versionsOf = collection => `(
+  select '${collection}' as collection, version from ${tables[collection].name}
   where business_id = :businessId and version > :since
   order by version limit :limit)`;
 
 // Reads only the version indexes, to learn which tables the page touches.
-const PAGE_OUTLINE = `
+const outlineOf = collections => `
   select collection, max(version) as "lastVersion", count(*) as count
   from (
-    ${Object.entries(tables).map(versionsOf).join(' union all ')}
+    ${collections.map(versionsOf).join(' union all ')}
     order by version limit :limit
   ) as page
   group by collection`;
 
 /**
- * The first `limit` rows written after version `since`, as {changes (rows by
- * collection), count, lastVersion}.
+ * The first `limit` rows of the collections written after version `since`, as
+ * {changes (rows by collection), count, lastVersion}.
  */
-export async function changesSince(query, businessId, since, limit) {
-  const outline = await query(PAGE_OUTLINE, { businessId, since, limit });
+export async function changesSince(
+  query,
+  businessId,
+  since,
+  { collections, limit },
+) {
+  const outline = await query(outlineOf(collections), {
+    businessId,
+    since,
+    limit,
+  });
   const page = { changes: {}, count: 0, lastVersion: since };
   for (const { collection, lastVersion, count } of outline) {
     const table = tables[collection];

@@ -1,0 +1,49 @@
+import * as field from '@dalguji/core/fields.js';
+import { EVERYONE } from '@dalguji/core/roles.js';
+import { MAX_PUSH_ROWS } from '@dalguji/core/store/protocol.js';
+import { validate } from '@dalguji/core/validate.js';
+import compression from 'compression';
+import { Router } from 'express';
+import { z } from 'zod';
+import { pull } from './pull.js';
+import { push } from './push.js';
+
+// Only the envelope. A bad payload refuses its own row, not the whole push.
+const outboxRow = z.object({
+  id: field.id.lowercase(),
+  op: z.string().regex(/^\w{1,60}$/),
+  payload: z.unknown(),
+  at: field.time.refine(time => time >= '1000'),
+  epoch: z.int32(),
+});
+
+const pushBody = z.object({ rows: field.listOf(outboxRow, MAX_PUSH_ROWS) });
+
+const count = z
+  .string()
+  .regex(/^\d{1,15}$/)
+  .transform(Number);
+
+const cursor = z.object({
+  since: count.default(0),
+  epoch: count.optional(),
+  role: z.enum(EVERYONE).optional(),
+  day: z.string().max(10).optional(),
+  held: z.string().max(1000).optional(),
+});
+
+export function syncRoutes(deps) {
+  const router = Router();
+
+  router.post('/sync/push', async (req, res) => {
+    const { rows } = validate(pushBody, req.body);
+    res.json({ results: await push(deps, req.user, rows) });
+  });
+
+  // Rows repeat themselves so much that the quickest level is enough.
+  router.get('/sync/pull', compression({ level: 1 }), async (req, res) => {
+    res.json(await pull(deps, req.user, validate(cursor, req.query)));
+  });
+
+  return router;
+}
