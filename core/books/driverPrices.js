@@ -1,4 +1,3 @@
-import { formatNumber } from '../amounts.js';
 import { clientPriceId, priceFor } from '../catalog/prices.js';
 
 /**
@@ -26,8 +25,8 @@ export async function flagDriverPrices({ store, user, flag }, document) {
       const details = {
         client: parties.client.name,
         name: line.name,
-        price: formatNumber(line.unitPrice),
-        officePrice: formatNumber(officePriceOf(line)),
+        price: line.unitPrice,
+        officePrice: officePriceOf(line),
       };
       flag(code, { collection: 'documents', id, details });
     }

@@ -1,4 +1,3 @@
-import { formatQty } from '../amounts.js';
 import { Problem } from '../Problem.js';
 import { priceLine } from './lines.js';
 
@@ -40,7 +39,7 @@ export function priceReturn(returnable, lines) {
     if (line.qty > left.qty) {
       throw new Problem('documents.returnsTooMuch', {
         name: left.name,
-        left: formatQty(left.qty),
+        left: left.qty,
       });
     }
     const priced = priceAgainst(left, line);

@@ -1,11 +1,11 @@
 import { addDays } from '../../days.js';
 
-/** How old a bill is, in days since its date: 0–30, 31–60, 61–90, or over 90. */
+/** How old a bill is, in days since its date. */
 export const AGES = [
-  { name: 'upTo30', maxDays: 30 },
-  { name: 'upTo60', maxDays: 60 },
-  { name: 'upTo90', maxDays: 90 },
-  { name: 'over90', maxDays: Infinity },
+  { name: 'upTo30', from: 0, to: 30 },
+  { name: 'upTo60', from: 31, to: 60 },
+  { name: 'upTo90', from: 61, to: 90 },
+  { name: 'over90', from: 91, to: Number.MAX_SAFE_INTEGER },
 ];
 
 /** A client without terms has no due date, and so is never overdue. */

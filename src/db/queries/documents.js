@@ -11,7 +11,8 @@ export const documentRows = (db, page, params) =>
   db.all(
     `SELECT
        d.id, d.kind, d.status, d.number, d.provisionalNumber, d.date, d.at,
-       d.total, c.name AS clientName, d.lines ->> '$[0].name' AS firstItem,
+       d.supplyTotal, d.vatTotal, d.total, c.name AS clientName,
+       d.lines ->> '$[0].name' AS firstItem,
        json_array_length(d.lines) AS lineCount,
        iif(l.state IN ('open', 'partial'), l.amount - l.paid, 0) AS unpaid
      FROM documents d

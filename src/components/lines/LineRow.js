@@ -1,0 +1,73 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { sizes, space } from '../../theme/tokens.js';
+import {
+  AppText,
+  ErrorText,
+  Icon,
+  Row,
+  Stack,
+  StatusChip,
+  Stepper,
+  Touchable,
+} from '../index.js';
+
+/**
+ * A product with a stepper for its quantity. `tags` are chips, of which empty
+ * ones are skipped. With `onPress` the words open the line for editing.
+ */
+export function LineRow({
+  name,
+  detail,
+  tags = [],
+  qty,
+  max,
+  onChangeQty,
+  onPress,
+  error,
+  children,
+}) {
+  const { t } = useTranslation();
+  const words = (
+    <>
+      <AppText variant="strong">{name}</AppText>
+      <Row wrap gap="xs">
+        {detail ? <AppText variant="secondary">{detail}</AppText> : null}
+        {onPress && <Icon icon={Pencil} tone="active" size={13} />}
+        {tags.filter(Boolean).map(tag => (
+          <StatusChip key={tag.label} {...tag} />
+        ))}
+      </Row>
+    </>
+  );
+  return (
+    <Stack gap="xs">
+      <Row>
+        {onPress ? (
+          <Touchable
+            label={t('documents.line.edit', { name })}
+            onPress={onPress}
+            style={styles.words}
+          >
+            {words}
+          </Touchable>
+        ) : (
+          <Stack style={styles.words}>{words}</Stack>
+        )}
+        <Stepper label={name} value={qty} max={max} onChange={onChangeQty} />
+      </Row>
+      {error ? <ErrorText message={error} /> : null}
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: {
+    flex: 1,
+    gap: space.xxs,
+    minHeight: sizes.control,
+    justifyContent: 'center',
+  },
+});
