@@ -23,6 +23,20 @@ export const codeFields = z.object({
     .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'signIn.codeIncomplete'),
 });
 
+/** The code in what was typed or pasted, which may be a whole line of the mail. */
+export function codeIn(text) {
+  const [whole] = text.match(new RegExp(`\\d{${CODE_LENGTH}}`)) ?? [];
+  return whole ?? text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+}
+
+/** People paste the whole invitation as often as its code. */
+function inviteCodeIn(text) {
+  const [code] = text.toUpperCase().match(/\b[A-Z\d]{4}-[A-Z\d]{4}\b/) ?? [
+    text.toUpperCase(),
+  ];
+  return code.replace(/[\s-]/g, '');
+}
+
 const displayName = field.text(50);
 
 export const newBusinessFields = businessFields
@@ -39,7 +53,7 @@ export const inviteFields = z.object({
 export const joinFields = z.object({
   code: z
     .string('common.required')
-    .overwrite(typed => typed.replace(/[\s-]/g, '').toUpperCase())
+    .overwrite(inviteCodeIn)
     .regex(
       new RegExp(`^[A-Z\\d]{${INVITE_LENGTH}}$`),
       'signIn.inviteIncomplete',

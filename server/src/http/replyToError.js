@@ -9,7 +9,7 @@ function problemOf(error) {
   }
   // Express and its body readers give a request's own faults a 4xx status.
   if (error.status === 413) {
-    return new HttpProblem(413, 'common.tooLarge');
+    return new HttpProblem(413, 'common.requestTooLarge');
   }
   if (error.status >= 400 && error.status < 500) {
     return new HttpProblem(error.status, 'common.invalid');

@@ -1,0 +1,29 @@
+import { codeFields } from '@dalguji/core/team/signIn.js';
+import { validate } from '@dalguji/core/validate.js';
+
+// Until there is a business to open, the token is not the app's session yet.
+const as = ({ token }) => ({ headers: { Authorization: `Bearer ${token}` } });
+
+export async function requestCode(api, { email, language }) {
+  const { data } = await api.post('/auth/code', { email, language });
+  return data;
+}
+
+export async function verifyCode(api, guess) {
+  const { data } = await api.post('/auth/verify', validate(codeFields, guess));
+  return data;
+}
+
+export async function createBusiness(api, session, fields) {
+  const { data } = await api.post('/business', fields, as(session));
+  return data;
+}
+
+export async function joinBusiness(api, session, fields) {
+  const { data } = await api.post('/join', fields, as(session));
+  return data;
+}
+
+export async function deleteAccountOf(api, session) {
+  await api.delete('/account', as(session));
+}

@@ -1,0 +1,95 @@
+import { codeRequestFields } from '@dalguji/core/team/signIn.js';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Languages from 'lucide-react-native/icons/languages';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import { useTranslation } from 'react-i18next';
+import { requestCode } from '../../api/signIn.js';
+import {
+  Button,
+  LinkButton,
+  Notice,
+  TextField,
+} from '../../components/index.js';
+import { useApi } from '../../hooks/useApi.js';
+import { useLanguage } from '../../hooks/useLanguage.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useZodForm } from '../../hooks/useZodForm.js';
+import { EntryPage } from './EntryPage.js';
+import { Refusal } from './Refusal.js';
+import { useAttempt } from './useAttempt.js';
+
+function OtherLanguage() {
+  const { language, setLanguage, options } = useLanguage();
+  const other = options.find(option => option.value !== language);
+  return (
+    <LinkButton
+      icon={Languages}
+      tone="neutral"
+      label={other.label}
+      onPress={() => setLanguage(other.value)}
+    />
+  );
+}
+
+export function SignInScreen({ navigation }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { language } = useLanguage();
+  const { ended, unsent } = useSession();
+  const form = useZodForm(codeRequestFields, { email: ended?.email ?? '' });
+
+  const send = useAttempt(
+    form.handleSubmit(async ({ email }) => {
+      const { resendAfterSeconds } = await requestCode(api, {
+        email,
+        language,
+      });
+      navigation.navigate('SignInCode', { email, resendAfterSeconds });
+    }),
+  );
+
+  const wasDeactivated = ended?.code === 'signIn.deactivated';
+  return (
+    <EntryPage first title={t('signIn.title')} intro={t('signIn.intro')}>
+      {ended && (
+        <Notice
+          icon={LogOut}
+          message={
+            wasDeactivated
+              ? t('signIn.problems.deactivated')
+              : t('signIn.problems.signedOut')
+          }
+        />
+      )}
+      {unsent > 0 && (
+        <Notice
+          tone="active"
+          icon={CloudUpload}
+          message={t('signIn.unsent', { count: unsent })}
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('signIn.email')}
+        placeholder={t('signIn.email')}
+        hideLabel
+        icon={Mail}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={send.run}
+      />
+      <Refusal problem={send.problem} />
+      <Button
+        label={t('signIn.sendCode')}
+        busy={send.busy}
+        onPress={send.run}
+      />
+      <OtherLanguage />
+    </EntryPage>
+  );
+}
