@@ -1,7 +1,6 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ErrorBoundary } from './components/feedback/ErrorBoundary.js';
 import { Toasts } from './components/feedback/Toasts.js';
-import { ConfirmDialog } from './components/sheets/ConfirmDialog.js';
 import { ConfirmProvider } from './components/sheets/ConfirmProvider.js';
 import { DataProvider } from './hooks/DataProvider.js';
 import { DeviceContext } from './hooks/useDevice.js';
@@ -18,10 +17,7 @@ export function AppProviders({ device, children }) {
             <ErrorBoundary onError={error => device.crashes.report(error)}>
               <DataProvider device={device}>
                 <LanguageProvider>
-                  <ConfirmProvider>
-                    <ConfirmDialog />
-                    {children}
-                  </ConfirmProvider>
+                  <ConfirmProvider>{children}</ConfirmProvider>
                 </LanguageProvider>
               </DataProvider>
             </ErrorBoundary>

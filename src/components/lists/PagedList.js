@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens.js';
@@ -43,6 +44,7 @@ function NoRows({ query, filtered, empty }) {
 /**
  * A virtualised list of a paged query's rows, with its loading, failed, empty
  * and nothing-matches states. `flat` parts rows by a line instead of a gap.
+ * It goes back to its top when `topKey`, such as a search's text, changes.
  */
 export function PagedList({
   query,
@@ -53,10 +55,17 @@ export function PagedList({
   empty,
   filtered,
   flat,
+  topKey,
 }) {
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+  }, [topKey]);
+
   return (
     <View style={styles.bleed}>
       <FlashList
+        ref={list}
         data={query.rows}
         keyExtractor={(row, index) => String(keyOf(row, index))}
         renderItem={({ item, index }) => renderRow(item, index)}

@@ -1,29 +1,21 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radius, shadows, space } from '../../theme/tokens.js';
 import { Button } from '../buttons/Button.js';
 import { ButtonRow } from '../buttons/ButtonRow.js';
 import { Stack } from '../layout/Stack.js';
 import { AppText } from '../text/AppText.js';
 import { IconBadge } from '../text/IconBadge.js';
-import { useQuestionOnTop } from './ConfirmProvider.js';
+import { Overlay } from './Overlay.js';
 
-export function ConfirmDialog() {
+export function ConfirmDialog({ question, answer }) {
   const { t } = useTranslation();
-  const { question, answer } = useQuestionOnTop();
-  if (!question) {
-    return null;
-  }
+
   const { title, message, confirmLabel, cancelLabel, danger } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay onBack={() => answer(false)}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
         <Stack
           role="alertdialog"
@@ -60,7 +52,7 @@ export function ConfirmDialog() {
           </ButtonRow>
         </Stack>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

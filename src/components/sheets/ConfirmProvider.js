@@ -2,42 +2,22 @@ import {
   createContext,
   useCallback,
   useContext,
-  useEffect,
-  useId,
-  useMemo,
   useRef,
   useState,
 } from 'react';
-import { Keyboard } from 'react-native';
+import { ConfirmDialog } from './ConfirmDialog.js';
 
 const ConfirmContext = createContext(null);
-const QuestionContext = createContext(null);
 
 /** Returns `confirm({title, message, confirmLabel, cancelLabel, danger})`, a promise of yes or no. */
 export const useConfirm = () => useContext(ConfirmContext);
 
-/**
- * The open question and how to answer it, if the caller is the layer on top.
- * An iPhone shows a modal over another only from inside it, so the uppermost
- * sheet draws the question, or the app's root when no sheet is open.
- */
-export function useQuestionOnTop() {
-  const { question, answer, layers, setLayers } = useContext(QuestionContext);
-  const id = useId();
-  useEffect(() => {
-    setLayers(below => [...below, id]);
-    return () => setLayers(all => all.filter(layer => layer !== id));
-  }, [id, setLayers]);
-  return { question: layers.at(-1) === id ? question : null, answer };
-}
-
 export function ConfirmProvider({ children }) {
   const [question, setQuestion] = useState(null);
-  const [layers, setLayers] = useState([]);
   const resolveOpen = useRef(null);
 
   const confirm = useCallback(asked => {
-    Keyboard.dismiss();
+    // A question that another replaces counts as declined.
     resolveOpen.current?.(false);
     setQuestion(asked);
     return new Promise(resolve => {
@@ -45,19 +25,15 @@ export function ConfirmProvider({ children }) {
     });
   }, []);
 
-  const answer = useCallback(isYes => {
+  function answer(isYes) {
     setQuestion(null);
     resolveOpen.current(isYes);
-  }, []);
-
-  const asking = useMemo(
-    () => ({ question, answer, layers, setLayers }),
-    [question, answer, layers],
-  );
+  }
 
   return (
     <ConfirmContext value={confirm}>
-      <QuestionContext value={asking}>{children}</QuestionContext>
+      {children}
+      {question && <ConfirmDialog question={question} answer={answer} />}
     </ConfirmContext>
   );
 }

@@ -2,7 +2,6 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -19,7 +18,7 @@ import { Toasts } from '../feedback/Toasts.js';
 import { Row } from '../layout/Row.js';
 import { Stack } from '../layout/Stack.js';
 import { AppText } from '../text/AppText.js';
-import { ConfirmDialog } from './ConfirmDialog.js';
+import { Overlay } from './Overlay.js';
 
 function Panel({ title, onClose, footer, scroll = true, tall, children }) {
   const { t } = useTranslation();
@@ -62,14 +61,9 @@ export function Sheet({ visible, ...panel }) {
   if (!visible) {
     return null;
   }
-  // A modal is a window of its own, so it needs its own gestures, questions and toasts.
+  // An overlay is outside the app's root view, so it needs its own gestures and toasts.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={panel.onClose}
-    >
+    <Overlay onBack={panel.onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <Pressable
@@ -80,10 +74,10 @@ export function Sheet({ visible, ...panel }) {
           />
           <Panel {...panel} />
         </KeyboardAvoidingView>
-        <ConfirmDialog />
+
         <Toasts />
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

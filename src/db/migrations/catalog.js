@@ -16,7 +16,9 @@ export const statements = [
   )`,
   'CREATE INDEX productsByCode ON products (code)',
   'CREATE INDEX productsByBarcode ON products (barcode)',
-  'CREATE INDEX productsByName ON products (name, id)',
+  // A search reads nothing but this index.
+  `CREATE INDEX productsByName
+    ON products (name, id, deleted, archived, searchKey)`,
 
   `CREATE TABLE clients (
     id TEXT PRIMARY KEY NOT NULL,
@@ -45,7 +47,8 @@ export const statements = [
     deleted INTEGER NOT NULL DEFAULT 0
   )`,
   'CREATE INDEX clientsByCode ON clients (code)',
-  'CREATE INDEX clientsByName ON clients (name, id)',
+  `CREATE INDEX clientsByName
+    ON clients (name, id, deleted, archived, type, searchKey)`,
 
   `CREATE TABLE clientPrices (
     id TEXT PRIMARY KEY NOT NULL,

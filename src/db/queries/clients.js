@@ -1,0 +1,37 @@
+import { searchPage } from './searchPage.js';
+
+const FILTERS = {
+  all: 'archived = 0',
+  customer: "archived = 0 AND type <> 'supplier'",
+  supplier: "archived = 0 AND type <> 'customer'",
+  archived: 'archived = 1',
+};
+
+/** Clients in the order of `ids`, each with what it owes and is owed. */
+export const clientsByIds = (db, { ids }) =>
+  db.rows(
+    'clients',
+    `SELECT c.*, coalesce(b.receivable, 0) AS receivable, coalesce(b.payable, 0) AS payable
+     FROM json_each(?) wanted
+     CROSS JOIN clients c ON c.id = wanted.value
+     LEFT JOIN balances b ON b.clientId = c.id
+     ORDER BY wanted.key`,
+    [JSON.stringify(ids)],
+  );
+
+export async function findClients(db, { filter = 'all', ...page }) {
+  const ids = await searchPage(db, 'clients', {
+    ...page,
+    where: FILTERS[filter],
+  });
+  return clientsByIds(db, { ids });
+}
+
+export const clientById = (db, { clientId }) =>
+  clientId ? db.store.get('clients', clientId) : null;
+
+/** Who may be a client's usual driver: anyone at work, drivers first. */
+export const possibleDrivers = db =>
+  db.all(
+    `SELECT id, displayName, role FROM users WHERE active = 1 ORDER BY role <> 'driver', displayName`,
+  );
