@@ -14,4 +14,6 @@ export const statements = [
     resolvedBy TEXT
   )`,
   'CREATE INDEX attentionByState ON attention (state, at, id)',
+  `CREATE INDEX attentionDealtWith ON attention (at, id)
+    WHERE state <> 'open'`,
 ];

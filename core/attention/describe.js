@@ -1,0 +1,85 @@
+import { actionsByOp } from '../actions/index.js';
+import { priceLines } from '../books/lines.js';
+
+const NOTHING = {
+  name: null,
+  count: 1,
+  amount: null,
+  payment: null,
+  lines: [],
+};
+
+// The ids in a payload that lead to a name, the most telling first.
+const REFERENCES = {
+  clientId: 'clients',
+  productId: 'products',
+  stopId: 'stops',
+  docId: 'documents',
+  driverId: 'users',
+  listId: 'deliveryLists',
+};
+
+/** The name of whoever or whatever a payload, or a row, is about. */
+async function nameOf(store, record) {
+  const own = record?.name ?? record?.displayName ?? record?.fileName;
+  const key = Object.keys(REFERENCES).find(field => record?.[field]);
+  if (own || !key) {
+    return own ?? null;
+  }
+  return nameOf(store, await store.get(REFERENCES[key], record[key]));
+}
+
+/** The records of an action that handles many at once, or else the one it has. */
+function recordsIn(payload) {
+  const { products, clients, prices, rows, places, orders, lists, invoices } =
+    payload;
+  const many =
+    products ??
+    clients ??
+    prices ??
+    rows ??
+    places ??
+    orders ??
+    lists ??
+    invoices;
+  return many ?? payload.ids?.map(id => ({ id })) ?? [payload];
+}
+
+async function namedLines(store, lines) {
+  const products = await store.getMany(
+    'products',
+    lines.map(line => line.productId),
+  );
+  return lines.map(({ productId, qty, unitPrice = null }) => {
+    const { name = null, unit = '' } = products.get(productId) ?? {};
+    return { name, unit, qty, unitPrice };
+  });
+}
+
+/**
+ * What a person needs to recognise an action: the `name` it is about, the `count`
+ * of records in it, its `amount`, `payment` and `lines`. A refused payload can be
+ * anything at all, and then there is nothing to tell.
+ */
+export async function describeAction(store, { op, payload }) {
+  const action = actionsByOp.get(op);
+  const { data } = action?.payload.safeParse(payload) ?? {};
+  if (!data) {
+    return NOTHING;
+  }
+
+  const records = recordsIn(data);
+  const [first] = records;
+  const stored = first.id ? await store.get(action.collection, first.id) : null;
+  const { lines = [], payment = null, amount } = data.sale ?? data;
+  const isPriced = lines.some(line => 'unitPrice' in line);
+  return {
+    name: (await nameOf(store, first)) ?? (await nameOf(store, stored)),
+    count: records.length,
+    amount: isPriced
+      ? priceLines(lines).total
+      : (amount ?? stored?.total ?? stored?.amount ?? null),
+    payment,
+    lines: await namedLines(store, lines),
+  };
+}

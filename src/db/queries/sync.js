@@ -1,0 +1,45 @@
+import { describeAction } from '@dalguji/core/attention/describe.js';
+import { MAX_LINES } from '@dalguji/core/fields.js';
+
+async function described(db, rows) {
+  const results = [];
+  for (const { payload, ...row } of rows) {
+    const about = await describeAction(db.store, { op: row.op, payload });
+    results.push({ ...row, about });
+  }
+  return results;
+}
+
+/** What this phone has not sent yet, oldest first. */
+export async function unsentActions(db, { limit, offset }) {
+  const rows = await db.all(
+    'SELECT id, op, at, payload FROM outbox ORDER BY seq LIMIT ? OFFSET ?',
+    [limit, offset],
+  );
+  return described(
+    db,
+    rows.map(row => ({ ...row, payload: JSON.parse(row.payload) })),
+  );
+}
+
+/** Needs attention, newest first: what is `open`, or what has been dealt with. */
+export async function attentionEntries(db, { open, limit, offset }) {
+  const rows = await db.rows(
+    'attention',
+    `SELECT attention.*, users.displayName AS userName
+     FROM attention LEFT JOIN users ON users.id = attention.userId
+     WHERE ${open ? "state = 'open'" : "state <> 'open'"}
+     ORDER BY at DESC, attention.id DESC LIMIT ? OFFSET ?`,
+    [limit, offset],
+  );
+  return described(db, rows);
+}
+
+/** The open flags, as many as one action can dismiss. */
+export async function openFlagIds(db) {
+  const rows = await db.all(
+    "SELECT id FROM attention WHERE state = 'open' AND kind = 'flagged' LIMIT ?",
+    [MAX_LINES],
+  );
+  return rows.map(row => row.id);
+}
