@@ -14,6 +14,7 @@ import { createRateLimits } from './http/rateLimits.js';
 import { replyToError } from './http/replyToError.js';
 import { inviteRoutes } from './invites/routes.js';
 import { RATES } from './limits.js';
+import { roadRoutes } from './roads/roadRoutes.js';
 import { syncRoutes } from './sync/routes.js';
 
 function forbidCaching(_req, res, next) {
@@ -41,7 +42,7 @@ export function createApp({ trustProxy = 0, rates = RATES, ...given }) {
   // A business's users. Large bodies are read from nobody else.
   app.use(requireMember);
   app.use(inviteRoutes(deps), fileRoutes(deps), backupRoutes(deps));
-  app.use(jsonBody);
+  app.use(jsonBody, roadRoutes(deps));
   app.use(syncRoutes(deps));
 
   app.use((_req, _res, next) => next(notFound()));

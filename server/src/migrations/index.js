@@ -1,4 +1,5 @@
 import * as accounts from './accounts.js';
+import * as addresses from './addresses.js';
 import * as attention from './attention.js';
 import * as books from './books.js';
 import * as businesses from './businesses.js';
@@ -21,6 +22,7 @@ const migrations = {
   attention,
   accounts,
   files,
+  addresses,
 };
 
 async function down() {

@@ -1,0 +1,2 @@
+export const isLocated = place =>
+  Number.isFinite(place?.lat) && Number.isFinite(place?.lng);

@@ -1,0 +1,90 @@
+import path from 'node:path';
+import { areasNamed } from '../addresses/areas.js';
+import {
+  isRoadName,
+  parseBuildingNumber,
+  roadKey,
+} from '../addresses/parseAddress.js';
+import { AreaMap } from './AreaMap.js';
+import { boxAround } from './box.js';
+import { jsonLinesWriter, readJsonLines } from './jsonLines.js';
+
+// Mappers put a district in addr:city as often as a city, so only suffixes are trusted.
+const AREA_TAGS = [
+  'addr:province',
+  'addr:city',
+  'addr:county',
+  'addr:district',
+];
+const BOUNDARY_LEVELS = ['4', '5', '6', '7'];
+
+function centreOf(points) {
+  const [west, south, east, north] = boxAround(points);
+  return [(west + east) / 2, (south + north) / 2].map(degrees =>
+    Number(degrees.toFixed(6)),
+  );
+}
+
+/** Gathers an extract's numbered buildings and named roads for the address book. */
+export function addressCollector(scratchDir) {
+  const areaMap = new AreaMap();
+  const buildings = jsonLinesWriter(path.join(scratchDir, 'buildings'));
+  const lines = jsonLinesWriter(path.join(scratchDir, 'lines'));
+
+  function addBuilding({ tags, points }) {
+    const areas = areasNamed(...AREA_TAGS.map(tag => tags[tag]));
+    const [lng, lat] = centreOf(points);
+    const road = roadKey(tags['addr:street'] ?? '');
+    const number = parseBuildingNumber(tags['addr:housenumber'] ?? '');
+    areaMap.addTagged(areas, [lng, lat]);
+    if (number && isRoadName(road)) {
+      buildings.write({ road, areas, ...number, lat, lng });
+    }
+  }
+
+  function add(shape) {
+    const { type, tags, points, polygons } = shape;
+    if (tags['addr:housenumber'] || tags['addr:city']) {
+      addBuilding(shape);
+    }
+    if (
+      type === 'way' &&
+      tags.highway &&
+      points.length > 1 &&
+      isRoadName(roadKey(tags.name ?? ''))
+    ) {
+      lines.write({ road: roadKey(tags.name), areas: [], points });
+    }
+    if (
+      tags.boundary === 'administrative' &&
+      BOUNDARY_LEVELS.includes(tags.admin_level)
+    ) {
+      areaMap.addBoundary(areasNamed(tags.name), polygons);
+    }
+  }
+
+  // Boundaries come last in an extract, so areas are filled in afterwards.
+  async function copyWithAreas(draft, file) {
+    const final = jsonLinesWriter(file);
+    let count = 0;
+    draft.flush();
+    for await (const row of readJsonLines(draft.file)) {
+      const areas = areaMap.complete(
+        row.areas,
+        row.points ?? [[row.lng, row.lat]],
+      );
+      final.write({ ...row, areas });
+      count += 1;
+    }
+    final.flush();
+    return count;
+  }
+
+  /** Writes the region's two address files and gives the number of addresses. */
+  async function write(paths) {
+    await copyWithAreas(lines, paths.lines);
+    return copyWithAreas(buildings, paths.buildings);
+  }
+
+  return { add, write };
+}

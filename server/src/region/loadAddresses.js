@@ -1,0 +1,12 @@
+import { OSM } from '../addresses/sources.js';
+import { readJsonLines } from './jsonLines.js';
+import { regionPaths } from './regionPaths.js';
+
+/** Replaces the address book's OpenStreetMap entries with a built region's. */
+export function loadAddresses(addressBook, regionDir) {
+  const paths = regionPaths(regionDir);
+  return addressBook.replace(OSM, {
+    buildings: readJsonLines(paths.buildings),
+    lines: readJsonLines(paths.lines),
+  });
+}
