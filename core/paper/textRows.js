@@ -1,9 +1,10 @@
 import { padLeft, padRight, widthOf, wrap } from './columns.js';
 
-const ROOMY_COLUMNS = 42;
+/** The columns between two figures. */
+export const gapFor = columns => (columns >= 42 ? 2 : 1);
 
 function figuresText({ figures, widths }, columns) {
-  const gap = columns >= ROOMY_COLUMNS ? '  ' : ' ';
+  const gap = ' '.repeat(gapFor(columns));
   return figures.map((figure, i) => padLeft(figure, widths[i])).join(gap);
 }
 

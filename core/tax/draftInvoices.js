@@ -1,17 +1,8 @@
+import { partyOf } from '../books/documents.js';
 import { monthOf, monthRange } from '../days.js';
 import { Problem } from '../Problem.js';
 import { invoiceAmounts } from './invoiceLines.js';
 import { amendmentForReturn } from './invoiceRows.js';
-
-const partyOf = row => ({
-  regNo: row.regNo,
-  name: row.name,
-  representative: row.representative,
-  address: row.address,
-  businessType: row.businessType,
-  businessItem: row.businessItem,
-  email: row.email,
-});
 
 const earliest = days => days.reduce((a, b) => (a < b ? a : b));
 const latest = days => days.reduce((a, b) => (a > b ? a : b));

@@ -1,5 +1,5 @@
-import { Problem } from '../Problem.js';
 import { hometaxColumns } from './hometaxColumns.js';
+import { inBatches } from './inBatches.js';
 import { partsOf } from './invoiceLines.js';
 import { FORM_NAMES } from './wording.js';
 
@@ -17,43 +17,34 @@ const topRows = formName => [
   [],
 ];
 
-// The law does without the buyer's representative, but Hometax does not.
-function assertComplete({ parties: { client } }) {
-  if (!client.representative) {
-    throw new Problem('taxInvoices.noRepresentative', { name: client.name });
-  }
-}
+/** The law does without the buyer's representative, but Hometax does not. */
+export const isReadyForHometax = invoice =>
+  Boolean(invoice.parties.client.representative);
 
-function filesOf(taxType, invoices) {
-  const formName = FORM_NAMES[taxType];
-  const entries = invoices.flatMap(invoice =>
-    partsOf(invoice)
-      .filter(part => part.taxType === taxType)
-      .map(part => ({ invoice, columns: hometaxColumns(invoice, part) })),
+function sheetOf(formName, entries) {
+  const columns = entries.map(({ invoice, part }) =>
+    hometaxColumns(invoice, part),
   );
-  const files = [];
-  for (let at = 0; at < entries.length; at += INVOICES_IN_FILE) {
-    const batch = entries.slice(at, at + INVOICES_IN_FILE);
-    const headings = batch[0].columns.map(([heading]) => heading);
-    const rows = batch.map(({ columns }) => columns.map(([, text]) => text));
-    files.push({
-      name: `홈택스_${formName}_${batch[0].invoice.date}_${files.length + 1}.xlsx`,
-      taxType,
-      count: batch.length,
-      sheet: {
-        name: SHEET_NAME,
-        rows: [...topRows(formName), headings, ...rows],
-      },
-    });
-  }
-  return files;
+  const headings = columns[0].map(([heading]) => heading);
+  const rows = columns.map(row => row.map(([, text]) => text));
+  return { name: SHEET_NAME, rows: [...topRows(formName), headings, ...rows] };
 }
 
 /**
- * The upload files for these invoices, each {name, taxType, count, sheet}.
+ * The upload files for these invoices, each {name, taxType, count, sheet()}.
  * Taxable and exempt goods go in separate files, so a mixed invoice is in two.
  */
 export function hometaxFiles(invoices) {
-  invoices.forEach(assertComplete);
-  return Object.keys(FORM_NAMES).flatMap(taxType => filesOf(taxType, invoices));
+  const entries = invoices.flatMap(invoice =>
+    partsOf(invoice).map(part => ({ invoice, part })),
+  );
+  return Object.entries(FORM_NAMES).flatMap(([taxType, formName]) => {
+    const ofType = entries.filter(({ part }) => part.taxType === taxType);
+    return inBatches(ofType, INVOICES_IN_FILE).map((batch, index) => ({
+      name: `${formName}_${batch[0].invoice.date}_${index + 1}.xlsx`,
+      taxType,
+      count: batch.length,
+      sheet: () => sheetOf(formName, batch),
+    }));
+  });
 }

@@ -19,9 +19,12 @@ export function mergeLines(lines) {
       vat: before.vat + line.vat,
     });
   }
-  return [...merged.values()].filter(
+  const all = [...merged.values()];
+  const standing = all.filter(
     ({ qty, supply, vat }) => qty !== 0 || supply !== 0 || vat !== 0,
   );
+  // Even an invoice for nothing has to name an item.
+  return standing.length > 0 ? standing : all;
 }
 
 export const negateLines = lines =>

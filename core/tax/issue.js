@@ -4,6 +4,7 @@ import { dayOf } from '../days.js';
 import * as field from '../fields.js';
 import { Problem } from '../Problem.js';
 import { OWNER } from '../roles.js';
+import { businessOf } from '../team/business.js';
 import { draftInvoices } from './draftInvoices.js';
 import { claimDocuments, insertInvoices } from './invoiceRows.js';
 
@@ -20,14 +21,10 @@ const awaitsInvoice = document =>
 async function readBooks({ store, at }, documents) {
   const ids = documents.map(document => document.id);
   const clientIds = new Set(documents.map(document => document.clientId));
-  const [business] = await store.find('business');
-  if (!business.regNo) {
-    throw new Problem('taxInvoices.noOwnRegNo');
-  }
   const returns = await store.find('documents', { originalId: ids });
   const entries = await store.getMany('ledger', ids);
   return {
-    business,
+    business: await businessOf(store),
     today: dayOf(at),
     clients: await store.getMany('clients', [...clientIds]),
     returns: returns.filter(

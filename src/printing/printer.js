@@ -1,5 +1,6 @@
 import { Problem } from '@dalguji/core/Problem.js';
 import { createConnection } from './connection.js';
+import { createTurns } from './inTurn.js';
 
 // Time to find the PIN and type it into the system's dialog.
 const PAIR_MS = 45_000;
@@ -11,13 +12,7 @@ const PAIR_MS = 45_000;
  */
 export function createPrinter({ bluetooth, permissions, paired, remember }) {
   let connection = paired && createConnection(bluetooth, paired);
-  let lastJob = Promise.resolve();
-
-  function inTurn(job) {
-    const result = lastJob.then(job);
-    lastJob = result.catch(() => {});
-    return result;
-  }
+  const inTurn = createTurns();
 
   // Android 12 ends an app that touches Bluetooth unpermitted, so this comes first.
   async function assertUsable() {

@@ -28,5 +28,7 @@ export async function up(knex) {
     );
     create index on tax_invoices (business_id, version);
     create index on tax_invoices (business_id, client_id);
+    create index on tax_invoices (business_id, amends_id)
+      where amends_id is not null;
   `);
 }

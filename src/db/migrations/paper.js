@@ -1,11 +1,10 @@
-// Tables that exist only on the phone.
-export const statements = [
-  // Files that wait to go up to the server.
+// Tables that stay on this phone.
+export const paper = [
+  // Files that wait to go to the server.
   `CREATE TABLE uploads (
     id TEXT PRIMARY KEY NOT NULL,
-    path TEXT,
-    name TEXT,
-    type TEXT,
+    name TEXT NOT NULL,
+    type TEXT NOT NULL,
     docId TEXT
   )`,
 

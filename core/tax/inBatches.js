@@ -1,0 +1,5 @@
+/** The items in lists of at most `size`. */
+export const inBatches = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );

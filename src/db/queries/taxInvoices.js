@@ -1,0 +1,142 @@
+import { monthRange } from '@dalguji/core/days.js';
+import { businessOf } from '@dalguji/core/team/business.js';
+import { matching } from './search.js';
+
+const TO_FILE = "i.state = 'issued' AND i.filedAt IS NULL";
+
+async function conditionFor(db, { toFile, terms = '' }) {
+  const clients = await matching(db, 'clients', terms, 'c');
+  const conditions = [
+    toFile && TO_FILE,
+    clients.params.length > 0 &&
+      `i.clientId IN (SELECT c.id FROM clients c WHERE ${clients.sql})`,
+  ];
+  return {
+    sql: conditions.filter(Boolean).join(' AND ') || '1',
+    params: clients.params,
+  };
+}
+
+/** A page of invoices, newest first: all, or only those still `toFile`. */
+export async function taxInvoiceList(db, { limit, offset, ...filter }) {
+  const { sql, params } = await conditionFor(db, filter);
+  return db.all(
+    `SELECT i.id, i.number, i.date, i.state, i.filedAt, i.amendReason,
+       i.supplyTotal + i.vatTotal AS total,
+       i.parties ->> '$.client.name' AS clientName
+     FROM taxInvoices i WHERE ${sql}
+     ORDER BY i.date DESC, i.issuedAt DESC LIMIT ? OFFSET ?`,
+    [...params, limit, offset],
+  );
+}
+
+/** How many invoices are still to be filed, their sums and the oldest one's date. */
+export const invoicesToFile = db =>
+  db.first(
+    `SELECT count(*) AS count, total(supplyTotal) AS supply, total(vatTotal) AS vat,
+       min(date) AS oldest
+     FROM taxInvoices i WHERE ${TO_FILE}`,
+  );
+
+/** Adds what each amends, and a representative that was entered after its issue. */
+async function completed(db, invoices) {
+  const amendedIds = invoices.map(invoice => invoice.amendsId).filter(Boolean);
+  const amended = await db.store.getMany('taxInvoices', amendedIds);
+  const clients = await db.store.getMany(
+    'clients',
+    invoices.map(invoice => invoice.clientId),
+  );
+  return invoices.map(invoice => {
+    const { business, client } = invoice.parties;
+    const representative =
+      client.representative ?? clients.get(invoice.clientId).representative;
+    return {
+      ...invoice,
+      parties: { business, client: { ...client, representative } },
+      amended: amended.get(invoice.amendsId) ?? null,
+    };
+  });
+}
+
+/** The live invoices with these `ids` or, with none, all that a search leaves to file. */
+export async function invoicesForHometax(db, { ids, terms }) {
+  const { sql, params } =
+    ids.length > 0
+      ? {
+          sql: "i.state = 'issued' AND i.id IN (SELECT value FROM json_each(?))",
+          params: [JSON.stringify(ids)],
+        }
+      : await conditionFor(db, { toFile: true, terms });
+  const invoices = await db.rows(
+    'taxInvoices',
+    `SELECT i.* FROM taxInvoices i WHERE ${sql} ORDER BY i.date, i.issuedAt`,
+    params,
+  );
+  return completed(db, invoices);
+}
+
+/** An invoice with its documents and its amendments. */
+export async function taxInvoiceDetail(db, { invoiceId }) {
+  const row = await db.store.get('taxInvoices', invoiceId);
+  if (!row) {
+    return null;
+  }
+  const [invoice] = await completed(db, [row]);
+  const documents = await db.all(
+    `SELECT id, kind, status, date, total, coalesce(number, provisionalNumber) AS number
+     FROM documents WHERE id IN (SELECT value FROM json_each(?)) ORDER BY date, at`,
+    [JSON.stringify(invoice.docIds)],
+  );
+  const amendments = await db.store.find(
+    'taxInvoices',
+    { amendsId: invoiceId },
+    { orderBy: ['issuedAt'] },
+  );
+  return { ...invoice, documents, amendments };
+}
+
+/** A sale with today's details of both parties, which its invoice will carry. */
+export async function saleToInvoice(db, { docId }) {
+  const sale = await db.store.get('documents', docId);
+  if (!sale) {
+    return null;
+  }
+  const returns = await db.store.find('documents', {
+    originalId: docId,
+    status: 'posted',
+  });
+  return {
+    ...sale,
+    returnCount: returns.length,
+    parties: {
+      business: await businessOf(db.store),
+      client: await db.store.get('clients', sale.clientId),
+    },
+  };
+}
+
+/**
+ * The month's uninvoiced sales, and returns of no known sale, by client. `total`
+ * is after the returns of those sales, which follow them onto the invoices.
+ */
+export async function uninvoicedByClient(db, { month }) {
+  const { from, to } = monthRange(month);
+  const clients = await db.all(
+    `SELECT c.id, c.name, c.regNo, due.docIds, due.total
+     FROM (
+       SELECT d.clientId, json_group_array(d.id) AS docIds,
+         sum(d.total + (SELECT total(r.total) FROM documents r
+                        WHERE r.originalId = d.id AND r.status = 'posted')) AS total
+       FROM documents d INDEXED BY documentsByDate
+       WHERE d.kind IN ('sale', 'saleReturn') AND d.date BETWEEN ? AND ?
+         AND d.status = 'posted' AND d.taxInvoiceId IS NULL AND d.originalId IS NULL
+       GROUP BY d.clientId
+     ) due JOIN clients c ON c.id = due.clientId
+     ORDER BY c.regNo IS NULL, c.name`,
+    [from, to],
+  );
+  return clients.map(client => ({
+    ...client,
+    docIds: JSON.parse(client.docIds),
+  }));
+}

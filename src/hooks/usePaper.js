@@ -1,0 +1,61 @@
+import { Problem } from '@dalguji/core/Problem.js';
+import { markPrinted } from '../db/queries/printed.js';
+import { readSubject } from '../printing/subjects.js';
+import { useDb } from './useDb.js';
+import { usePrinter } from './usePrinter.js';
+import { useQuery } from './useQuery.js';
+import { useSharePdf } from './useSharePdf.js';
+import { useUser } from './useUser.js';
+
+// What a client receives is kept on the server; the van's own sheets are not.
+const uploadOf = ({ kind, id }) =>
+  ({ document: { docId: id }, payment: {} })[kind];
+
+/**
+ * The paper side of a 'document', 'payment', 'loadingSheet', 'roundSummary' or
+ * 'listStatements'. A document's `sharePdf` gives its transaction statement and
+ * `shareReceipt` its receipt. A failed print is shown to the user, not thrown.
+ */
+export function usePaper({ kind, id }) {
+  const db = useDb();
+  const subject = { kind, id, userId: useUser().id };
+  const { data } = useQuery(readSubject, subject);
+  const { printSlip, state } = usePrinter();
+  const share = useSharePdf();
+
+  // Read again at each tap, so that a second print is marked as one.
+  async function read() {
+    const found = await db.read(reader => readSubject(reader, subject));
+    if (!found.content) {
+      throw new Problem('common.notFound');
+    }
+    return found;
+  }
+
+  async function shareAs(form) {
+    const { PDFS } = await import('../printing/pdfs.js');
+    const { html, name } = PDFS[form](await read());
+    await share(html, name, uploadOf(subject));
+  }
+
+  const sharePdf = () => shareAs(kind);
+  const shareReceipt = () => shareAs(kind === 'document' ? 'receipt' : kind);
+
+  async function print() {
+    const { slip } = await read();
+    await printSlip({
+      slip,
+      sharePdf: shareReceipt,
+      onPrinted: () => markPrinted(db, id),
+    });
+  }
+
+  return {
+    id,
+    slip: data?.slip,
+    print,
+    sharePdf,
+    shareReceipt,
+    busy: state === 'printing',
+  };
+}

@@ -1,0 +1,73 @@
+import Printer from 'lucide-react-native/icons/printer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Button,
+  IconBadge,
+  ListRow,
+  Loading,
+  Notice,
+  showToast,
+} from '../../components/index.js';
+import { usePrinter } from '../../hooks/usePrinter.js';
+import { problemText } from '../../i18n/problemText.js';
+import { usePrinterSearch } from './usePrinterSearch.js';
+
+/** The printers in reach. Tapping one pairs it. */
+export function PrinterSearch({ onPaired }) {
+  const { t } = useTranslation();
+  const { printer } = usePrinter();
+  const search = usePrinterSearch();
+  const [attempt, setAttempt] = useState({});
+
+  async function pair(candidate) {
+    search.stop();
+    setAttempt({ candidate });
+    try {
+      await printer.pair(candidate);
+      onPaired();
+      showToast(t('printing.search.paired', candidate));
+    } catch (problem) {
+      setAttempt({ problem });
+    }
+  }
+
+  function searchAgain() {
+    setAttempt({});
+    search.restart();
+  }
+
+  if (attempt.candidate) {
+    return <Loading label={t('printing.search.pairing', attempt.candidate)} />;
+  }
+  const problem = attempt.problem ?? search.problem;
+  const foundNone = !search.searching && search.printers.length === 0;
+  return (
+    <>
+      <AppText variant="secondary">{t('printing.search.hint')}</AppText>
+      {problem && <Notice tone="error" message={problemText(problem)} />}
+      {foundNone && !problem && <Notice message={t('printing.search.none')} />}
+      {search.printers.map(candidate => (
+        <ListRow
+          key={candidate.id}
+          leading={<IconBadge icon={Printer} tone="brand" />}
+          title={candidate.name}
+          subtitle={t(`printing.transports.${candidate.transport}`, {
+            tag: candidate.id.slice(-5),
+          })}
+          onPress={() => pair(candidate)}
+        />
+      ))}
+      {search.searching ? (
+        <Loading label={t('printing.search.searching')} />
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('printing.search.again')}
+          onPress={searchAgain}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import { formatNumber } from '@dalguji/core/amounts.js';
+import { addMonths, monthOf } from '@dalguji/core/days.js';
+import { monthToClose } from '@dalguji/core/tax/deadline.js';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Choice,
+  Notice,
+  PagedList,
+  Screen,
+  Select,
+  showToast,
+  Stack,
+  StatStrip,
+} from '../../components/index.js';
+import { useSheet } from '../../hooks/useSheet.js';
+import { useToday } from '../../hooks/useToday.js';
+import { formatMonth, formatWonShort } from '../../i18n/format.js';
+import { BuyerDetailsSheet } from './BuyerDetailsSheet.js';
+import { MonthEndRow } from './MonthEndRow.js';
+import { useMonthEnd } from './useMonthEnd.js';
+
+const MONTHS_OFFERED = 12;
+
+const recentMonths = today =>
+  Array.from({ length: MONTHS_OFFERED }, (_, back) => {
+    const month = addMonths(monthOf(today), -back);
+    return { value: month, label: formatMonth(month) };
+  });
+
+export function TaxMonthEndScreen({ navigation }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [month, setMonth] = useState(monthToClose(today));
+  const [per, setPer] = useState('client');
+  const plan = useMonthEnd({ month, monthly: per === 'client' });
+  const buyerSheet = useSheet();
+  const count = plan.invoiceCount;
+
+  async function issue() {
+    await plan.issue();
+    navigation.popTo('TaxInvoices');
+    showToast(t('taxInvoices.monthEnd.done', { count }));
+  }
+
+  const header = (
+    <Stack gap="md">
+      <Select
+        hideLabel
+        icon={CalendarCheck}
+        label={t('taxInvoices.monthEnd.month')}
+        options={recentMonths(today)}
+        value={month}
+        onChange={setMonth}
+      />
+      <Choice
+        hideLabel
+        label={t('taxInvoices.monthEnd.per')}
+        options={[
+          { value: 'client', label: t('taxInvoices.monthEnd.perClient') },
+          { value: 'sale', label: t('taxInvoices.monthEnd.perSale') },
+        ]}
+        value={per}
+        onChange={setPer}
+      />
+      <StatStrip
+        stats={[
+          {
+            label: t('taxInvoices.monthEnd.clients'),
+            value: formatNumber(plan.clientCount),
+          },
+          {
+            label: t('taxInvoices.monthEnd.sales'),
+            value: formatNumber(plan.saleCount),
+          },
+          { label: t('common.total'), value: formatWonShort(plan.total) },
+        ]}
+      />
+      {plan.withoutRegNo > 0 && (
+        <Notice
+          message={t('taxInvoices.monthEnd.withoutRegNo', {
+            count: plan.withoutRegNo,
+          })}
+        />
+      )}
+    </Stack>
+  );
+
+  return (
+    <Screen
+      title={t('taxInvoices.monthEnd.title')}
+      scroll={false}
+      footer={
+        <Button
+          label={t('taxInvoices.monthEnd.issue', { count })}
+          disabled={count === 0}
+          onPress={issue}
+        />
+      }
+    >
+      <PagedList
+        query={plan.query}
+        header={header}
+        renderRow={client => (
+          <MonthEndRow
+            client={client}
+            chosen={plan.isChosen(client)}
+            onToggle={() => plan.toggle(client.id)}
+            onEnterRegNo={() => buyerSheet.open(client)}
+          />
+        )}
+        empty={{
+          icon: CalendarCheck,
+          title: t('taxInvoices.monthEnd.emptyTitle'),
+          message: t('taxInvoices.monthEnd.emptyMessage'),
+        }}
+      />
+      <BuyerDetailsSheet sheet={buyerSheet} />
+    </Screen>
+  );
+}
