@@ -1,4 +1,5 @@
 import { metersBetween } from '@dalguji/core/routing/metersBetween.js';
+import { encodeShape } from '@dalguji/core/routing/shape.js';
 import { straightLeg } from '@dalguji/core/routing/straightLines.js';
 import polyline from '@mapbox/polyline';
 import pLimit from 'p-limit';
@@ -113,7 +114,7 @@ export function valhallaNetwork({ Actor }, { graphDir, graphBytes }) {
     const legs = await mapInTurns(points.slice(1), (to, index) =>
       driveLeg(points[index], to),
     );
-    return { legs, shape: polyline.encode(legs.flatMap(({ line }) => line)) };
+    return { legs, shape: encodeShape(legs.map(({ line }) => line)) };
   }
 
   return { covers, matrix, drive };
