@@ -21,7 +21,7 @@ export function PrintProblemSheet({ problem, job, onRetry, onClose }) {
 
   function pair() {
     onClose();
-    navigationRef.navigate('PrinterSettings', { search: true });
+    navigationRef.navigate('PrinterSettings');
   }
 
   async function share() {

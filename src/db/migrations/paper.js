@@ -1,5 +1,5 @@
 // Tables that stay on this phone.
-export const paper = [
+export const statements = [
   // Files that wait to go to the server.
   `CREATE TABLE uploads (
     id TEXT PRIMARY KEY NOT NULL,

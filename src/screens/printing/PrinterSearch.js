@@ -28,8 +28,8 @@ export function PrinterSearch({ onPaired }) {
       await printer.pair(candidate);
       onPaired();
       showToast(t('printing.search.paired', candidate));
-    } catch (problem) {
-      setAttempt({ problem });
+    } catch (error) {
+      setAttempt({ problem: error });
     }
   }
 
