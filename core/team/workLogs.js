@@ -31,6 +31,26 @@ export function minutesWorked({ startTime, endTime }) {
   );
 }
 
+/** Each person's `{userId, displayName, days, minutes}`, the longest hours first. */
+export function hoursByPerson(entries) {
+  const people = new Map();
+  for (const entry of entries) {
+    const { userId, displayName } = entry;
+    const person = people.get(userId) ?? {
+      userId,
+      displayName,
+      dates: new Set(),
+      minutes: 0,
+    };
+    person.dates.add(entry.date);
+    person.minutes += minutesWorked(entry);
+    people.set(userId, person);
+  }
+  return [...people.values()]
+    .map(({ dates, ...person }) => ({ ...person, days: dates.size }))
+    .sort((a, b) => b.minutes - a.minutes);
+}
+
 function assertWroteIt({ user }, entry) {
   if (entry && entry.userId !== user.id) {
     throw new Problem('common.notAllowed');

@@ -6,7 +6,7 @@ import { validate } from '@dalguji/core/validate.js';
 import { MAX_MANUAL_BACKUPS } from '../limits.js';
 import { exportBusiness } from './exportBusiness.js';
 import { readBackupFile } from './readFile.js';
-import { assertMayRestore, replaceRecords } from './restore.js';
+import { assertMayRestore, blameBackupFor, replaceRecords } from './restore.js';
 import {
   beginBackup,
   fillBackup,
@@ -90,5 +90,7 @@ export function restoreBackup({ store, clock }, user, backupId, typed) {
     return undo;
   }
 
-  return inTurn(() => store.writeBusiness(businessId, restore));
+  return inTurn(() => store.writeBusiness(businessId, restore)).catch(error => {
+    throw blameBackupFor(error);
+  });
 }

@@ -1,9 +1,15 @@
 import { Problem } from '@dalguji/core/Problem.js';
 import { collections } from '@dalguji/core/schema/index.js';
-import { StoreUnavailable } from '../store/StoreUnavailable.js';
 import { rowsOf } from './format.js';
 
 const FROM_SIGNING_UP = ['business', 'users'];
+
+// A repeated id, or PostgreSQL's class for a bad value, a broken rule or an
+// outsize key. A missing client or product shows only when the restore commits.
+const REFUSED_ROW = /^(sync\.alreadyRecorded|(22|23|54)\w{3})$/;
+
+export const blameBackupFor = error =>
+  REFUSED_ROW.test(error.code) ? new Problem('backup.damaged') : error;
 
 async function isEmpty(store) {
   for (const collection of Object.keys(collections)) {
@@ -63,11 +69,6 @@ export async function replaceRecords(business, header, pages) {
   await business.startEpoch();
   await business.raiseCounters(header.counters);
   for await (const page of pages) {
-    await insertPage(business, page).catch(error => {
-      // Unless the store is down, it has refused a row: a repeat or a broken rule.
-      throw error instanceof StoreUnavailable
-        ? error
-        : new Problem('backup.damaged');
-    });
+    await insertPage(business, page);
   }
 }

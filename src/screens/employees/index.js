@@ -1,1 +1,6 @@
-export const screens = [];
+import { OWNER } from '@dalguji/core/roles.js';
+import { EmployeesScreen } from './EmployeesScreen.js';
+
+export const screens = [
+  { name: 'Employees', component: EmployeesScreen, roles: OWNER },
+];

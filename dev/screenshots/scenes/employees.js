@@ -1,0 +1,22 @@
+const screen = 'Employees';
+
+export const scenes = [
+  { name: 'list-empty', screen, business: 'empty' },
+  { name: 'invite', screen, act: phone => phone.tap('Invite an employee') },
+  {
+    name: 'invite-code',
+    screen,
+    async act(phone) {
+      await phone.tap('Invite an employee');
+      await phone.fill(/Who is it for/, '오태식');
+      await phone.tap('Make invite code');
+      await phone.see('Withdraw');
+    },
+  },
+  { name: 'list', screen },
+  {
+    name: 'one',
+    screen,
+    act: (phone, world) => phone.tap(world.users.driver.displayName),
+  },
+];

@@ -1,0 +1,59 @@
+import { Problem } from '@dalguji/core/Problem.js';
+import { useTranslation } from 'react-i18next';
+import {
+  deleteBackup,
+  listBackups,
+  makeBackup,
+  restoreBackup,
+} from '../../api/backups.js';
+import { showToast, useConfirm } from '../../components/index.js';
+import { useApi } from '../../hooks/useApi.js';
+import { useServerList } from '../../hooks/useServerList.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+
+export function useBackups() {
+  const { t } = useTranslation();
+  const api = useApi();
+  const confirm = useConfirm();
+  const list = useServerList(listBackups);
+  const { syncNow } = useSyncStatus();
+
+  // The server makes each backup, so it must first have all that this phone holds.
+  async function sendEverything() {
+    if (!(await syncNow())) {
+      throw new Problem('common.offline');
+    }
+  }
+
+  async function make() {
+    await sendEverything();
+    await makeBackup(api);
+    await list.reload();
+    showToast(t('backup.made'));
+  }
+
+  async function restore(backup, confirmation) {
+    await sendEverything();
+    await restoreBackup(api, backup, confirmation).catch(problem => {
+      const wasCutOff =
+        problem.code === 'common.offline' || problem.status === 504;
+      throw wasCutOff ? new Problem('backup.noReply') : problem;
+    });
+    showToast(t('backup.restore.done'));
+    await syncNow();
+  }
+
+  async function remove(backup) {
+    const isSure = await confirm({
+      title: t('backup.deleteQuestion'),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (isSure) {
+      await deleteBackup(api, backup);
+      await list.reload();
+    }
+  }
+
+  return { list, make, restore, remove };
+}

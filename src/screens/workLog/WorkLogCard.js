@@ -1,0 +1,33 @@
+import { minutesWorked } from '@dalguji/core/team/workLogs.js';
+import Truck from 'lucide-react-native/icons/truck';
+import { useTranslation } from 'react-i18next';
+import { AppText, Icon, ListRow, Row } from '../../components/index.js';
+import { formatDay, joinParts } from '../../i18n/format.js';
+import { formatMinutes, formatRound, formatShift } from './words.js';
+
+/** One entry. `named` says whose it is, and `whole` shows all of its text. */
+export function WorkLogCard({ entry, named, whole, onPress }) {
+  const { t } = useTranslation();
+  const day = formatDay(entry.date);
+  return (
+    <ListRow
+      title={named ? entry.displayName : day}
+      subtitle={joinParts(named && day, formatShift(entry))}
+      chip={
+        !entry.endTime && { label: t('workLog.unfinished'), tone: 'active' }
+      }
+      value={entry.endTime && formatMinutes(minutesWorked(entry))}
+      onPress={onPress}
+    >
+      {entry.text ? (
+        <AppText numberOfLines={whole ? undefined : 2}>{entry.text}</AppText>
+      ) : null}
+      {entry.stopCount > 0 && (
+        <Row>
+          <Icon icon={Truck} size={16} />
+          <AppText variant="secondary">{formatRound(entry)}</AppText>
+        </Row>
+      )}
+    </ListRow>
+  );
+}
