@@ -3,6 +3,7 @@ export { Button } from './buttons/Button.js';
 export { ButtonRow } from './buttons/ButtonRow.js';
 export { IconButton } from './buttons/IconButton.js';
 export { LinkButton } from './buttons/LinkButton.js';
+export { TileGrid } from './buttons/TileGrid.js';
 export { Touchable } from './buttons/Touchable.js';
 export { ClientPicker } from './catalog/ClientPicker.js';
 export { ClientField, ClientSelect } from './catalog/ClientSelect.js';
@@ -39,6 +40,7 @@ export {
 } from './inputs/fields.js';
 export { Input } from './inputs/Input.js';
 export { Labelled } from './inputs/Labelled.js';
+export { MonthStepper } from './inputs/MonthStepper.js';
 export { NumberInput, AmountInput, QtyInput } from './inputs/numberInputs.js';
 export { PickerButton } from './inputs/PickerButton.js';
 export { Select } from './inputs/Select.js';

@@ -62,6 +62,7 @@ export const fonts = {
 export const typeScale = {
   caption: { size: 12, line: 16, weight: 'regular', color: colors.secondary },
   chip: { size: 12, line: 16, weight: 'bold', color: colors.text },
+  tile: { size: 12, line: 16, weight: 'semiBold', color: colors.text },
   secondary: { size: 13, line: 18, weight: 'regular', color: colors.secondary },
   label: { size: 13, line: 18, weight: 'semiBold', color: colors.text },
   body: { size: 15, line: 21, weight: 'regular', color: colors.text },

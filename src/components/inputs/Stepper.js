@@ -8,7 +8,8 @@ import { colors, radius, sizes } from '../../theme/tokens.js';
 import { IconButton } from '../buttons/IconButton.js';
 import { Row } from '../layout/Row.js';
 import { BareInput } from './BareInput.js';
-import { useQtyText } from './useQtyText.js';
+import { QUANTITY } from './typedNumbers.js';
+import { useNumberText } from './useNumberText.js';
 
 const DIGIT_WIDTH = 11;
 
@@ -17,7 +18,11 @@ export function Stepper({ label, value, onChange, min = 0, max = MAX_QTY }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const accept = qty => Math.min(Math.max(qty ?? 0, min), max);
-  const { text, type, finish } = useQtyText({ value, onChange, accept });
+  const { text, type, finish } = useNumberText(QUANTITY, {
+    value,
+    onChange,
+    accept,
+  });
   const width = Math.max(sizes.touch, text.length * DIGIT_WIDTH * fontScale);
 
   return (

@@ -1,21 +1,31 @@
-import { formatNumber } from '@dalguji/core/amounts.js';
 import { useTranslation } from 'react-i18next';
 import { Input } from './Input.js';
-import { readWholeNumber } from './typedNumbers.js';
-import { useQtyText } from './useQtyText.js';
+import { QUANTITY, WHOLE_NUMBER } from './typedNumbers.js';
+import { useNumberText } from './useNumberText.js';
 
-/** A whole number, or null, that gets its separators as it is typed. */
-export function NumberInput({ value, onChange, ...input }) {
+function FigureInput({ kind, value, onChange, onBlur, ...input }) {
+  const { text, type, finish } = useNumberText(kind, { value, onChange });
+
+  function leave() {
+    finish();
+    onBlur?.();
+  }
+
   return (
     <Input
       figures
-      inputMode="numeric"
       selectTextOnFocus
-      value={formatNumber(value ?? '')}
-      onChange={text => onChange(readWholeNumber(text))}
+      value={text}
+      onChange={type}
+      onBlur={leave}
       {...input}
     />
   );
+}
+
+/** A whole number, or null, that gets its separators as it is typed. */
+export function NumberInput(input) {
+  return <FigureInput kind={WHOLE_NUMBER} inputMode="numeric" {...input} />;
 }
 
 export function AmountInput(input) {
@@ -24,20 +34,6 @@ export function AmountInput(input) {
 }
 
 /** A quantity in thousandths, or null, typed in units such as 1.5. */
-export function QtyInput({ value, onChange, onBlur, ...input }) {
-  const { text, type, finish } = useQtyText({ value, onChange });
-  return (
-    <Input
-      figures
-      inputMode="decimal"
-      selectTextOnFocus
-      value={text}
-      onChange={type}
-      onBlur={() => {
-        finish();
-        onBlur?.();
-      }}
-      {...input}
-    />
-  );
+export function QtyInput(input) {
+  return <FigureInput kind={QUANTITY} inputMode="decimal" {...input} />;
 }

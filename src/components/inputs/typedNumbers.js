@@ -1,4 +1,6 @@
-import { ONE } from '@dalguji/core/amounts.js';
+// Each kind of number that can be typed: `tidy` is what may stand in its box,
+// `read` the value of that text (null if blank), and `write` the text of a value.
+import { formatNumber, fromQty, toQty } from '@dalguji/core/amounts.js';
 
 // Few enough digits to stay exact; the field's own rule says what is too large.
 const MAX_DIGITS = 15;
@@ -6,23 +8,26 @@ const MAX_QTY_DIGITS = 9;
 
 const digitsOf = text => text.replace(/\D/g, '');
 
-/** The whole number in typed or pasted text such as '₩1,200.00', or null. */
-export function readWholeNumber(text) {
-  const digits = digitsOf(text.split('.')[0]).slice(0, MAX_DIGITS);
-  return digits === '' ? null : Number(digits);
-}
+// A minus is kept so that the field's rule can refuse it: -5,000 must not pass as 5,000.
+const signOf = text => (/^\D*[-−]/.test(text) ? '-' : '');
 
-/** What may stand in a quantity's box: digits, one point and three decimals. */
-export function tidyQtyText(text) {
-  const [whole, fraction] = text.split('.').map(digitsOf);
-  const units = whole.slice(0, MAX_QTY_DIGITS);
-  return fraction === undefined ? units : `${units}.${fraction.slice(0, 3)}`;
-}
+const numberIn = text =>
+  /\d/.test(text) ? Number(text.replaceAll(',', '')) || 0 : null;
 
-/** The thousandths in typed text such as '1.5', or null. */
-export function readQty(text) {
-  const [whole, fraction = ''] = tidyQtyText(text).split('.');
-  return whole + fraction === ''
-    ? null
-    : Number(whole) * ONE + Number(fraction.padEnd(3, '0'));
-}
+export const WHOLE_NUMBER = {
+  tidy: text =>
+    signOf(text) +
+    formatNumber(digitsOf(text.split('.')[0]).slice(0, MAX_DIGITS)),
+  read: numberIn,
+  write: formatNumber,
+};
+
+export const QUANTITY = {
+  tidy(text) {
+    const [whole, fraction] = text.split('.').map(digitsOf);
+    const units = signOf(text) + whole.slice(0, MAX_QTY_DIGITS);
+    return fraction === undefined ? units : `${units}.${fraction.slice(0, 3)}`;
+  },
+  read: text => (numberIn(text) === null ? null : toQty(numberIn(text))),
+  write: qty => String(fromQty(qty)),
+};

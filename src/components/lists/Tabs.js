@@ -3,6 +3,7 @@ import { colors, sizes, space } from '../../theme/tokens.js';
 import { Touchable } from '../buttons/Touchable.js';
 import { Stack } from '../layout/Stack.js';
 import { AppText } from '../text/AppText.js';
+import { StatusChip } from '../text/StatusChip.js';
 import { TabPages } from './TabPages.js';
 
 function TabBar({ tabs, value, onChange }) {
@@ -30,6 +31,7 @@ function TabBar({ tabs, value, onChange }) {
             >
               {tab.label}
             </AppText>
+            {tab.count > 0 && <StatusChip tone="accent" label={tab.count} />}
           </Touchable>
         ))}
       </ScrollView>
@@ -58,6 +60,8 @@ const styles = StyleSheet.create({
   },
   tabs: { gap: space.lg },
   tab: {
+    flexDirection: 'row',
+    gap: space.xs,
     minWidth: sizes.touch,
     minHeight: sizes.touch,
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import { requireRow } from '@dalguji/core/actions/rows.js';
 import { searchPage } from './searchPage.js';
 
 const FILTERS = {
@@ -11,7 +12,8 @@ const FILTERS = {
 export const clientsByIds = (db, { ids }) =>
   db.rows(
     'clients',
-    `SELECT c.*, coalesce(b.receivable, 0) AS receivable, coalesce(b.payable, 0) AS payable
+    `SELECT c.*, coalesce(b.receivable, 0) AS receivable, coalesce(b.payable, 0) AS payable,
+       coalesce(b.receivable, 0) - c.creditLimit AS overLimit
      FROM json_each(?) wanted
      CROSS JOIN clients c ON c.id = wanted.value
      LEFT JOIN balances b ON b.clientId = c.id
@@ -30,8 +32,6 @@ export async function findClients(db, { filter = 'all', ...page }) {
 export const clientById = (db, { clientId }) =>
   clientId ? db.store.get('clients', clientId) : null;
 
-/** Who may be a client's usual driver: anyone at work, drivers first. */
-export const possibleDrivers = db =>
-  db.all(
-    `SELECT id, displayName, role FROM users WHERE active = 1 ORDER BY role <> 'driver', displayName`,
-  );
+/** What a client's form starts from: the client, or nothing for a new one. */
+export const clientToEdit = (db, { clientId }) =>
+  clientId ? requireRow(db.store, 'clients', clientId) : {};

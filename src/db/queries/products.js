@@ -44,20 +44,19 @@ export async function findProducts(
 }
 
 /**
- * The id of the product in use that a scan names exactly, or null. An iPhone
+ * The product that a scan names exactly, or null. An iPhone
  * reads a 12-digit UPC with a zero in front, and Android without.
  */
-export async function scannedProductId(db, { code }) {
+export function scannedProduct(db, { code }) {
   const twin = /^0\d{12}$/.test(code)
     ? code.slice(1)
     : code.replace(/^\d{12}$/, '0$&');
-  const product = await db.first(
-    `SELECT id FROM products
-     WHERE (barcode IN (?, ?) OR code = ?) AND deleted = 0 AND archived = 0
-     ORDER BY barcode IN (?, ?) DESC LIMIT 1`,
+  return db.first(
+    `SELECT id, archived FROM products
+     WHERE (barcode IN (?, ?) OR code = ?) AND deleted = 0
+     ORDER BY archived, barcode IN (?, ?) DESC LIMIT 1`,
     [code, twin, code, code, twin],
   );
-  return product?.id ?? null;
 }
 
 /** A short number that no product has as its code, for people who keep no codes. */

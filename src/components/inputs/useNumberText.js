@@ -1,0 +1,27 @@
+import { useState } from 'react';
+
+/**
+ * The text of a box that holds a number of one `kind` from typedNumbers.js. What
+ * was typed, such as '1.' on the way to '1.5', stays until the box is left or the
+ * value changes from outside. `accept` may hold what was read within bounds.
+ */
+export function useNumberText(
+  kind,
+  { value = null, onChange, accept = number => number },
+) {
+  const [typed, setTyped] = useState(null);
+  const ownText = value === null ? '' : kind.write(value);
+
+  function type(raw) {
+    const text = kind.tidy(raw);
+    const number = accept(kind.read(text));
+    setTyped({ text, number });
+    onChange(number);
+  }
+
+  return {
+    text: typed?.number === value ? typed.text : ownText,
+    type,
+    finish: () => setTyped(null),
+  };
+}

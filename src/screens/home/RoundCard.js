@@ -1,0 +1,94 @@
+import { isPending } from '@dalguji/core/deliveries/stops.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { TruckPicture } from '../../assets/illustrations.js';
+import {
+  AppText,
+  Button,
+  Card,
+  ListRow,
+  NumberBadge,
+  ProgressBar,
+  Row,
+  Stack,
+} from '../../components/index.js';
+import {
+  formatDistance,
+  formatDuration,
+  formatTime,
+  joinParts,
+} from '../../i18n/format.js';
+
+const SCREEN_BY_STATE = {
+  planned: 'LoadingSheet',
+  inProgress: 'Round',
+  closed: 'CloseRound',
+};
+
+/** The one button that a round needs next, whatever state it is in. */
+export function RoundButton({ round, today, large }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const isForLater = round.state === 'planned' && round.date > today;
+  return (
+    <Button
+      large={large}
+      label={t(`home.round.open.${isForLater ? 'later' : round.state}`)}
+      onPress={() =>
+        navigate(SCREEN_BY_STATE[round.state], { listId: round.id })
+      }
+    />
+  );
+}
+
+export function RoundCard({ round, today, children }) {
+  const { t } = useTranslation();
+  const next = round.stops.find(isPending);
+  const headline =
+    round.state === 'planned'
+      ? t('home.round.stops', { count: round.stopCount })
+      : t('home.doneOf', { done: round.doneCount, total: round.stopCount });
+
+  return (
+    <Card gap="md">
+      <Row>
+        <Stack gap="xxs" grow>
+          <AppText variant="strong" tone="brand" role="heading">
+            {round.date === today
+              ? t('home.round.today')
+              : t('home.round.ofDay', { date: round.date })}
+          </AppText>
+          <AppText variant="display">{headline}</AppText>
+          <AppText variant="secondary">
+            {joinParts(
+              round.seconds && formatDuration(round.seconds),
+              round.meters && formatDistance(round.meters),
+              round.failedCount &&
+                t('home.round.failed', { failed: round.failedCount }),
+            )}
+          </AppText>
+        </Stack>
+        <TruckPicture width={76} />
+      </Row>
+      <ProgressBar
+        label={headline}
+        total={round.stopCount}
+        segments={[
+          { value: round.doneCount, tone: 'done' },
+          { value: round.failedCount, tone: 'error' },
+        ]}
+      />
+      {next && (
+        <ListRow
+          flat
+          leading={<NumberBadge number={next.number} tone="accent" />}
+          title={next.name}
+          chip={{ label: t('common.next'), tone: 'accent' }}
+          subtitle={next.address}
+          value={next.eta && formatTime(next.eta)}
+        />
+      )}
+      {children}
+    </Card>
+  );
+}
