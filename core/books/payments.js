@@ -29,7 +29,7 @@ export const paymentFields = spotPaymentFields.extend({
   note: field.optional(field.text(500)),
 });
 
-function entryKindOf({ amount, reversesId }) {
+export function paymentKindOf({ amount, reversesId }) {
   if (reversesId) {
     return 'reversal';
   }
@@ -43,7 +43,7 @@ export async function enterPayment({ store, user, at }, account, fields) {
   await store.insert('payments', [
     { ...fields, previousBalance, at, userId: user.id },
   ]);
-  const kind = entryKindOf(fields);
+  const kind = paymentKindOf(fields);
   account.add({ id, kind, clientId, direction, date, at, amount: -amount });
 }
 

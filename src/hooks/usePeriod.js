@@ -4,11 +4,15 @@ import { useToday } from './useToday.js';
 
 /**
  * The days that a screen covers, and the props of its PeriodPicker. It starts as
- * {name} or {name: 'custom', from, to}. A named period moves on at midnight.
+ * {name} or {from, to}. A named period moves on at midnight.
  */
 export function usePeriod(initial) {
   const today = useToday();
-  const [chosen, onChange] = useState(initial);
+  const isToday = initial.from === today && initial.to === today;
+  const [chosen, onChange] = useState({
+    name: isToday ? 'today' : 'custom',
+    ...initial,
+  });
   const value = { ...chosen, ...PERIODS[chosen.name]?.(today) };
   return {
     days: { from: value.from, to: value.to },

@@ -63,7 +63,8 @@ export async function accountList(db, args) {
 }
 
 /** Payments, refunds and reversals, newest first. */
-export async function paymentList(db, { direction, terms, limit, offset }) {
+export async function paymentList(db, args) {
+  const { direction, from, to, terms, limit, offset } = args;
   const match = await matching(db, 'clients', terms);
   const ofClients = terms?.text
     ? `p.clientId IN (SELECT id FROM clients WHERE ${match.sql})`
@@ -73,8 +74,8 @@ export async function paymentList(db, { direction, terms, limit, offset }) {
        p.*, c.name AS clientName,
        EXISTS (SELECT 1 FROM payments WHERE id = p.id || ':reversal') AS reversed
      FROM payments p CROSS JOIN clients c ON c.id = p.clientId
-     WHERE p.direction = ? AND ${ofClients}
+     WHERE p.direction = ? AND p.date BETWEEN ? AND ? AND ${ofClients}
      ORDER BY p.date DESC, p.at DESC LIMIT ? OFFSET ?`,
-    [direction, ...match.params, limit, offset],
+    [direction, from, to, ...match.params, limit, offset],
   );
 }

@@ -1,3 +1,4 @@
+import { requireRow } from '@dalguji/core/actions/rows.js';
 import { sumOf } from '@dalguji/core/amounts.js';
 import { returnableLines } from '@dalguji/core/books/returnLines.js';
 
@@ -58,10 +59,7 @@ async function costOf(db, docId) {
 }
 
 export async function documentDetail(db, { docId }) {
-  const document = await db.store.get('documents', docId);
-  if (!document) {
-    return null;
-  }
+  const document = await requireRow(db.store, 'documents', docId);
   return {
     document,
     entry: await db.store.get('ledger', docId),

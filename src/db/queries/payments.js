@@ -1,3 +1,4 @@
+import { requireRow } from '@dalguji/core/actions/rows.js';
 import { UNSETTLED } from '@dalguji/core/books/ledger/settle.js';
 import { reversalIdOf } from '@dalguji/core/books/payments.js';
 
@@ -25,13 +26,12 @@ const billsPaidBy = (db, paymentId) =>
   );
 
 export async function paymentDetail(db, { paymentId }) {
-  const payment = await db.store.get('payments', paymentId);
-  if (!payment) {
-    return null;
-  }
+  const payment = await requireRow(db.store, 'payments', paymentId);
   const entry = await db.store.get('ledger', paymentId);
   return {
     payment,
+    client: await db.store.get('clients', payment.clientId),
+    author: await db.store.get('users', payment.userId),
     bills: await billsPaidBy(db, paymentId),
     advance: entry ? Math.max(0, entry.paid - entry.amount) : 0,
     reversal: await db.store.get('payments', reversalIdOf(paymentId)),

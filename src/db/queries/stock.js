@@ -1,13 +1,12 @@
-export async function productStock(db, { productId }) {
-  const [product = null] = await db.rows(
-    'products',
-    `SELECT p.*, s.onHand, s.value, s.low
-     FROM products p JOIN stockLevels s ON s.productId = p.id
-     WHERE p.id = ?`,
+import { requireRow } from '@dalguji/core/actions/rows.js';
+
+export const productStock = async (db, { productId }) => ({
+  ...(await requireRow(db.store, 'products', productId)),
+  ...(await db.first(
+    'SELECT onHand, value, low FROM stockLevels WHERE productId = ?',
     [productId],
-  );
-  return product;
-}
+  )),
+});
 
 const OPEN_LOTS = 'SELECT id FROM lots WHERE productId = ? AND qtyLeft <> 0';
 

@@ -1,0 +1,37 @@
+async function largestDebtor(phone) {
+  const { clientId } = await phone.first(
+    'SELECT clientId FROM balances ORDER BY receivable DESC',
+  );
+  return { clientId, direction: 'receivable' };
+}
+
+const enterAmount = phone => phone.fill('Received', '500000');
+
+export const scenes = [
+  { name: 'collections', screen: 'Collections' },
+  { name: 'collections-empty', screen: 'Collections', business: 'empty' },
+  {
+    name: 'collections-received',
+    screen: 'Collections',
+    params: { tab: 'payments' },
+  },
+  { name: 'payables', screen: 'Payables' },
+  {
+    name: 'payment-form',
+    screen: 'PaymentForm',
+    params: largestDebtor,
+    act: enterAmount,
+  },
+  {
+    name: 'payment',
+    screen: 'PaymentForm',
+    shows: 'Payment',
+    params: largestDebtor,
+    async act(phone) {
+      await enterAmount(phone);
+      await phone.tap('Save payment');
+      await phone.see('Payment saved');
+    },
+  },
+  { name: 'statement', screen: 'Statement', params: largestDebtor },
+];

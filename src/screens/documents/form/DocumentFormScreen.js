@@ -1,0 +1,111 @@
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ButtonRow,
+  Notice,
+  Screen,
+} from '../../../components/index.js';
+import { TotalsCard } from '../../../components/lines/TotalsCard.js';
+import { useQuery } from '../../../hooks/useQuery.js';
+import { AccountSelect } from '../../money/AccountSelect.js';
+import { EntryLines } from './EntryLines.js';
+import { EntryPayment } from './EntryPayment.js';
+import { priceSourceOf } from './formLines.js';
+import { documentStart, useDocumentForm } from './useDocumentForm.js';
+import { UsualProducts } from './UsualProducts.js';
+
+const SOURCE_TONES = {
+  product: 'neutral',
+  selling: 'active',
+  final: 'active',
+  changed: 'brand',
+  kept: 'done',
+};
+
+function DocumentForm({ kind, draftId, start }) {
+  const { t } = useTranslation();
+  const { entry, totals, warnings, save, saveDraft, discardDraft } =
+    useDocumentForm({ kind, draftId, start });
+  const { account, balance, values } = entry;
+
+  function saleTagsOf(line) {
+    const source = priceSourceOf(line);
+    const qty = warnings.shortOn(line);
+    return [
+      { label: t(`documents.sources.${source}`), tone: SOURCE_TONES[source] },
+      qty > 0 && { label: t('documents.line.short', { qty }), tone: 'warning' },
+    ];
+  }
+
+  return (
+    <Screen
+      title={t(`documents.${kind}.new`)}
+      action={
+        draftId && {
+          icon: Trash,
+          label: t('documents.form.discardDraft'),
+          onPress: discardDraft,
+        }
+      }
+      footerNote={entry.errors.any && t('documents.form.checkFields')}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('documents.form.saveDraft')}
+            onPress={saveDraft}
+          />
+          <Button label={t(`documents.${kind}.save`)} onPress={save} />
+        </ButtonRow>
+      }
+    >
+      <AccountSelect
+        {...account}
+        error={entry.errors.client}
+        onChange={entry.setClient}
+      />
+      {warnings.overLimit > 0 && (
+        <Notice
+          tone="error"
+          icon={TriangleAlert}
+          title={t('documents.form.overLimit', { amount: warnings.overLimit })}
+          message={t('documents.form.overLimitHint', {
+            limit: warnings.creditLimit,
+          })}
+        />
+      )}
+      <EntryLines
+        entry={entry}
+        tagsOf={kind === 'sale' ? saleTagsOf : undefined}
+      />
+      <UsualProducts entry={entry} />
+      {values.lines.some(warnings.shortOn) && (
+        <Notice message={t('documents.form.shortStock')} />
+      )}
+      <TotalsCard totals={totals} previousBalance={balance} />
+      <EntryPayment
+        entry={entry}
+        total={totals.total}
+        everything={(balance ?? 0) + totals.total}
+        amountLabel={t(`money.${account.direction}.paid`)}
+      />
+    </Screen>
+  );
+}
+
+export function DocumentFormScreen({ route }) {
+  const { t } = useTranslation();
+  const { kind, clientId, draftId, copyOf } = route.params;
+  const { data, error } = useQuery(documentStart, {
+    sourceId: draftId ?? copyOf,
+    clientId,
+    kind,
+  });
+  return data ? (
+    <DocumentForm kind={kind} draftId={draftId} start={data} />
+  ) : (
+    <Screen title={t(`documents.${kind}.new`)} loading error={error} />
+  );
+}

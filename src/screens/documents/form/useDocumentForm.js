@@ -1,0 +1,99 @@
+import { overLimitBy } from '@dalguji/core/books/ledger/aging.js';
+import { priceLines } from '@dalguji/core/books/lines.js';
+import { useTranslation } from 'react-i18next';
+import { showToast, useConfirm } from '../../../components/index.js';
+import { newId } from '../../../db/newId.js';
+import { stockOnHand } from '../../../db/queries/figures.js';
+import { productsByIds } from '../../../db/queries/products.js';
+import { usePerform } from '../../../hooks/usePerform.js';
+import { useQuery } from '../../../hooks/useQuery.js';
+import { lineOf, priceKindOf, priceSourceOf, shortOf } from './formLines.js';
+import { amountPaid, documentRules } from './formRules.js';
+import { useEntry } from './useEntry.js';
+
+/** A form's first values: those of a draft or of a voided document, or just a client. */
+export async function documentStart(db, { sourceId, kind, clientId = null }) {
+  const source = sourceId && (await db.store.get('documents', sourceId));
+  if (!source) {
+    return { clientId };
+  }
+  const products = await productsByIds(db, {
+    ids: source.lines.map(line => line.productId),
+    clientId: source.clientId,
+    priceKind: priceKindOf(kind),
+  });
+  const lines = source.lines.map(({ qty, unitPrice }, index) => ({
+    ...lineOf(products[index]),
+    qty,
+    unitPrice,
+  }));
+  return {
+    clientId: source.clientId,
+    date: source.date,
+    note: source.note,
+    lines,
+  };
+}
+
+const saleLimits = async (db, { clientId, productIds }) => ({
+  client: await db.store.get('clients', clientId),
+  onHand: await stockOnHand(db, { productIds }),
+});
+
+/** What a sale is warned about. Neither warning stops it. */
+function useSaleWarnings({ kind, values, balance = 0 }, total) {
+  const { clientId, lines } = values;
+  const productIds = lines.map(line => line.productId);
+  const { data } = useQuery(saleLimits, { clientId, productIds });
+  const { client, onHand } = (kind === 'sale' && data) || {};
+  const paid = values.method === 'credit' ? 0 : amountPaid(values, total);
+  return {
+    creditLimit: client?.creditLimit,
+    overLimit: client ? overLimitBy(balance + total - paid, client) : 0,
+    shortOn: line => shortOf(lines, line.productId, onHand),
+  };
+}
+
+export function useDocumentForm({ kind, draftId, start }) {
+  const { t } = useTranslation();
+  const perform = usePerform();
+  const confirm = useConfirm();
+  const entry = useEntry({ kind, rules: documentRules, start });
+  const { form, values, post, leave } = entry;
+  const totals = priceLines(values.lines);
+  const warnings = useSaleWarnings(entry, totals.total);
+
+  function save(fields) {
+    if (kind === 'purchase') {
+      return post('postPurchase', { ...fields, draftId });
+    }
+    const kept = values.lines.filter(line => priceSourceOf(line) === 'kept');
+    const keepPrices = kept.map(line => line.productId);
+    return post('postSale', { ...fields, draftId, keepPrices });
+  }
+
+  async function saveDraft(fields) {
+    await perform('saveDraft', { ...fields, kind, id: draftId ?? newId() });
+    showToast(t('documents.form.draftSaved'));
+    leave();
+  }
+
+  async function discardDraft() {
+    const title = t('documents.form.discardTitle');
+    if (
+      await confirm({ title, confirmLabel: t('common.delete'), danger: true })
+    ) {
+      await perform('discardDraft', { id: draftId });
+      leave();
+    }
+  }
+
+  return {
+    entry,
+    totals,
+    warnings,
+    save: form.handleSubmit(save),
+    saveDraft: form.handleSubmit(saveDraft),
+    discardDraft,
+  };
+}

@@ -1,0 +1,58 @@
+import { balanceOf } from '@dalguji/core/books/ledger/settle.js';
+import { paymentFields } from '@dalguji/core/books/payments.js';
+import { useNavigation } from '@react-navigation/native';
+import { newId } from '../../db/newId.js';
+import { unsettledEntries } from '../../db/queries/payments.js';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
+import { usePerform } from '../../hooks/usePerform.js';
+import { useQuery } from '../../hooks/useQuery.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useZodForm } from '../../hooks/useZodForm.js';
+import { pastDay } from './pastDay.js';
+
+const rules = paymentFields
+  .pick({ clientId: true, amount: true, method: true, note: true })
+  .extend({ date: pastDay });
+
+export function usePaymentForm({ direction, listId, clientId = null }) {
+  const navigation = useNavigation();
+  const perform = usePerform();
+  const form = useZodForm(rules, {
+    clientId,
+    amount: null,
+    // The office is mostly paid by transfer. At the door nothing is assumed.
+    method: listId ? null : 'transfer',
+    date: useToday(),
+    note: '',
+  });
+  const values = form.watch();
+  const leave = useLeaveGuard(values.amount !== null || values.note !== '');
+  const entries =
+    useQuery(unsettledEntries, { clientId: values.clientId, direction }).data ??
+    [];
+  const previousBalance = balanceOf(entries);
+  const amount = Math.max(0, values.amount ?? 0);
+
+  async function save(fields) {
+    const id = newId();
+    await perform('recordPayment', {
+      ...fields,
+      id,
+      direction,
+      listId,
+      previousBalance,
+    });
+    leave(() => navigation.replace('Payment', { paymentId: id, saved: true }));
+  }
+
+  return {
+    form,
+    values,
+    entries,
+    amount,
+    previousBalance,
+    newBalance: previousBalance - amount,
+    set: (name, value) => form.setValue(name, value, { shouldValidate: true }),
+    save: form.handleSubmit(save),
+  };
+}
