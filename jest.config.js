@@ -1,7 +1,7 @@
 const screenTests = '<rootDir>/src/(screens|components|navigation|hooks)/';
 
 // These ship only as ES modules, which Jest cannot load untransformed.
-const esmPackages = ['@exodus/bytes'];
+const esmPackages = ['@exodus/bytes', 'geojson-vt', 'osm-pbf-parser-node'];
 
 const nativePackages = [
   '(jest-)?react-native[^/]*',
@@ -44,12 +44,17 @@ export default {
     {
       displayName: 'screens',
       preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      transform: { '\\.mjs$': 'babel-jest' },
+      setupFilesAfterEnv: ['<rootDir>/test/setup/screens.js'],
       testMatch: [`${screenTests}**/*.test.js`],
       transformIgnorePatterns: allBut([...esmPackages, ...nativePackages]),
     },
     {
       ...onNode,
       displayName: 'flows',
+      globalSetup: '<rootDir>/test/setup/buildPreview.js',
+      setupFilesAfterEnv: ['<rootDir>/test/setup/flows.js'],
       testMatch: ['<rootDir>/test/flows/**/*.test.js'],
     },
   ],

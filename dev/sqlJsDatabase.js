@@ -1,14 +1,5 @@
 import initSqlJs from 'sql.js';
-
-/** Keeps database files for as long as the process lives. */
-function createMemoryDisk() {
-  const files = new Map();
-  return {
-    read: async name => files.get(name),
-    write: async (name, bytes) => files.set(name, bytes),
-    remove: async name => files.delete(name),
-  };
-}
+import { createMemoryDisk } from './standIns/memoryDisk.js';
 
 function rowsOf(sqlite, sql, params) {
   const statement = sqlite.prepare(sql, params);

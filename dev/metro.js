@@ -1,0 +1,82 @@
+import { execFile, spawn } from 'node:child_process';
+import { mkdir, readFile } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify, stripVTControlCharacters } from 'node:util';
+import { inCache, inProject, ROOT } from './paths.js';
+
+const CLI = inProject('node_modules/react-native/cli.js');
+const CONFIG = ['--config', inProject('dev/metro.config.cjs')];
+const PREVIEW_ENTRY = 'dev/preview/main';
+const BUILT_PREVIEW = inCache('preview.js');
+
+/** Runs a command of React Native's CLI and gives what it printed. */
+export async function reactNative(...args) {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [CLI, ...args],
+    { cwd: ROOT, maxBuffer: Infinity },
+  );
+  return stdout;
+}
+
+const isAnswering = url =>
+  fetch(`${url}/status`).then(
+    response => response.ok,
+    () => false,
+  );
+
+/** Starts Metro until this process ends. It forwards /api to `previewUrl`. */
+export async function startMetro({ port, previewUrl }) {
+  const metro = spawn(
+    process.execPath,
+    [CLI, 'start', ...CONFIG, '--port', port, '--no-interactive'],
+    {
+      cwd: ROOT,
+      env: { ...process.env, PREVIEW_URL: previewUrl },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+  process.on('exit', () => metro.kill());
+
+  const url = `http://localhost:${port}`;
+  while (!(await isAnswering(url))) {
+    if (metro.exitCode !== null) {
+      throw new Error('Metro did not start.');
+    }
+    await sleep(200);
+  }
+}
+
+/** The preview's bundle from a running Metro. Throws Metro's own build error. */
+export async function fetchPreview(metroUrl) {
+  const response = await fetch(
+    `${metroUrl}/${PREVIEW_ENTRY}.bundle?platform=web`,
+    { headers: { 'Accept-Encoding': 'identity' } },
+  );
+  if (!response.ok) {
+    const { message } = await response.json();
+    throw new Error(stripVTControlCharacters(message));
+  }
+  return Buffer.from(await response.arrayBuffer());
+}
+
+/** Builds the preview once for tests, unless METRO_URL names a running Metro. */
+export async function preparePreview() {
+  if (process.env.METRO_URL) {
+    await fetchPreview(process.env.METRO_URL);
+    return;
+  }
+  await mkdir(inCache(), { recursive: true });
+  await reactNative(
+    'bundle',
+    ...CONFIG,
+    ...['--platform', 'web'],
+    ...['--entry-file', `${PREVIEW_ENTRY}.js`],
+    ...['--bundle-output', BUILT_PREVIEW],
+  );
+}
+
+export const readPreparedPreview = () =>
+  process.env.METRO_URL
+    ? fetchPreview(process.env.METRO_URL)
+    : readFile(BUILT_PREVIEW);

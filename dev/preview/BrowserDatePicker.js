@@ -1,0 +1,19 @@
+import { DatePicker } from '../standIns/views/DatePicker.js';
+
+function BrowserField({ testID, mode, value, onChangeText, onSubmitEditing }) {
+  return (
+    <input
+      className="picker"
+      data-testid={testID}
+      type={mode}
+      value={value}
+      onChange={event => onChangeText(event.target.value)}
+      onKeyDown={event => event.key === 'Enter' && onSubmitEditing()}
+    />
+  );
+}
+
+/** The stand-in dialog with the browser's own calendar and clock in it. */
+export function BrowserDatePicker(props) {
+  return <DatePicker {...props} Field={BrowserField} />;
+}

@@ -1,0 +1,48 @@
+<!doctype html>
+<html lang="ko">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Dalguji</title>
+    <link rel="icon" href="/icon.png" />
+    <link rel="stylesheet" href="/fonts.css" />
+    <style>
+      html,
+      body,
+      #app {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #app {
+        display: flex;
+        flex-direction: column;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      iframe {
+        flex: 1;
+        min-height: 0;
+        border: 0;
+      }
+      .picker {
+        padding: 12px;
+        font: 20px sans-serif;
+      }
+      .building {
+        margin: auto;
+        font: 15px Mulish-Regular;
+        color: #595a5c;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="app"><p class="building">Metro is building the app…</p></div>
+    <script defer src="/app.js"></script>
+  </body>
+</html>

@@ -1,0 +1,1 @@
+export { preparePreview as default } from '../../dev/metro.js';
