@@ -1,6 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ErrorBoundary } from './components/feedback/ErrorBoundary.js';
 import { Toasts } from './components/feedback/Toasts.js';
+import { PaperProvider } from './components/paper/PaperProvider.js';
 import { ConfirmProvider } from './components/sheets/ConfirmProvider.js';
 import { DataProvider } from './hooks/DataProvider.js';
 import { DeviceContext } from './hooks/useDevice.js';
@@ -17,7 +18,9 @@ export function AppProviders({ device, children }) {
             <ErrorBoundary onError={error => device.crashes.report(error)}>
               <DataProvider device={device}>
                 <LanguageProvider>
-                  <ConfirmProvider>{children}</ConfirmProvider>
+                  <ConfirmProvider>
+                    <PaperProvider>{children}</PaperProvider>
+                  </ConfirmProvider>
                 </LanguageProvider>
               </DataProvider>
             </ErrorBoundary>

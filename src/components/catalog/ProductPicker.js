@@ -5,7 +5,7 @@ import {
   findProducts,
   freeProductCode,
   productsByIds,
-  scannedProduct,
+  scannedProductId,
 } from '../../db/queries/products.js';
 import { useDb } from '../../hooks/useDb.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
@@ -100,9 +100,9 @@ function ProductChoices({
   }
 
   async function scan(code) {
-    const product = await scannedProduct(db, { code });
-    if (product && !product.archived) {
-      await pickById(product);
+    const id = await scannedProductId(db, { code });
+    if (id) {
+      await pickById({ id });
     } else {
       setUnknownBarcode(code);
       search.bar.onChange(code);

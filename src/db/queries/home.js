@@ -111,7 +111,7 @@ export const driverHome = async (db, { userId, today }) => ({
        coalesce(sum(amount) FILTER (WHERE method = 'cash'), 0) AS cash,
        coalesce(sum(amount) FILTER (WHERE method <> 'cash'), 0) AS other
      FROM payments WHERE date = ? AND userId = ? AND direction = 'receivable'
-       AND NOT EXISTS (
+       AND reversesId IS NULL AND NOT EXISTS (
          SELECT 1 FROM payments reversal WHERE reversal.id = payments.id || ':reversal'
        )`,
     [today, userId],

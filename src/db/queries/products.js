@@ -59,6 +59,12 @@ export function scannedProduct(db, { code }) {
   );
 }
 
+/** The id of the product that a scan puts on a line: never an archived one. */
+export async function scannedProductId(db, { code }) {
+  const product = await scannedProduct(db, { code });
+  return product && !product.archived ? product.id : null;
+}
+
 /** A short number that no product has as its code, for people who keep no codes. */
 export async function freeProductCode(db) {
   const { highest } = await db.first(

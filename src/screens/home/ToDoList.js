@@ -8,7 +8,6 @@ import {
   SectionTitle,
   Stack,
 } from '../../components/index.js';
-import { LateClientCard } from '../calendar/LateClientCard.js';
 
 export function ToDoList({ toDos: { tasks, late, count } }) {
   const { t } = useTranslation();
@@ -48,9 +47,7 @@ export function ToDoList({ toDos: { tasks, late, count } }) {
               />
             }
           />
-          {late.map(client => (
-            <LateClientCard key={client.id} client={client} />
-          ))}
+          {late.map(client => null)}
         </Stack>
       )}
     </Stack>

@@ -4,19 +4,12 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Package from 'lucide-react-native/icons/package';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
-import { lateClients } from '../../db/queries/calendar.js';
-import { useQuery } from '../../hooks/useQuery.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
-
-const LATE_CLIENTS_SHOWN = 3;
 
 /** What is waiting for the office, most urgent first, and the clients whose usual order has not come. */
 export function useToDos({ figures, waiting }, today) {
   const { attention } = useSyncStatus();
-  const { data: late = [] } = useQuery(lateClients, {
-    today,
-    limit: LATE_CLIENTS_SHOWN,
-  });
+  const late = [];
 
   const tasks = [
     {
