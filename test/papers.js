@@ -1,6 +1,7 @@
 import { toQty } from '@dalguji/core/amounts.js';
 import { priceLines } from '@dalguji/core/books/lines.js';
 import { describeDocument } from '@dalguji/core/paper/describe.js';
+import { html } from '@dalguji/core/paper/html.js';
 
 export const SELLER = {
   name: '한빛식자재',
@@ -43,3 +44,26 @@ export function aPaper({
   };
   return describeDocument(document, seller, { reprint });
 }
+
+export const BUYER = {
+  name: '달빛분식',
+  regNo: '9998100015',
+  representative: '문달빛',
+};
+
+export const anInvoice = ({ lines = [aLine()], client, ...fields } = {}) => ({
+  state: 'issued',
+  date: '2027-01-08',
+  supplyDate: '2027-01-08',
+  parties: { business: SELLER, client: { ...BUYER, ...client } },
+  ...priceLines(lines),
+  ...fields,
+});
+
+/** What can be read on each A4 page, without its markup. */
+export const wordsOnPages = pages =>
+  pages.map(page =>
+    String(html`${page}`)
+      .replace(/(<[^>]*>|\s)+/g, ' ')
+      .trim(),
+  );

@@ -70,7 +70,7 @@ export function readEscPos(bytes) {
       text = [];
     } else if (byte >= 0x20) {
       text.push(byte);
-    } else if (at < bytes.length) {
+    } else if (byte !== 0 && at < bytes.length) {
       const name = `${PREFIXES[byte] ?? byte} ${String.fromCharCode(...printer.next(1))}`;
       if (!COMMANDS[name]) {
         throw new Error(`Unknown printer command ${name}`);

@@ -1,4 +1,6 @@
 import { Problem } from '@dalguji/core/Problem.js';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../components/feedback/toast.js';
 import { markPrinted } from '../db/queries/printed.js';
 import { readSubject } from '../printing/subjects.js';
 import { useDb } from './useDb.js';
@@ -17,6 +19,7 @@ const uploadOf = ({ kind, id }) =>
  * `shareReceipt` its receipt. A failed print is shown to the user, not thrown.
  */
 export function usePaper({ kind, id }) {
+  const { t } = useTranslation();
   const db = useDb();
   const subject = { kind, id, userId: useUser().id };
   const { data } = useQuery(readSubject, subject);
@@ -41,13 +44,14 @@ export function usePaper({ kind, id }) {
   const sharePdf = () => shareAs(kind);
   const shareReceipt = () => shareAs(kind === 'document' ? 'receipt' : kind);
 
+  async function onPrinted() {
+    await markPrinted(db, id);
+    showToast(t('printing.sent'));
+  }
+
   async function print() {
     const { slip } = await read();
-    await printSlip({
-      slip,
-      sharePdf: shareReceipt,
-      onPrinted: () => markPrinted(db, id),
-    });
+    await printSlip({ slip, sharePdf: shareReceipt, onPrinted });
   }
 
   return {

@@ -12,6 +12,10 @@ const BUSY_ANSWER_MS = 15_000;
 // A printer serves one phone at a time, so an unused link is given up.
 const IDLE_MS = 60_000;
 
+// A printer cut off inside an image takes the next job for the rest of it. These
+// zeros, which are otherwise ignored, complete the largest band of one.
+const FILLER = new Uint8Array(24 * 72);
+
 const FAULTS = {
   coverOpen: 'printing.coverOpen',
   outOfPaper: 'printing.outOfPaper',
@@ -34,6 +38,7 @@ const withTimeouts = link => ({
 export function createConnection(bluetooth, printer) {
   let link = null;
   let idleTimer;
+  let wasCutShort = false;
 
   async function disconnect() {
     clearTimeout(idleTimer);
@@ -96,10 +101,12 @@ export function createConnection(bluetooth, printer) {
     assertNoFault(before);
     const answers = before !== 'silent';
 
-    const after = await writeInChunks(bytes)
+    const job = wasCutShort ? Uint8Array.from([...FILLER, ...bytes]) : bytes;
+    const after = await writeInChunks(job)
       .then(() => readStatus(link, answers ? BUSY_ANSWER_MS : QUICK_ANSWER_MS))
       .catch(() => 'lost');
-    if (after === 'lost' || (answers && after === 'silent')) {
+    wasCutShort = after === 'lost' || (answers && after === 'silent');
+    if (wasCutShort) {
       await close();
       throw new Problem('printing.linkLost');
     }

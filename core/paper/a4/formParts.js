@@ -72,10 +72,17 @@ export function partiesOverflow({ supplier, buyer }) {
   );
 }
 
-/** 184,600 as '일금 십팔만사천육백원정'. */
+// Speech drops the 일 before 십, 백 and 천. Forms keep it, so that no digit can be added.
+const DIGIT_AND_UNIT = /([일이삼사오육칠팔구]?)([십백천])/g;
+
+/** 184,600 as '일금 일십팔만사천육백원정'. */
 export function amountInWords(won) {
   const sign = won < 0 ? '마이너스 ' : '';
-  return `일금 ${sign}${numberToHangul(Math.abs(won))}원정`;
+  const words = numberToHangul(Math.abs(won)).replace(
+    DIGIT_AND_UNIT,
+    (_, digit, unit) => (digit || '일') + unit,
+  );
+  return `일금 ${sign}${words}원정`;
 }
 
 export const totalInWords = (label, won) =>

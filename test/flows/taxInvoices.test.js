@@ -1,0 +1,60 @@
+import { monthToClose } from '@dalguji/core/tax/deadline.js';
+import { dayOf } from '@dalguji/core/days.js';
+import { read } from 'xlsx';
+import { aWorldWithSale } from '../aWorldWithSale.js';
+import { BUYER } from '../papers.js';
+
+test('acceptance 10: a buyer with no registration number blocks the invoice, and is asked for one', async () => {
+  const { phone } = await aWorldWithSale();
+
+  await phone.tap('Issue tax invoice');
+
+  await phone.see("The buyer's registration number is needed");
+  await phone.seeNo(/^Issue$/);
+  expect(await phone.query('SELECT id FROM taxInvoices')).toEqual([]);
+});
+
+test('a number with a wrong check digit is not kept', async () => {
+  const { phone } = await aWorldWithSale();
+  await phone.tap('Issue tax invoice');
+
+  await phone.fill('Registration number', '123-45-67890');
+  await phone.tap('Save and continue');
+
+  await phone.see(await phone.t('common.problems.badRegNo'));
+  expect(await phone.query('SELECT regNo FROM clients')).toEqual([
+    { regNo: null },
+  ]);
+});
+
+test('with the number entered on the spot, one tap issues a numbered invoice', async () => {
+  const { phone } = await aWorldWithSale();
+  await phone.tap('Issue tax invoice');
+  await phone.fill('Registration number', '116-82-00276');
+  await phone.tap('Save and continue');
+
+  await phone.tap(/^Issue$/);
+  await phone.see('To file');
+  await phone.sync();
+
+  expect(await phone.query('SELECT number, vatTotal FROM taxInvoices')).toEqual(
+    [{ number: expect.stringMatching(/-001$/), vatTotal: 300 }],
+  );
+});
+
+test("month end leads to Hometax's sheet and leaves nothing to file", async () => {
+  const date = `${monthToClose(dayOf(Date.now()))}-01`;
+  const { phone } = await aWorldWithSale({ client: BUYER, sale: { date } });
+  await phone.navigate('TaxInvoices');
+
+  await phone.tap('Month end');
+  await phone.tap('Issue 1 invoice');
+  await phone.tap('Hometax sheets');
+  await phone.tap(/1 tax invoice/);
+  await phone.tap('Mark 1 as filed');
+  await phone.tap('Yes, filed');
+
+  await phone.see('Nothing to file');
+  const [{ bytes }] = await phone.shared();
+  expect(read(bytes).Sheets['엑셀업로드양식'].T7.v).toBe('3000');
+});
