@@ -1,19 +1,22 @@
-import { fileURLToPath } from 'node:url';
 import { createLogger } from '../../server/src/logger.js';
+import { loadAddresses } from '../../server/src/region/loadAddresses.js';
 import { openRoads } from '../../server/src/roads/openRoads.js';
+import { inCache } from '../paths.js';
+import { sourceHash } from '../sourceHash.js';
 import { createMemoryAddressBook } from './memoryAddressBook.js';
-import { prepareTown } from './prepareTown.js';
+import { ensureRegion } from './prepareTown.js';
 
-/** Tests keep their town apart from the developer's region, which may be a real one. */
-export const TEST_REGION_DIR = fileURLToPath(
-  new URL('../../node_modules/.cache/dalguji-town', import.meta.url),
-);
+const MADE_FROM = ['dev/town', 'server/src/region'];
 
-/** The server's `roads` for the made-up town, with no database. */
+/**
+ * The server's `roads` for the made-up town, with no database. This town is kept
+ * apart from the developer's region, which may be a real one.
+ */
 export async function openTownRoads({ logger = createLogger('silent') } = {}) {
-  const regionDir = TEST_REGION_DIR;
+  const regionDir = inCache('town', sourceHash(MADE_FROM));
   const addressBook = createMemoryAddressBook();
-  await prepareTown({ regionDir, addressBook });
+  await ensureRegion(regionDir);
+  await loadAddresses(addressBook, regionDir);
   return {
     ...(await openRoads({ regionDir, addressBook, logger })),
     regionDir,

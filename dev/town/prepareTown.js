@@ -19,11 +19,8 @@ async function buildTown(regionDir, onProgress) {
   await rm(file);
 }
 
-/**
- * Builds the made-up town in `regionDir` unless a region is there already, and
- * puts that region's addresses in `addressBook`, if one is given.
- */
-export async function prepareTown({ regionDir, addressBook, onProgress } = {}) {
+/** Builds the made-up town in `regionDir` unless a region is there already. */
+export async function ensureRegion(regionDir, onProgress) {
   const paths = regionPaths(regionDir);
   await mkdir(paths.root, { recursive: true });
   const release = await lock(paths.summary, {
@@ -32,13 +29,19 @@ export async function prepareTown({ regionDir, addressBook, onProgress } = {}) {
     retries: PATIENTLY,
   });
   try {
-    await (existsSync(paths.summary)
-      ? writeMapPage(paths.map)
-      : buildTown(paths.root, onProgress));
+    if (!existsSync(paths.summary)) {
+      await buildTown(paths.root, onProgress);
+    }
   } finally {
     await release();
   }
+}
+
+/** Gives development a region with the current map page, and its addresses. */
+export async function prepareTown({ regionDir, addressBook, onProgress } = {}) {
+  await ensureRegion(regionDir, onProgress);
+  await writeMapPage(regionPaths(regionDir).map);
   if (addressBook) {
-    await loadAddresses(addressBook, paths.root);
+    await loadAddresses(addressBook, regionDir);
   }
 }

@@ -1,17 +1,5 @@
 const BATCH_ROWS = 5000;
 
-const BUILDING_COLUMNS = [
-  'source',
-  'road',
-  'areas',
-  'underground',
-  'main',
-  'sub',
-  'lat',
-  'lng',
-];
-const LINE_COLUMNS = ['source', 'road', 'areas', 'points'];
-
 async function insertAll(trx, table, source, rows) {
   const insert = batch =>
     trx.raw(
@@ -28,18 +16,14 @@ async function insertAll(trx, table, source, rows) {
 }
 
 /**
- * Known buildings {road, areas, underground, main, sub, lat, lng} and centre lines
- * {road, areas, points}. They belong to the region, not to any business.
+ * Known buildings {road, areas, underground, main, sub, lat, lng, surveyed} and centre
+ * lines {road, areas, points}. They belong to the region, not to any business.
  */
 export const createPostgresAddressBook = knex => ({
-  async lookUp(roads) {
-    const select = (table, columns) =>
-      knex(table).select(columns).whereIn('road', roads);
-    return {
-      buildings: await select('addresses', BUILDING_COLUMNS),
-      lines: await select('road_lines', LINE_COLUMNS),
-    };
-  },
+  lookUp: async roads => ({
+    buildings: await knex('addresses').whereIn('road', roads),
+    lines: await knex('road_lines').whereIn('road', roads),
+  }),
 
   /** Swaps what one source gave for `buildings` and `lines`, all or nothing. */
   replace: (source, { buildings, lines = [] }) =>

@@ -43,6 +43,7 @@ function entryOf(cells) {
     sub: Number(cell('sub')),
     lat,
     lng,
+    surveyed: true,
   };
   // Some entrances have no coordinates, or zeros.
   return {

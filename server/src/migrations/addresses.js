@@ -8,7 +8,8 @@ export const up = knex =>
       main integer not null,
       sub integer not null,
       lat double precision not null,
-      lng double precision not null
+      lng double precision not null,
+      surveyed boolean -- an official entrance or a drawn building, not a shop's point
     );
     create index on addresses (road);
 

@@ -31,14 +31,21 @@ export function addressCollector(scratchDir) {
   const buildings = jsonLinesWriter(path.join(scratchDir, 'buildings'));
   const lines = jsonLinesWriter(path.join(scratchDir, 'lines'));
 
-  function addBuilding({ tags, points }) {
+  function addBuilding({ type, tags, points }) {
     const areas = areasNamed(...AREA_TAGS.map(tag => tags[tag]));
     const [lng, lat] = centreOf(points);
     const road = roadKey(tags['addr:street'] ?? '');
     const number = parseBuildingNumber(tags['addr:housenumber'] ?? '');
     areaMap.addTagged(areas, [lng, lat]);
     if (number && isRoadName(road)) {
-      buildings.write({ road, areas, ...number, lat, lng });
+      buildings.write({
+        road,
+        areas,
+        ...number,
+        lat,
+        lng,
+        surveyed: type !== 'node',
+      });
     }
   }
 

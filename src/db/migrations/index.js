@@ -3,6 +3,7 @@ import { statements as books } from './books.js';
 import { statements as bookSummaries } from './bookSummaries.js';
 import { statements as catalog } from './catalog.js';
 import { statements as deliveries } from './deliveries.js';
+import { statements as geocoding } from './geocoding.js';
 import { statements as local } from './local.js';
 import { statements as orders } from './orders.js';
 import { statements as paper } from './paper.js';
@@ -24,4 +25,5 @@ export const migrations = [
   tax,
   attention,
   paper,
+  geocoding,
 ];
