@@ -4,7 +4,7 @@ import * as field from '../fields.js';
 import { insertOrders, orderFields } from '../orders/orders.js';
 import { Problem } from '../Problem.js';
 import { OFFICE } from '../roles.js';
-import { MAX_ROWS_AT_ONCE } from './limits.js';
+import { MAX_ROWS_AT_ONCE } from '../sheets/limits.js';
 
 export const MAX_FILE_NAME_LENGTH = 200;
 

@@ -1,0 +1,132 @@
+import { keyOf } from '../sheets/cells.js';
+import { monthAndDayOf } from '../sheets/dates.js';
+
+const NUMERIC = /^\d+(\.\d+|e\+?\d+)?$/i;
+const COMPANY_FORM =
+  /\(?(주식회사|유한회사|농업회사법인)\)?|\([주유합사재]\)|^주\)/g;
+
+const numberKey = code => (NUMERIC.test(code) ? String(Number(code)) : null);
+
+function dateKey(code) {
+  const [, month, day] = /^(\d\d?)[-/](\d\d?)$/.exec(code) ?? [];
+  return month ? `${Number(month)}-${Number(day)}` : null;
+}
+
+// A hyphen between digits matters, since 1-2 is not 12. RC020 is RC-020.
+const looseCode = code => keyOf(code).replace(/(\D)[-_]|[-_](\D)/g, '$1$2');
+
+const looseName = name =>
+  keyOf(name)
+    .replace(COMPANY_FORM, '')
+    .replace(/[à-ž]/g, letter => letter.normalize('NFD')[0])
+    .replace(/[()[\]'’]/g, '');
+
+/** The keys under which each index lists a record. */
+const INDEXES = {
+  code: ({ code, barcode }) => [code && keyOf(code), barcode && keyOf(barcode)],
+  name: ({ name, spec }) => [keyOf(name), spec && keyOf(name + spec)],
+  number: ({ code, barcode }) => [numberKey(code), numberKey(barcode)],
+  date: ({ code }) => [dateKey(code)],
+  looseCode: ({ code }) => [code && looseCode(code)],
+  looseName: ({ name, spec }) => [
+    looseName(name),
+    spec && looseName(name + spec),
+  ],
+};
+
+const union = (...lists) => [...new Set(lists.flat())];
+
+/**
+ * Finds the clients or products that a cell can mean. It undoes only what a
+ * keyboard or Excel does to a code or a name, never a typing mistake, and it
+ * returns every candidate: choosing between two is for a person.
+ */
+export class Finder {
+  constructor(records, isUsable) {
+    this.records = records;
+    this.isUsable = isUsable;
+    this.indexes = {};
+  }
+
+  get(id) {
+    if (!id) {
+      return undefined;
+    }
+    this.byId ??= new Map(this.records.map(record => [record.id, record]));
+    return this.byId.get(id);
+  }
+
+  /** For a column of codes. */
+  byCode(cell) {
+    return this.firstOf(
+      () => this.sameCode(cell),
+      () => this.mangledCode(cell),
+      () => this.lookUp('name', keyOf(cell.text)),
+    );
+  }
+
+  /** For a column of names, where people also write codes. */
+  byName(cell) {
+    return this.firstOf(
+      () => union(this.lookUp('name', keyOf(cell.text)), this.sameCode(cell)),
+      () =>
+        union(
+          this.lookUp('looseName', looseName(cell.text)),
+          this.mangledCode(cell),
+        ),
+    );
+  }
+
+  /** Excel keeps no trace of whether the number 123 was typed as 123 or 00123. */
+  sameCode(cell) {
+    const exact = this.lookUp('code', keyOf(cell.text));
+    return cell.number === undefined
+      ? exact
+      : union(exact, this.lookUp('number', numberKey(cell.text)));
+  }
+
+  mangledCode(cell) {
+    const key = keyOf(cell.text);
+    const hasLostZeros = /^[1-9]\d*(\.0)?$/.test(key);
+    return union(
+      this.lookUp('number', hasLostZeros && numberKey(key)),
+      this.lookUp('date', monthAndDayOf(cell)?.join('-')),
+      this.lookUp('looseCode', looseCode(cell.text)),
+    );
+  }
+
+  /** The first search's finds. One still in use hides its archived namesakes. */
+  firstOf(...searches) {
+    for (const search of searches) {
+      const found = search();
+      if (found.length > 0) {
+        return found.some(this.isUsable) ? found.filter(this.isUsable) : found;
+      }
+    }
+    return [];
+  }
+
+  /** An index is built when first needed, and a clean sheet needs few. */
+  lookUp(indexName, key) {
+    if (!key) {
+      return [];
+    }
+    this.indexes[indexName] ??= this.buildIndex(INDEXES[indexName]);
+    return this.indexes[indexName].get(key) ?? [];
+  }
+
+  buildIndex(keysOf) {
+    const index = new Map();
+    this.records.forEach(record =>
+      keysOf(record).forEach(key => {
+        const listed = index.get(key);
+        if (key && !listed) {
+          index.set(key, [record]);
+        } else if (key && listed[listed.length - 1] !== record) {
+          listed.push(record);
+        }
+      }),
+    );
+    return index;
+  }
+}

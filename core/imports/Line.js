@@ -1,0 +1,129 @@
+import { ONE, toQty } from '../amounts.js';
+import { MAX_QTY } from '../fields.js';
+import { Problem } from '../Problem.js';
+import { columnName, isErrorCell } from '../sheets/cells.js';
+import { readNumber } from '../sheets/numbers.js';
+import { inUnitOf, isUnit } from '../sheets/units.js';
+import { remarkOf } from '../sheets/vocabulary.js';
+
+/** What is wrong with a row: the cause, the cell, and the kind of answer that mends it. */
+export class RowProblem extends Problem {
+  constructor(code, details, { field, address, fix }) {
+    super(code, details);
+    Object.assign(this, { field, address, fix });
+  }
+}
+
+/** The {value} that `read` gives, or the {problem} that it finds with its row. */
+export function attempt(read) {
+  try {
+    return { value: read() };
+  } catch (problem) {
+    if (problem instanceof RowProblem) {
+      return { problem };
+    }
+    throw problem;
+  }
+}
+
+/**
+ * One line of a sheet, read a field at a time. A reader gives a value that is
+ * certain or throws a RowProblem, whose `fix.key` says where in `sheet.fixes`
+ * it will look for the user's answer next time. Rows with one mistake share a key.
+ */
+export class Line {
+  constructor({ row, cells, table, above }, sheet) {
+    Object.assign(this, { row, cells, table, above, sheet });
+  }
+
+  /** Whether the field has something in it. A dash is how people write "nothing". */
+  has(field) {
+    return this.cells[field] !== undefined && this.cells[field].text !== '-';
+  }
+
+  ownKey(field) {
+    return `${field}@${this.row.number}`;
+  }
+
+  problem(field, code, fix, details) {
+    const column = this.table.columns[field];
+    return new RowProblem(
+      code,
+      { text: this.cells[field]?.text ?? '', field, ...details },
+      {
+        field,
+        address:
+          column === undefined ? null : columnName(column) + this.row.number,
+        fix: { key: this.ownKey(field), ...fix },
+      },
+    );
+  }
+
+  /** The user's answer if there is one, or else what `parse` makes of the cell. */
+  read(field, fix, parse) {
+    const answer = this.sheet.fixes[fix.key ?? this.ownKey(field)];
+    if (answer !== undefined) {
+      return answer;
+    }
+    if (!this.has(field)) {
+      throw this.problem(field, 'imports.blank', fix);
+    }
+    if (isErrorCell(this.cells[field])) {
+      throw this.problem(field, 'imports.errorCell', fix);
+    }
+    try {
+      return parse(this.cells[field]);
+    } catch (error) {
+      throw error instanceof Problem
+        ? this.problem(field, error.code, fix, error.details)
+        : error;
+    }
+  }
+
+  /** As `read`, but undefined for an empty cell. */
+  readOptional(field, fix, parse) {
+    return this.has(field)
+      ? (this.read(field, { ...fix, isOptional: true }, parse) ?? undefined)
+      : undefined;
+  }
+
+  /** Takes a record for this row, so that no later row of the import can set it again. */
+  claim(field, identity) {
+    const { seen } = this.sheet;
+    if (seen.has(identity)) {
+      throw this.problem(
+        field,
+        'imports.twice',
+        {},
+        { row: seen.get(identity) },
+      );
+    }
+    seen.set(identity, this.row.number);
+  }
+
+  /** The quantity, in thousandths of the product's own unit. */
+  qty(product) {
+    const { header, columns } = this.table;
+    return this.read('qty', { type: 'qty', unit: product.unit }, cell => {
+      if (cell.isMerged) {
+        throw new Problem('imports.mergedQty');
+      }
+      const { number, unit } = readNumber(cell, this.sheet);
+      const columnUnit = [
+        this.cells.unit?.text,
+        remarkOf(header[columns.qty]?.text ?? ''),
+      ].find(text => text && isUnit(text));
+      const amount = inUnitOf(product, number, unit || columnUnit);
+      const qty = toQty(amount);
+      if (amount <= 0 || qty > MAX_QTY) {
+        throw new Problem(
+          amount <= 0 ? 'imports.notPositive' : 'imports.qtyTooLarge',
+        );
+      }
+      if (qty === 0 || Math.abs(qty - amount * ONE) > 1e-3) {
+        throw new Problem('imports.tooPrecise');
+      }
+      return qty;
+    });
+  }
+}

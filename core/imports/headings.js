@@ -1,0 +1,176 @@
+// A sheet can state a client or a day outside its columns: in a label above the
+// table, or in a heading row over each block of lines.
+import { Problem } from '../Problem.js';
+import { readDay } from '../sheets/dates.js';
+import { isRemark } from '../sheets/table.js';
+
+const DECORATION =
+  /^[■□●○◆◇▶▷※*<[【-]+ ?|^\d+[.)] |[>\]】]$| ?(발 ?주 ?서|주 ?문 ?서)$/g;
+
+const undecorated = cell => ({
+  ...cell,
+  text: cell.text.replace(DECORATION, ''),
+});
+
+function loneCell({ cells }) {
+  const filled = cells.filter(Boolean);
+  return filled.length === 1 ? filled[0] : null;
+}
+
+function readsAsDay(cell, sheet) {
+  try {
+    return (
+      Boolean(cell.day) ||
+      (/\D/.test(cell.text) && Boolean(readDay(cell, sheet)))
+    );
+  } catch (error) {
+    if (error instanceof Problem) {
+      return /^\d+ ?[-./년월] ?\d/.test(cell.text);
+    }
+    throw error;
+  }
+}
+
+/** What a row of one cell names: a 'client', a 'date', a 'product' or something 'other'. */
+function withHeading(entry, sheet) {
+  const cell =
+    entry.type !== 'total' && entry.labels.length === 0 && loneCell(entry.row);
+  if (!cell || entry.type === 'header' || cell === entry.cells?.qty) {
+    return entry;
+  }
+  const name = undecorated(cell);
+  const topic =
+    (sheet.products.byName(cell).length > 0 && 'product') ||
+    (sheet.clients.byName(name).length > 0 &&
+      /\D/.test(name.text) &&
+      'client') ||
+    (readsAsDay(name, sheet) && 'date') ||
+    (/\D/.test(name.text) && 'other');
+  return { ...entry, heading: { topic, cell: name, isRemark: isRemark(cell) } };
+}
+
+/** Cuts a sheet into blocks, each some lines and the rows between them and the block before. */
+function blocksOf(entries, isHeading) {
+  const blocks = [{ gap: [], lines: [] }];
+  for (const entry of entries) {
+    const block = blocks[blocks.length - 1];
+    if (entry.type === 'line' && !isHeading(entry)) {
+      block.lines.push(entry);
+    } else if (block.lines.length === 0) {
+      block.gap.push(entry);
+    } else {
+      blocks.push({ gap: [entry], lines: [] });
+    }
+  }
+  return blocks;
+}
+
+const labelled = (gap, test) =>
+  gap.flatMap(entry => entry.labels.filter(test)).map(label => label.cell);
+
+const headed = (gap, topic) =>
+  gap
+    .filter(entry => entry.heading?.topic === topic)
+    .map(entry => entry.heading);
+
+const cellsOf = headings => headings.map(heading => heading.cell);
+
+/** The client that a gap states: a cell, null if it is unclear, undefined if it says nothing. */
+function clientIn(gap, { clients }, mayBeClient) {
+  const labels = labelled(gap, ({ field }) => field.startsWith('client'));
+  const known = [...labels, ...cellsOf(headed(gap, 'client'))].filter(
+    cell => clients.byName(cell).length > 0,
+  );
+  if (known.length > 0) {
+    const [narrowest] = known.sort(
+      (a, b) => clients.byName(a).length - clients.byName(b).length,
+    );
+    const [client] = clients.byName(narrowest);
+    return known.every(cell => clients.byName(cell).includes(client))
+      ? narrowest
+      : null;
+  }
+  if (labels.length > 0) {
+    return labels[0];
+  }
+  // A heading that names nobody we know must not hand its lines to the client above.
+  const stranger = mayBeClient ? headed(gap, 'other').pop() : undefined;
+  return stranger && (stranger.isRemark ? null : stranger.cell);
+}
+
+/** A bare '일자' or a lone date over the table is the day the sheet was written. */
+function dateIn(gap, hasDateHeadings) {
+  const labels = labelled(
+    gap,
+    ({ field, rank }) => field === 'date' && rank === 0,
+  );
+  const cells = hasDateHeadings
+    ? [...labels, ...cellsOf(headed(gap, 'date')).slice(-1)]
+    : labels;
+  return new Set(cells.map(cell => cell.text)).size > 1 ? null : cells[0];
+}
+
+/**
+ * What is stated holds until the next statement. One that stands alone holds for
+ * the whole sheet, even from under the table. Several that start under it hold
+ * for nothing, since each could belong to the block above or below.
+ */
+function spread(statements) {
+  const made = statements.filter(cell => cell !== undefined);
+  if (
+    statements[0] === undefined &&
+    statements[statements.length - 1] !== undefined
+  ) {
+    return statements.map(() => (made.length === 1 ? made[0] : null));
+  }
+  let current = null;
+  return statements.map(
+    cell => (current = cell === undefined ? current : cell),
+  );
+}
+
+/** The sheet's blocks of lines, each with the `client` and `date` cells stated for it. */
+export function readBlocks(sorted, sheet) {
+  const entries = sorted.map(entry => withHeading(entry, sheet));
+  const isItem = entry => entry.type === 'line' && !entry.heading;
+  const body = entries.slice(
+    entries.findIndex(entry => entry.type !== 'aside'),
+    entries.map(isItem).lastIndexOf(true) + 1,
+  );
+  const hasClientHeadings = headed(body, 'client').length > 0;
+  const hasDateHeadings = headed(body, 'date').length > 0;
+
+  const blocks = blocksOf(entries, ({ heading, cells }) => {
+    const mayNameClient = hasClientHeadings || cells.client || cells.clientCode;
+    return heading?.topic === 'other'
+      ? mayNameClient
+      : heading?.topic === 'client' || heading?.topic === 'date';
+  });
+  const startsTable = (gap, index) =>
+    index > 0 && gap.some(entry => entry.type === 'header');
+
+  const clients = blocks.map(({ gap, lines }, index) =>
+    clientIn(
+      gap,
+      sheet,
+      lines.length > 0 && (hasClientHeadings || startsTable(gap, index)),
+    ),
+  );
+  const dates = blocks.map(({ gap, lines }) =>
+    dateIn(gap, hasDateHeadings && lines.length > 0),
+  );
+  const [client, date] = [spread(clients), spread(dates)];
+
+  return blocks.map(({ gap, lines }, index) => ({
+    lines,
+    client: client[index],
+    date: date[index],
+    // Only an empty row or a page's repeated header lets a client run on.
+    isContinued: gap.every(
+      entry =>
+        entry.type !== 'total' &&
+        !entry.heading?.topic &&
+        entry.labels.length === 0,
+    ),
+  }));
+}

@@ -1,0 +1,137 @@
+import { toQty } from '../../amounts.js';
+import { productFields } from '../../catalog/products.js';
+import { keyOf } from '../../sheets/cells.js';
+import { readNumber } from '../../sheets/numbers.js';
+import { validate } from '../../validate.js';
+import {
+  COST_WORDS,
+  joined,
+  PRICE_WORDS,
+  PRODUCT_WORDS,
+  SELLING_WORDS,
+  words,
+} from '../words.js';
+import { defineKind } from './defineKind.js';
+import { existingRecord, hasCodeAndName } from './existing.js';
+import {
+  onlyFieldsOf,
+  optionalChoice,
+  optionalText,
+  optionalWon,
+  requiredText,
+  withoutBlanks,
+} from './values.js';
+
+const rules = productFields.shape;
+
+const NEW_PRODUCT = {
+  unit: '개',
+  buyPrice: 0,
+  sellPrice: 0,
+  taxType: 'taxable',
+};
+
+const TAX_TYPES = {
+  taxable: '과세 과 과세품 별도 부가세별도 10 taxable taxed vat',
+  exempt: '면세 면 면세품 비과세 exempt taxexempt taxfree vatexempt',
+};
+
+/** A yes or a no means what the header asks: 과세여부 or 면세여부. */
+function taxTypeOf(line) {
+  const { header, columns } = line.table;
+  const question = header[columns.taxType]?.text ?? '';
+  const spellings = { ...TAX_TYPES };
+  if (/여부|taxable/i.test(question) && !/과.?면/.test(question)) {
+    const asksExempt = question.includes('면세');
+    spellings[asksExempt ? 'exempt' : 'taxable'] += ' y yes o true 예';
+    spellings[asksExempt ? 'taxable' : 'exempt'] +=
+      ' n no x false 아니오 아니요';
+  }
+  return optionalChoice(line, 'taxType', spellings);
+}
+
+const reorderLevelOf = line =>
+  line.readOptional('reorderLevel', { type: 'qty' }, cell =>
+    validate(rules.reorderLevel, toQty(readNumber(cell).number)),
+  );
+
+function readLine(line) {
+  const { products: finder } = line.sheet;
+  const given = withoutBlanks({
+    code: optionalText(line, 'productCode', rules.code),
+    name: line.has('product')
+      ? requiredText(line, 'product', rules.name)
+      : undefined,
+    barcode: optionalText(line, 'barcode', rules.barcode),
+    spec: optionalText(line, 'spec', rules.spec),
+    unit: optionalText(line, 'unit', rules.unit),
+    buyPrice: optionalWon(line, 'buyPrice', rules.buyPrice),
+    sellPrice: optionalWon(line, 'sellPrice', rules.sellPrice),
+    taxType: taxTypeOf(line),
+    reorderLevel: reorderLevelOf(line),
+  });
+  const fullName = keyOf((given.name ?? '') + (given.spec ?? ''));
+  const existing = existingRecord(line, finder, {
+    type: 'product',
+    code: given.code,
+    namesakes: () => (given.code ? [] : finder.lookUp('name', fullName)),
+  });
+  const name =
+    given.name ?? existing?.name ?? requiredText(line, 'product', rules.name);
+  line.claim(
+    given.code ? 'productCode' : 'product',
+    existing?.id ?? keyOf(given.code ?? (fullName || name)),
+  );
+  const code = existing?.code ?? given.code;
+  return { ...NEW_PRODUCT, ...existing, ...given, code, name };
+}
+
+/** Products that come without a code get the next free one of P0001, P0002, … */
+function withCodes(values, catalog) {
+  const taken = new Set(
+    [...catalog.products.records, ...values].map(({ code }) =>
+      keyOf(code ?? ''),
+    ),
+  );
+  let count = 0;
+  const nextCode = () => {
+    let code;
+    do {
+      count += 1;
+      code = `P${String(count).padStart(4, '0')}`;
+    } while (taken.has(keyOf(code)));
+    return code;
+  };
+  return values.map(value => ({ ...value, code: value.code ?? nextCode() }));
+}
+
+export const products = defineKind({
+  fields: {
+    ...PRODUCT_WORDS,
+    buyPrice: [COST_WORDS],
+    sellPrice: [
+      SELLING_WORDS,
+      joined('도매 납품 공급', '가 단가'),
+      PRICE_WORDS,
+    ],
+    taxType: [
+      words(`과세구분 과세여부 과세유형 면세구분 면세여부 과면세 과면세구분 과세면세 과세
+        부가세구분 부가세여부 세금구분 taxtype taxable`),
+      words('부가세율 세율 vatrate taxrate'),
+      words('부가세 vat tax'),
+    ],
+    reorderLevel: [
+      words(
+        '안전재고 안전재고수량 적정재고 최소재고 발주점 reorderlevel minstock',
+      ),
+    ],
+  },
+  needs: [['product', 'productCode']],
+  subject: ['product', 'productCode'],
+  isName: hasCodeAndName('product'),
+  readLine,
+  recordsOf: (values, { catalog, newId }) =>
+    withCodes(values, catalog).map(value =>
+      onlyFieldsOf(rules, { ...value, id: value.id ?? newId() }),
+    ),
+});

@@ -1,0 +1,193 @@
+import {
+  aTextFile,
+  linesOf,
+  ORDER_HEADER,
+  previewOf,
+  previewOfAll,
+  problemsOf,
+} from '../../test/sheets.js';
+
+const DAY = '2027-01-08';
+const RICE = ['솔밭식당', 'RICE-20', 2, DAY];
+const RICE_LINE = 'A1 2027-01-08 RICE-20 2';
+
+const fileOf = (rows, options) => previewOf(rows, options).files[0];
+
+describe('finding the columns', () => {
+  test.each([
+    [['거 래 처', '품목 코드', '수  량', '납기일자']],
+    [['*납품처명', '품번', '발주수량(EA)', '입고예정일시']],
+    [['Customer', 'SKU', "Q'ty", 'Delivery Date']],
+    [['상호 Customer', '품목코드\nItem code', '수량 / Qty', '일자(납품)']],
+  ])('%j is a header', header => {
+    expect(linesOf([['발 주 서'], [], ['담당: 구매팀'], header, RICE])).toEqual(
+      [RICE_LINE],
+    );
+  });
+
+  test('the order date and the minimum quantity are not what they look like', () => {
+    const rows = [
+      ['주문일자', '최소주문수량', ...ORDER_HEADER],
+      ['2027-01-06', 1, ...RICE],
+    ];
+
+    expect(linesOf(rows)).toEqual([RICE_LINE]);
+  });
+
+  test('a header of two rows is read together', () => {
+    const rows = [
+      ['거래처', '품목', '발주', null, '납품'],
+      [null, '코드', '일자', '수량', '일자'],
+      ['솔밭식당', 'RICE-20', '2027-01-06', 2, DAY],
+    ];
+
+    expect(linesOf(rows, { merges: ['A1:A2', 'C1:D1'] })).toEqual([RICE_LINE]);
+  });
+
+  test('two columns that could each be the quantity are asked about', () => {
+    const rows = [
+      ['거래처', '품목코드', '발주수량', '납품일', '납품수량'],
+      [...RICE, 1],
+    ];
+
+    expect(fileOf(rows).state).toBe('needsColumns');
+  });
+
+  test('a quantity column left empty for us to fill in is no rival', () => {
+    const header = ['거래처', '품목코드', '발주수량', '납품일', '납품수량'];
+
+    expect(linesOf([header, RICE])).toEqual([RICE_LINE]);
+  });
+
+  test('a second table pasted below is read by its own header', () => {
+    const reversed = [ORDER_HEADER, RICE].map(row => [...row].reverse());
+
+    expect(linesOf([ORDER_HEADER, RICE, ...reversed])).toEqual([
+      RICE_LINE,
+      RICE_LINE,
+    ]);
+  });
+
+  test('columns that were pointed out once are known under a longer title', () => {
+    const columns = { client: 0, productCode: 1, qty: 2, date: 3 };
+    const layouts = [{ header: '어디|무엇|얼마|언제', columns }];
+    const rows = [['1월분'], ['어디', '무엇', '얼마', '언제'], RICE];
+
+    expect(linesOf(rows, { catalog: { layouts } })).toEqual([RICE_LINE]);
+  });
+
+  test('a sheet with no header does not lose its first row to one', () => {
+    expect(fileOf([RICE, RICE]).layout.headerRow).toBe(0);
+  });
+});
+
+describe('a sheet with no client or date column', () => {
+  const rows = [
+    ['발주일자', '품명', '수량'],
+    ['2027-01-06', '쌀 20kg', 2],
+  ];
+
+  test('asks for both, and does not take the order date', () => {
+    expect(fileOf(rows).questions).toEqual([
+      { field: 'client', value: null },
+      { field: 'date', value: null },
+    ]);
+  });
+
+  test('is read with the answers', () => {
+    expect(linesOf(rows, { fixes: { client: 'A1', date: DAY } })).toEqual([
+      RICE_LINE,
+    ]);
+  });
+
+  test('shows its columns first if one has a name we do not know', () => {
+    expect(fileOf([['받는곳', ...ORDER_HEADER.slice(1)], RICE]).state).toBe(
+      'needsColumns',
+    );
+  });
+});
+
+describe('rows that are not lines', () => {
+  test.each([
+    [['합 계', null, 4]],
+    [['[솔밭식당 계]', null, 4]],
+    [['솔밭식당', '소계', 4, DAY]],
+    [['소계', 'RICE-20', 4]],
+    [['Grand Total', null, 4]],
+    [['총 2건']],
+    [[null, null, 4]],
+    [ORDER_HEADER],
+    [[null, '- 이하 여백 -']],
+    [['※ 오전 중 배송 바랍니다']],
+    [['감사합니다']],
+    [[null, '#N/A', 0]],
+  ])('%j is neither imported nor an error', row => {
+    const { ready, toFix } = previewOf([ORDER_HEADER, RICE, RICE, row]);
+
+    expect([ready.length, toFix.length]).toEqual([2, 0]);
+  });
+
+  test('a product that sounds like a total is still a product', () => {
+    const products = [{ id: 'H', code: 'H', name: '토종 계', unit: '마리' }];
+    const rows = [ORDER_HEADER, ['솔밭식당', '토종 계', 2, DAY]];
+
+    expect(linesOf(rows, { catalog: { products } })).toHaveLength(1);
+  });
+});
+
+describe('rows in doubt', () => {
+  test('a hidden row waits for a decision', () => {
+    expect(problemsOf([ORDER_HEADER, RICE, RICE], { hiddenRows: [3] })).toEqual(
+      { 3: 'imports.hiddenRow' },
+    );
+  });
+
+  test('1,200 without quotes in a CSV is not read as 1', () => {
+    const csv = `거래처,납품일,품목코드,수량\n솔밭식당,${DAY},RICE-20,1,200`;
+
+    expect(problemsOf(aTextFile(csv))).toEqual({ 2: 'imports.extraCells' });
+  });
+
+  test('one quantity merged over two products is not given to both', () => {
+    const rows = [ORDER_HEADER, RICE, ['솔밭식당', 'PORK', null, DAY]];
+
+    expect(problemsOf(rows, { merges: ['C2:C3'] })).toEqual({
+      3: 'imports.mergedQty',
+    });
+  });
+
+  test('a bad row is named by its cell in Excel', () => {
+    const { toFix } = previewOf([
+      ['발주서'],
+      [],
+      ORDER_HEADER,
+      ['솔밭식당', 'PORK', 0, DAY],
+    ]);
+
+    expect(toFix[0].problem.address).toBe('C4');
+  });
+});
+
+describe('limits', () => {
+  const sheetOf = count =>
+    aTextFile(
+      [['발주서'], ORDER_HEADER, ...Array(count).fill(RICE), ['합계']].join(
+        '\n',
+      ),
+    );
+
+  test('titles and totals do not count towards the 2,000 rows', () => {
+    expect(linesOf(sheetOf(2000))).toHaveLength(2000);
+  });
+
+  test('one row more is refused', () => {
+    expect(fileOf(sheetOf(2001)).problem.code).toBe('imports.tooManyRows');
+  });
+
+  test('the file that takes one go past 10,000 rows is left for the next', () => {
+    const { files } = previewOfAll(Array(6).fill(sheetOf(2000)));
+
+    expect(files.map(file => file.state).lastIndexOf('read')).toBe(4);
+    expect(files[5].problem.code).toBe('imports.tooManyAtOnce');
+  });
+});

@@ -1,0 +1,48 @@
+import { Problem } from '../Problem.js';
+import { monthAndDayOf } from './dates.js';
+import { plain } from './cells.js';
+
+const NUMBER =
+  /^([+-]?)((?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d*)?(?:e[+-]?\d+)?|\.\d+) ?\(?([a-z가-힣]*)[.)]?$/;
+
+// 10², ½ and ① would pass for other digits once their width is normalised.
+const DIGIT_LOOKALIKES = /[²³¹¼-¾\u2070-\u209f\u2150-\u215f\u2460-\u24ff]/;
+
+// Nobody writes 1.2 as 1.200 by hand, but the point lies next to the comma.
+const POINT_FOR_COMMA = /^[1-9]\d{0,2}\.\d\d0$/;
+
+/** Whether a column gives every number three decimals, as some ERP systems do. */
+export const hasFixedDecimals = cells =>
+  cells.length > 1 && cells.every(cell => /\.\d{3}$/.test(cell.text));
+
+/** A cell's {number, unit}: '1,200', '２４', '3 박스', '₩5,000', and '(500)' or '△500' below zero. */
+export function readNumber(cell, { fixedDecimals } = {}) {
+  if (monthAndDayOf(cell)) {
+    throw new Problem('imports.becameDate');
+  }
+  if (Number.isFinite(cell.number)) {
+    return { number: cell.number, unit: '' };
+  }
+  const text = plain(cell.text)
+    .replace(/[₩\\] ?|^krw ?/, '')
+    .replace(/^\(([\d,.]+)\)$|^[△▲] ?/, '-$1');
+  const [, sign, digits, unit] = NUMBER.exec(text) ?? [];
+  if (!digits || DIGIT_LOOKALIKES.test(cell.text)) {
+    throw new Problem('imports.notANumber');
+  }
+  if (POINT_FOR_COMMA.test(digits) && !fixedDecimals) {
+    throw new Problem('imports.numberAmbiguous');
+  }
+  return { number: Number(sign + digits.replace(/,/g, '')), unit };
+}
+
+/** Whole won. A fraction that a formula left, such as a price ÷ 1.1, is rounded. */
+export function readWon(cell) {
+  const { number, unit } = readNumber(cell);
+  const size = { '': 1, 원: 1, won: 1, krw: 1, 천원: 1000, 만원: 10_000 }[unit];
+  if (typeof size !== 'number') {
+    throw new Problem('imports.notANumber');
+  }
+  const won = Math.round(Math.abs(number * size));
+  return number < 0 && won > 0 ? -won : won;
+}

@@ -1,0 +1,78 @@
+import { readNumber, readWon } from './numbers.js';
+import { inUnitOf } from './units.js';
+
+test.each([
+  ['1,200', 1200, ''],
+  ['２４', 24, ''],
+  ['1.5', 1.5, ''],
+  ['1.125', 1.125, ''],
+  ['12.0', 12, ''],
+  ['1.2E+03', 1200, ''],
+  ['3개', 3, '개'],
+  ['3 EA', 3, 'ea'],
+  ['2(박스)', 2, '박스'],
+  ['1.5㎏', 1.5, 'kg'],
+])('%s is read as %d %s', (text, number, unit) => {
+  expect(readNumber({ text })).toEqual({ number, unit });
+});
+
+test.each([
+  '많이',
+  '1,5',
+  '0,500',
+  '2~3',
+  '10+1',
+  '약 5',
+  '1/2',
+  '1 200',
+  '10²',
+  'NaN',
+  '1.2.3',
+])('%s is not a number', text => {
+  expect(() => readNumber({ text })).toThrow('imports.notANumber');
+});
+
+test('1.200 typed by hand could be 1,200', () => {
+  expect(() => readNumber({ text: '1.200' })).toThrow(
+    'imports.numberAmbiguous',
+  );
+});
+
+test('1.200 in a column of three decimals is 1.2', () => {
+  expect(readNumber({ text: '1.200' }, { fixedDecimals: true }).number).toBe(
+    1.2,
+  );
+});
+
+test.each([
+  ['₩52,000', 52_000],
+  ['\\52,000', 52_000],
+  ['52,000원', 52_000],
+  ['5.2만원', 52_000],
+  ['(3,000)', -3000],
+  ['△3,000', -3000],
+  ['-₩3,000', -3000],
+  ['909.09', 909],
+])('%s is %d won', (text, won) => {
+  expect(readWon({ text })).toBe(won);
+});
+
+test('500 g of what is sold by the kilogram is 0.5', () => {
+  expect(inUnitOf({ unit: 'kg' }, 500, 'g')).toBe(0.5);
+});
+
+test('a sack ordered as 개 is a sack', () => {
+  expect(inUnitOf({ unit: '포' }, 2, '개')).toBe(2);
+});
+
+test.each([
+  ['박스', '개'],
+  ['개', '판'],
+  ['kg', '포'],
+])('an order in %s cannot be counted in %s', (written, unit) => {
+  expect(() => inUnitOf({ unit }, 2, written)).toThrow('imports.otherUnit');
+});
+
+test('a word that is no unit, such as the 천 of 2천, is not dropped', () => {
+  expect(() => inUnitOf({ unit: '개' }, 2, '천')).toThrow('imports.notANumber');
+});

@@ -1,0 +1,47 @@
+import { plain, wordOf } from './cells.js';
+
+const BRACKETS = /[([]([^)\]]*)[)\]]/;
+
+// A remark that makes a column something else: 수량(최소), 단가(VAT 포함).
+const CHANGES_MEANING = /최소|최대|포함|천원|만원|\b(min|max|incl)/;
+
+/**
+ * A header's spellings, the fullest first: '일자(납품)' is also '납품일자' and
+ * '일자', and '수량 / Qty' is also '수량' and 'qty'.
+ */
+function spellingsOf(text) {
+  const label = plain(text);
+  const [, remark = ''] = BRACKETS.exec(label) ?? [];
+  const main = label.replace(BRACKETS, '');
+  const withRemark = [main + remark, remark + main].map(wordOf);
+  if (CHANGES_MEANING.test(remark)) {
+    return withRemark;
+  }
+  const word = wordOf(main);
+  return [
+    ...withRemark,
+    word,
+    word.replace(/[a-z]/g, ''),
+    /[a-z] [a-z]/.test(main) ? word.replace(/[가-힣]/g, '') : '',
+  ];
+}
+
+/**
+ * Tells what header words mean. `fields` gives each field's words in groups,
+ * the surest group first; `lookAlikes` are words that mean none of them.
+ * The result turns a cell's text into {field, rank}, where a look-alike has
+ * no field, or into undefined.
+ */
+export function createVocabulary(fields, lookAlikes = []) {
+  const meanings = new Map(lookAlikes.map(word => [word, { field: null }]));
+  for (const [field, groups] of Object.entries(fields)) {
+    groups.forEach((words, rank) =>
+      words.forEach(word => meanings.set(word, { field, rank })),
+    );
+  }
+  return text =>
+    meanings.get(spellingsOf(text).find(word => meanings.has(word)));
+}
+
+/** What a header says in brackets, such as the 박스 of '수량(박스)'. */
+export const remarkOf = text => BRACKETS.exec(plain(text))?.[1];
