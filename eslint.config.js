@@ -87,6 +87,11 @@ export default [
     languageOptions: { globals: { ...globals.browser, ...globals.jest } },
   },
   {
+    // The map page is opened from a file, where a web view refuses modules.
+    files: ['server/src/region/page/*.js'],
+    languageOptions: { sourceType: 'script', globals: globals.browser },
+  },
+  {
     files: ['src/**/*.js'],
     ignores: TESTS,
     rules: { ...hermesRules, ...forbidImports(tooling, server, device, node) },

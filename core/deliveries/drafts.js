@@ -1,0 +1,107 @@
+// A draft is a list while someone works on it:
+//   {id, date, driverId, start, departAt, returnToStart, stops, route, savedStopIds, resume}
+// Its stops are those still to be made; one that is already saved has a stopId.
+import { isLocated } from '../routing/isLocated.js';
+import { isPending } from './stops.js';
+
+const pointOf = place =>
+  isLocated(place) ? { lat: place.lat, lng: place.lng } : null;
+
+export const startOf = list =>
+  pointOf({ lat: list.startLat, lng: list.startLng });
+
+/** A round that is under way is timed from its last stop and from now. */
+function resumePoint(list, now) {
+  const lastVisited = list.stops
+    .filter(stop => stop.arrivedAt && isLocated(stop))
+    .sort((a, b) => (a.arrivedAt < b.arrivedAt ? 1 : -1))[0];
+  return { start: pointOf(lastVisited) ?? startOf(list), departAt: now };
+}
+
+export function draftOf(list, now) {
+  const stops = list.stops.filter(isPending);
+  return {
+    id: list.id,
+    date: list.date,
+    driverId: list.driverId,
+    start: startOf(list),
+    departAt: list.departAt ?? now,
+    returnToStart: list.returnToStart,
+    stops,
+    savedStopIds: stops.map(stop => stop.stopId),
+    resume: list.state === 'inProgress' ? resumePoint(list, now) : null,
+  };
+}
+
+export const routeRequestOf = ({
+  start,
+  departAt,
+  returnToStart,
+  resume,
+  stops,
+}) => ({
+  start: resume?.start ?? start,
+  departAt: resume?.departAt ?? departAt,
+  returnToStart,
+  end: resume && returnToStart ? start : null,
+  stops: stops.map(stop => ({
+    id: stop.orderId,
+    lat: stop.lat,
+    lng: stop.lng,
+    receiveFrom: stop.receiveFrom,
+    receiveUntil: stop.receiveUntil,
+    usualDriverId: stop.usualDriverId,
+  })),
+});
+
+/** The draft with the stops that a route names, in its order and at its times. */
+export function withRoute(draft, { stops, ...route }) {
+  const byOrder = new Map(draft.stops.map(stop => [stop.orderId, stop]));
+  const timed = stops.map(({ id, eta, warning }) => ({
+    ...byOrder.get(id),
+    eta,
+    warning,
+  }));
+  return { ...draft, route, stops: timed };
+}
+
+/** The draft without times, which any change to it makes wrong. */
+export const withoutRoute = draft => ({
+  ...draft,
+  route: undefined,
+  stops: draft.stops.map(stop => ({ ...stop, eta: null, warning: null })),
+});
+
+export const withoutOrders = (draft, orderIds) =>
+  withoutRoute({
+    ...draft,
+    stops: draft.stops.filter(stop => !orderIds.includes(stop.orderId)),
+  });
+
+/** Stops that come from another list are new stops on this one. */
+export const withOrders = (draft, stops) =>
+  withoutRoute({
+    ...draft,
+    stops: [...draft.stops, ...stops.map(stop => ({ ...stop, stopId: null }))],
+  });
+
+/** What the saveLists action takes for a draft. */
+export const listPayloadOf = (draft, newId) => ({
+  id: draft.id,
+  date: draft.date,
+  driverId: draft.driverId,
+  startLat: draft.start?.lat,
+  startLng: draft.start?.lng,
+  departAt: draft.departAt,
+  returnToStart: draft.returnToStart,
+  route: draft.route,
+  stops: draft.stops.map(({ stopId, orderId, eta, warning }) => ({
+    id: stopId ?? newId(),
+    orderId,
+    eta,
+    warning,
+  })),
+  removedStopIds: draft.savedStopIds?.filter(
+    id => !draft.stops.some(stop => stop.stopId === id),
+  ),
+});

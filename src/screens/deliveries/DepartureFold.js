@@ -1,0 +1,41 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import {
+  Fold,
+  PickerButton,
+  SwitchRow,
+  TimeButton,
+} from '../../components/index.js';
+import { joinParts } from '../../i18n/format.js';
+
+export function DepartureFold({ departure }) {
+  const { t } = useTranslation();
+  const { fields, clock, choose, pickStart } = departure;
+  const place = fields.start?.label ?? t('deliveries.start.position');
+  return (
+    <Fold
+      title={joinParts(
+        t('deliveries.leaves', { clock }),
+        place,
+        fields.returnToStart && t('deliveries.roundTrip'),
+      )}
+    >
+      <PickerButton
+        label={t('deliveries.start.title')}
+        icon={MapPin}
+        text={place}
+        onPress={() => pickStart()}
+      />
+      <TimeButton
+        label={t('deliveries.departAt')}
+        value={clock}
+        onChange={value => choose({ clock: value })}
+      />
+      <SwitchRow
+        label={t('deliveries.returnToStart')}
+        value={fields.returnToStart}
+        onChange={returnToStart => choose({ returnToStart })}
+      />
+    </Fold>
+  );
+}

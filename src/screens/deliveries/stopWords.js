@@ -1,0 +1,85 @@
+import { isLocated } from '@dalguji/core/routing/isLocated.js';
+import {
+  formatDistance,
+  formatDuration,
+  joinParts,
+} from '../../i18n/format.js';
+import { i18n } from '../../i18n/index.js';
+
+// Every stop of a round is in the same city, so its name only takes up room.
+const CITY_AND_DISTRICT = /^(\S+[시도군구] )+(?=\S)/;
+
+/** '역삼로 7 · 3 items' */
+export const stopSummary = ({ address, lineCount }) =>
+  joinParts(
+    address?.replace(CITY_AND_DISTRICT, ''),
+    i18n.t('common.items', { count: lineCount }),
+  );
+
+function hoursOf({ receiveFrom: from, receiveUntil: until }) {
+  if (from && until) {
+    return `${from}–${until}`;
+  }
+  if (until) {
+    return i18n.t('deliveries.stop.until', { until });
+  }
+  return from && i18n.t('deliveries.stop.from', { from });
+}
+
+export const needsPin = stop => !isLocated(stop) || stop.warning === 'offMap';
+
+/** The one thing that matters most about a stop, as a chip. */
+export function stopChip(stop) {
+  const { t } = i18n;
+  const hours = hoursOf(stop);
+  const chips = [
+    stop.result === 'done' && {
+      label: t('deliveries.stop.done'),
+      tone: 'done',
+    },
+    stop.result === 'failed' && {
+      label: t('deliveries.stop.failed'),
+      tone: 'error',
+    },
+    !isLocated(stop) && {
+      label: t('deliveries.stop.noLocation'),
+      tone: 'warning',
+    },
+    stop.warning === 'offMap' && {
+      label: t('deliveries.stop.offMap'),
+      tone: 'warning',
+    },
+    stop.warning === 'late' && {
+      label: joinParts(t('deliveries.stop.late'), hours),
+      tone: 'error',
+    },
+    stop.overdue && { label: t('deliveries.stop.overdue'), tone: 'error' },
+    hours && { label: hours, tone: 'active' },
+  ];
+  return chips.find(Boolean);
+}
+
+/** '6 stops · 41 min · 12.4 km' */
+export const routeSummary = (count, route) =>
+  joinParts(
+    i18n.t('deliveries.stops', { count }),
+    route?.seconds > 0 && formatDuration(route.seconds),
+    route?.meters > 0 && formatDistance(route.meters),
+  );
+
+export const routeChip = ({ approximate }) =>
+  approximate
+    ? { label: i18n.t('deliveries.approximate'), tone: 'warning' }
+    : { label: i18n.t('deliveries.byRoad'), tone: 'done' };
+
+/** Drivers as a picker's options, each with what he already has to do. */
+export const driverOptions = drivers =>
+  drivers.map(({ id, displayName, role, pendingCount }) => ({
+    value: id,
+    label: displayName,
+    hint: joinParts(
+      i18n.t(`common.roles.${role}`),
+      pendingCount > 0 &&
+        i18n.t('deliveries.hasStops', { count: pendingCount }),
+    ),
+  }));
