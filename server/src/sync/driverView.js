@@ -1,4 +1,4 @@
-import { addDays } from '@dalguji/core/days.js';
+import { addDays, timeAt } from '@dalguji/core/days.js';
 
 const DAYS_KEPT = 7;
 
@@ -19,6 +19,7 @@ async function roundsOf(store, driverId, recent) {
   const deliveryLists = await findAny(store, 'deliveryLists', [
     { driverId, state: ['planned', 'inProgress'], deleted: false },
     { driverId, date: recent },
+    { driverId, closedAt: { gte: timeAt(recent.gte, '00:00') } },
   ]);
   const stops = await store.find('stops', {
     listId: valuesOf(deliveryLists, 'id'),

@@ -13,7 +13,7 @@ export const statements = [
     state TEXT,
     resolvedBy TEXT
   )`,
-  'CREATE INDEX attentionByState ON attention (state, at, id)',
+  'CREATE INDEX attentionByState ON attention (state, kind DESC, at, id)',
   `CREATE INDEX attentionDealtWith ON attention (at, id)
     WHERE state <> 'open'`,
 ];

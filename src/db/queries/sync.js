@@ -22,14 +22,18 @@ export async function unsentActions(db, { limit, offset }) {
   );
 }
 
-/** Needs attention, newest first: what is `open`, or what has been dealt with. */
+// Refused work comes first, in the order it was done: a sale can only be applied
+// after the client that was added for it.
+const OPEN = "state = 'open' ORDER BY kind DESC, at, attention.id";
+const DEALT_WITH = "state <> 'open' ORDER BY at DESC, attention.id DESC";
+
+/** Needs attention: what is `open`, or what has been dealt with. */
 export async function attentionEntries(db, { open, limit, offset }) {
   const rows = await db.rows(
     'attention',
     `SELECT attention.*, users.displayName AS userName
      FROM attention LEFT JOIN users ON users.id = attention.userId
-     WHERE ${open ? "state = 'open'" : "state <> 'open'"}
-     ORDER BY at DESC, attention.id DESC LIMIT ? OFFSET ?`,
+     WHERE ${open ? OPEN : DEALT_WITH} LIMIT ? OFFSET ?`,
     [limit, offset],
   );
   return described(db, rows);
