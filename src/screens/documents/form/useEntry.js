@@ -2,10 +2,7 @@ import { DIRECTION_OF } from '@dalguji/core/books/kinds.js';
 import { Problem } from '@dalguji/core/Problem.js';
 import { useNavigation } from '@react-navigation/native';
 import { clientBalance } from '../../../db/queries/figures.js';
-import {
-  productsByIds,
-  scannedProductId,
-} from '../../../db/queries/products.js';
+import { productsByIds, scannedProduct } from '../../../db/queries/products.js';
 import { newId } from '../../../db/newId.js';
 import { useDb } from '../../../hooks/useDb.js';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard.js';
@@ -61,11 +58,11 @@ export function useEntry({ kind, rules, start }) {
   const addProduct = product => set({ lines: withProduct(lines(), product) });
 
   async function addScanned(code) {
-    const id = await scannedProductId(db, { code });
-    if (!id) {
+    const found = await scannedProduct(db, { code });
+    if (!found || found.archived) {
       throw new Problem('documents.noSuchBarcode', { code });
     }
-    const [product] = await productsByIds(db, { ...pricing, ids: [id] });
+    const [product] = await productsByIds(db, { ...pricing, ids: [found.id] });
     addProduct(product);
   }
 

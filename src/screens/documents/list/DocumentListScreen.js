@@ -39,7 +39,6 @@ function DocumentList({ kind, route, navigation }) {
   };
   const addReturn = () =>
     navigation.navigate('ReturnForm', { kind: RETURN_OF[kind] });
-  const draftCount = totals?.drafts ? ` (${totals.drafts})` : '';
 
   const pages = {
     all: {
@@ -66,7 +65,8 @@ function DocumentList({ kind, route, navigation }) {
       },
     },
     drafts: {
-      label: t('documents.list.drafts') + draftCount,
+      label: t('documents.list.drafts'),
+      count: totals?.drafts || undefined,
       empty: {
         icon: FilePen,
         title: t('documents.list.noDrafts'),
@@ -101,9 +101,10 @@ function DocumentList({ kind, route, navigation }) {
         <DocumentPage filtered topKey={search.text} args={args} />
       ) : (
         <Tabs
-          tabs={Object.entries(pages).map(([value, { label }]) => ({
+          tabs={Object.entries(pages).map(([value, { label, count }]) => ({
             value,
             label,
+            count,
           }))}
           value={tab}
           onChange={setTab}
