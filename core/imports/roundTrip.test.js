@@ -1,12 +1,6 @@
 // Orders are written out as people and programs write them, and must read back the same.
 import fc from 'fast-check';
-import {
-  aWorkbook,
-  CATALOG,
-  dateCell,
-  linesOf,
-  problemsOf,
-} from '../../test/sheets.js';
+import { CATALOG, dateCell, linesOf, problemsOf } from '../../test/sheets.js';
 import { formatNumber } from '../amounts.js';
 import { addDays, weekdayOf } from '../days.js';
 

@@ -2,6 +2,7 @@ import { statements as attention } from './attention.js';
 import { statements as books } from './books.js';
 import { statements as bookSummaries } from './bookSummaries.js';
 import { statements as catalog } from './catalog.js';
+import { statements as clientRhythms } from './clientRhythms.js';
 import { statements as deliveries } from './deliveries.js';
 import { statements as geocoding } from './geocoding.js';
 import { statements as local } from './local.js';
@@ -26,4 +27,5 @@ export const migrations = [
   attention,
   paper,
   geocoding,
+  clientRhythms,
 ];

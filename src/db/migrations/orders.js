@@ -13,8 +13,9 @@ export const statements = [
     createdBy TEXT,
     deleted INTEGER NOT NULL DEFAULT 0
   )`,
-  'CREATE INDEX ordersByDate ON orders (deliveryDate, id)',
-  'CREATE INDEX ordersByClient ON orders (clientId, deliveryDate)',
+  'CREATE INDEX ordersByDate ON orders (deliveryDate, id, state, deleted)',
+  `CREATE INDEX ordersByClient
+    ON orders (clientId, deliveryDate, state, deleted)`,
   'CREATE INDEX ordersByState ON orders (state, deliveryDate)',
   `CREATE INDEX ordersByImport ON orders (importId)
     WHERE importId IS NOT NULL`,

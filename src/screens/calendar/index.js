@@ -1,1 +1,6 @@
-export const screens = [];
+import { OFFICE } from '@dalguji/core/roles.js';
+import { CalendarScreen } from './CalendarScreen.js';
+
+export const screens = [
+  { name: 'Calendar', component: CalendarScreen, roles: OFFICE },
+];

@@ -1,0 +1,79 @@
+import { requireRow } from '@dalguji/core/actions/rows.js';
+import { mergeLines } from '@dalguji/core/orders/lines.js';
+import { productsByIds } from './products.js';
+import { usualProducts } from './usualProducts.js';
+
+/** Lines to order again: one a product, and none for a product that is no longer sold. */
+async function stillSold({ store }, lines) {
+  const products = await store.getMany(
+    'products',
+    lines.map(line => line.productId),
+  );
+  return mergeLines(lines).filter(({ productId }) => {
+    const product = products.get(productId);
+    return product && !product.archived && !product.deleted;
+  });
+}
+
+/** What a client had last, by order or over the counter, as {day, lines}, or null. */
+async function lastTime(db, clientId) {
+  const last = await db.first(
+    `SELECT deliveryDate AS day, createdAt AS at, lines FROM orders
+     WHERE clientId = ? AND deleted = 0 AND state <> 'cancelled'
+     UNION ALL
+     SELECT date, at, lines FROM documents INDEXED BY counterSalesByClient
+     WHERE clientId = ? AND kind = 'sale' AND status = 'posted' AND orderId IS NULL
+     ORDER BY day DESC, at DESC LIMIT 1`,
+    [clientId, clientId],
+  );
+  const lines = last ? await stillSold(db, JSON.parse(last.lines)) : [];
+  return lines.length > 0 ? { day: last.day, lines } : null;
+}
+
+/** What an order form starts from: an order to edit or copy, the client's last one, or nothing. */
+export async function orderStart(
+  db,
+  { orderId, copyOf, clientId = null, repeatLast },
+) {
+  if (orderId) {
+    const order = await requireRow(db.store, 'orders', orderId);
+    const client = await db.store.get('clients', order.clientId);
+    return { ...order, clientName: client.name };
+  }
+  if (copyOf) {
+    const original = await requireRow(db.store, 'orders', copyOf);
+    return {
+      clientId: original.clientId,
+      lines: await stillSold(db, original.lines),
+    };
+  }
+  const last = repeatLast ? await lastTime(db, clientId) : null;
+  return { clientId, lines: last?.lines ?? [] };
+}
+
+/**
+ * What an order form offers for a client. Its `products`, priced, are those of
+ * `firstIds`, then the client's usual ones, then those of `addedIds`.
+ */
+export async function orderOffer(
+  db,
+  { orderId = '', clientId, date, firstIds, addedIds },
+) {
+  const last = await lastTime(db, clientId);
+  const usual = await usualProducts(db, { kind: 'sale', clientId });
+  const ids = new Set([
+    ...firstIds,
+    ...(last?.lines ?? []).map(line => line.productId),
+    ...usual.map(product => product.id),
+    ...addedIds,
+  ]);
+  return {
+    last,
+    products: await productsByIds(db, { ids: [...ids], clientId }),
+    otherOrder: await db.first(
+      `SELECT id FROM orders WHERE clientId = ? AND deliveryDate = ? AND id <> ?
+         AND deleted = 0 AND state <> 'cancelled'`,
+      [clientId, date, orderId],
+    ),
+  };
+}
