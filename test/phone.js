@@ -1,11 +1,8 @@
 import { createSqlJsDatabase } from '../dev/sqlJsDatabase.js';
 import { openDb } from '../src/db/openDb.js';
 import { createSqliteStore } from '../src/db/sqliteStore.js';
-import { createPhone } from '../src/store/createPhone.js';
-import { SETTINGS_DB } from '../src/store/settingsSaga.js';
 import { updateSyncState } from '../src/sync/syncState.js';
 import { aBusiness } from './builders.js';
-import { aBareDevice, until } from './sync/bareDevice.js';
 
 const clock = { now: () => new Date() };
 
@@ -30,32 +27,4 @@ export async function aPhoneBusiness({
     cursor: { epoch: 1, role, since: 0 },
   });
   return { ...business, db };
-}
-
-/**
- * The same business on a phone that is running, signed in and offline. Hand
- * `phone` to DataProvider. `seed(business)` runs before the app opens.
- */
-export async function aRunningPhone({ role, device, seed } = {}) {
-  const files = createSqlJsDatabase();
-  const userFile = await files.open('user');
-  const database = {
-    ...files,
-    open: async name => (name === SETTINGS_DB ? files.open(name) : userFile),
-  };
-  const business = await aPhoneBusiness({ role, database });
-  const seeded = await seed?.(business);
-
-  const bare = aBareDevice({ online: false });
-  const session = { token: 'offline', user: business.db.user };
-  await bare.keychain.set('session', JSON.stringify(session));
-  const { keychain, network } = bare;
-  const phone = createPhone({
-    device: { ...bare, ...device, database, keychain, network },
-  });
-  await Promise.race([
-    phone.start().toPromise(),
-    until(phone.store, state => state.session.status === 'ready'),
-  ]);
-  return { ...business, phone, db: phone.db, seeded };
 }

@@ -17,6 +17,13 @@ import {
 
 const systemClock = { now: () => new Date() };
 
+// The two checks run only in development, where a busy machine can stall them.
+const MIDDLEWARE = {
+  thunk: false,
+  immutableCheck: { warnAfter: 1000 },
+  serializableCheck: { warnAfter: 1000 },
+};
+
 function watchDevice({ network, appState }, dispatch) {
   const stops = [
     network.subscribe(online =>
@@ -65,7 +72,7 @@ export function createPhone({ device, clock = systemClock, jobs = appJobs }) {
       settings: settingsReducer,
       sync: syncReducer,
     },
-    middleware: defaults => defaults({ thunk: false }).concat(sagas),
+    middleware: defaults => defaults(MIDDLEWARE).concat(sagas),
     devTools: false,
   });
   const api = createApi({

@@ -30,6 +30,16 @@ function endOnServer(api, token) {
   api.post('/auth/sign-out', {}, { headers }).catch(() => {});
 }
 
+// A keychain can lose its key, say in a move to a new phone. Signing in mends that.
+async function savedSession({ keychain, crashes }) {
+  try {
+    return JSON.parse((await keychain.get(KEYCHAIN_KEY)) ?? null);
+  } catch (error) {
+    crashes.report(error);
+    return null;
+  }
+}
+
 function* closeSession({ db, device }, refusal) {
   const parting = {
     ended: refusal ? { code: refusal.payload, email: db.user.email } : null,
@@ -76,9 +86,9 @@ function* runSession(phone, { token, user }) {
 export function* sessionSaga(phone) {
   const { keychain } = phone.device;
   const signIns = yield actionChannel(signedIn.type, buffers.sliding(1));
-  const saved = yield call([keychain, 'get'], KEYCHAIN_KEY);
+  const saved = yield call(savedSession, phone.device);
   if (saved) {
-    yield call(runSession, phone, JSON.parse(saved));
+    yield call(runSession, phone, saved);
   } else {
     yield put(sessionClosed(yield select(selectSetting, PARTING_SETTING)));
   }

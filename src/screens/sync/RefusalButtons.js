@@ -21,7 +21,7 @@ export function RefusalButtons({ entry }) {
     const question = {
       title: t('sync.attention.confirmApply'),
       message: t('sync.attention.applyHint'),
-      confirmLabel: t('sync.attention.apply'),
+      confirmLabel: t('sync.attention.applyIt'),
     };
     if (await confirm(question)) {
       await perform('applyAttention', { id: entry.id });
@@ -33,7 +33,7 @@ export function RefusalButtons({ entry }) {
     const question = {
       title: t('sync.attention.confirmDismiss'),
       message: t('sync.attention.dismissHint'),
-      confirmLabel: t('sync.attention.dismiss'),
+      confirmLabel: t('sync.attention.dismissIt'),
       danger: true,
     };
     if (await confirm(question)) {

@@ -1,0 +1,74 @@
+import { aBusiness, aProduct } from '../../test/builders.js';
+
+async function withEntry(fields) {
+  const business = await aBusiness();
+  const { id } = await business.add('attention', {
+    kind: 'refused',
+    state: 'open',
+    op: 'saveProducts',
+    payload: { products: [aProduct()] },
+    userId: business.driver.id,
+    ...fields,
+  });
+  return {
+    ...business,
+    apply: options => business.perform('applyAttention', { id }, options),
+    dismiss: options =>
+      business.perform('dismissAttention', { ids: [id] }, options),
+    entry: () => business.store.get('attention', id),
+  };
+}
+
+test('the owner can apply what its author had no right to do', async () => {
+  const { store, owner, apply, entry } = await withEntry();
+
+  await apply();
+
+  expect(await store.find('products')).toHaveLength(1);
+  expect(await entry()).toMatchObject({
+    state: 'applied',
+    resolvedBy: owner.id,
+  });
+});
+
+test('applying an entry again changes nothing', async () => {
+  const { store, perform, apply } = await withEntry();
+  await apply();
+  const [product] = await store.find('products');
+  await perform('saveProducts', { products: [{ ...product, sellPrice: 5 }] });
+
+  await apply();
+
+  expect(await store.find('products')).toMatchObject([{ sellPrice: 5 }]);
+});
+
+test('a dismissed entry cannot be applied', async () => {
+  const { apply, dismiss } = await withEntry();
+  await dismiss();
+
+  await expect(apply()).rejects.toThrow('sync.cannotApply');
+});
+
+test('an employee’s try at changing a role can never be applied', async () => {
+  const { apply } = await withEntry({ op: 'setRole' });
+
+  await expect(apply()).rejects.toThrow('sync.cannotApply');
+});
+
+test('a clerk can neither apply nor dismiss refused work', async () => {
+  const { clerk, apply, dismiss } = await withEntry();
+
+  await expect(apply({ as: clerk })).rejects.toThrow('common.notAllowed');
+  await expect(dismiss({ as: clerk })).rejects.toThrow('common.notAllowed');
+});
+
+test('a clerk can mark a flag as seen', async () => {
+  const { clerk, dismiss, entry } = await withEntry({ kind: 'flagged' });
+
+  await dismiss({ as: clerk });
+
+  expect(await entry()).toMatchObject({
+    state: 'dismissed',
+    resolvedBy: clerk.id,
+  });
+});
