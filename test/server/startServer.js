@@ -38,6 +38,11 @@ function createSignUps(url, mails) {
     return person ? agent.auth(person.token, { type: 'bearer' }) : agent;
   }
 
+  function call(person, endpoint) {
+    const [method, path] = endpoint.split(' ');
+    return as(person)[method.toLowerCase()](path);
+  }
+
   async function requestCode(email) {
     await as().post('/auth/code').send({ email }).expect(200);
     return mails.findLast(({ to }) => to === email).text.match(/\d{6}/)[0];
@@ -78,8 +83,28 @@ function createSignUps(url, mails) {
     return { owner, clerk, driver };
   }
 
-  return { as, requestCode, signIn, anOwner, anInvite, anEmployee, aTeam };
+  return {
+    as,
+    call,
+    requestCode,
+    signIn,
+    anOwner,
+    anInvite,
+    anEmployee,
+    aTeam,
+  };
 }
+
+/** Every route under a router, as 'POST /join'. */
+const endpointsOf = router =>
+  router.stack.flatMap(({ route, handle }) => {
+    if (route) {
+      return Object.keys(route.methods).map(
+        method => `${method.toUpperCase()} ${route.path}`,
+      );
+    }
+    return handle.stack ? endpointsOf(handle) : [];
+  });
 
 /**
  * The real app on a loopback port, with its mail and log kept for the test to
@@ -110,5 +135,14 @@ export async function startServer({ store, rates, ...others } = {}) {
   }
 
   const signUps = createSignUps(url, mails);
-  return { ...deps, ...signUps, app, url, database, mails, logLines, stop };
+  return {
+    ...deps,
+    ...signUps,
+    endpoints: () => endpointsOf(app.router),
+    url,
+    database,
+    mails,
+    logLines,
+    stop,
+  };
 }

@@ -4,6 +4,7 @@ import { OWNER } from '@dalguji/core/roles.js';
 import { inviteFields } from '@dalguji/core/team/signIn.js';
 import { validate } from '@dalguji/core/validate.js';
 import { allow } from '../http/allow.js';
+import { notFound } from '../http/HttpProblem.js';
 import { formBody } from '../http/jsonBody.js';
 import { createInvite, listInvites } from './invites.js';
 
@@ -26,7 +27,9 @@ export function inviteRoutes(deps) {
 
   router.delete('/invites/:id', async (req, res) => {
     const id = validate(field.id, req.params.id);
-    await deps.store.invites.remove(req.user.businessId, id);
+    if (!(await deps.store.invites.remove(req.user.businessId, id))) {
+      throw notFound();
+    }
     res.status(204).end();
   });
 

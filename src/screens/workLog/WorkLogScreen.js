@@ -2,14 +2,18 @@ import { monthOf } from '@dalguji/core/days.js';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, PagedList, Screen } from '../../components/index.js';
+import {
+  Button,
+  MonthStepper,
+  PagedList,
+  Screen,
+} from '../../components/index.js';
 import { hoursOfMonth, workLogsOfMonth } from '../../db/queries/workLogs.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useUser } from '../../hooks/useUser.js';
 import { OwnHours, TeamHours } from './MonthHours.js';
-import { MonthStepper } from './MonthStepper.js';
 import { WorkLogCard } from './WorkLogCard.js';
 
 export function WorkLogScreen({ navigation }) {

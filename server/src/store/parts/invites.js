@@ -14,7 +14,11 @@ export const createInvites = knex => ({
     return rows.map(toRecord);
   },
 
+  /** False if there was none. */
   async remove(businessId, id) {
-    await knex('invites').where({ business_id: businessId, id }).delete();
+    const count = await knex('invites')
+      .where({ business_id: businessId, id })
+      .delete();
+    return count === 1;
   },
 });
