@@ -18,7 +18,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 const MENU = {
   deliveries: [
     { route: 'Orders', icon: ClipboardList, roles: OFFICE },
-    { route: 'Deliveries', icon: Truck, roles: OFFICE },
+    { route: 'Deliveries', icon: Truck, roles: EVERYONE },
   ],
   catalog: [
     { route: 'Products', icon: Package, roles: OFFICE },

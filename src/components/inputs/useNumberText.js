@@ -14,8 +14,10 @@ export function useNumberText(
 
   function type(raw) {
     const text = kind.tidy(raw);
-    const number = accept(kind.read(text));
-    setTyped({ text, number });
+    const read = kind.read(text);
+    const number = accept(read);
+    // More digits cannot bring a number back under its limit, so the limit shows at once.
+    setTyped(read > number ? null : { text, number });
     onChange(number);
   }
 

@@ -1,6 +1,7 @@
 import { addDays } from '@dalguji/core/days.js';
 import { listWithStops } from './deliveries.js';
 import { homeFigures, salesTrend } from './figures.js';
+import { invoicesToFile } from './taxInvoices.js';
 
 const TREND_DAYS = 14;
 const RECENT_EVENTS = 6;
@@ -96,6 +97,7 @@ export const officeHome = async (db, { userId, today }) => ({
   setup: await setupProgress(db),
   deliveries: await deliveryProgress(db, { today }),
   waiting: await waitingCounts(db, today),
+  unfiled: await invoicesToFile(db),
   trend: await salesTrend(db, {
     from: addDays(today, 1 - TREND_DAYS),
     to: today,

@@ -10,7 +10,7 @@ import {
 import Fuse from 'fuse.js';
 
 const MAX_TEXT = 60;
-const TYPO_CANDIDATES = 150;
+export const TYPO_CANDIDATES = 150;
 const TYPO_RESULTS = 20;
 const TYPO_LETTERS = 10;
 
@@ -43,10 +43,18 @@ function finishedPart(text) {
   return endsInConsonant ? shorter.slice(0, -1) : shorter || text;
 }
 
+/** The ids of the names closest to what was typed, compared key by key (ㄷㅏㄹ) as slips are made. */
+export function nearestByName(candidates, typed) {
+  const spellings = candidates.map(({ name }) => disassemble(searchable(name)));
+  return new Fuse(spellings, { threshold: 0.26, ignoreLocation: true })
+    .search(disassemble(typed), { limit: TYPO_RESULTS })
+    .map(({ refIndex }) => candidates[refIndex].id);
+}
+
 /**
  * The ids of names that are a slip away from the text. Fuse is too slow for a
  * whole catalogue on a phone, so SQL first picks the names that share most of
- * the text's letters. They are compared key by key (ㄷㅏㄹ), as slips are made.
+ * the text's letters.
  */
 async function idsOfNearNames(db, table, text) {
   const typed = searchable(text);
@@ -66,10 +74,7 @@ async function idsOfNearNames(db, table, text) {
      ORDER BY ${shared} DESC LIMIT ${TYPO_CANDIDATES}`,
     pieces,
   );
-  const spellings = candidates.map(({ name }) => disassemble(searchable(name)));
-  return new Fuse(spellings, { threshold: 0.26, ignoreLocation: true })
-    .search(disassemble(typed), { limit: TYPO_RESULTS })
-    .map(({ refIndex }) => candidates[refIndex].id);
+  return nearestByName(candidates, typed);
 }
 
 /**

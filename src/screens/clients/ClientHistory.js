@@ -6,13 +6,7 @@ import { clientHistory } from '../../db/queries/clientPage.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { formatShortDay, formatWon, joinParts } from '../../i18n/format.js';
 import { chipOf, itemsText } from '../documents/wording.js';
-
-const ORDER_TONES = {
-  new: 'warning',
-  confirmed: 'brand',
-  assigned: 'active',
-  cancelled: 'neutral',
-};
+import { orderChip } from '../orders/wording.js';
 
 // Each type of event as the name it goes by, its row, and where a tap leads.
 const DESCRIPTIONS = {
@@ -40,10 +34,7 @@ const DESCRIPTIONS = {
   order: (t, order) => ({
     name: 'order',
     row: {
-      chip: {
-        label: t(`orders.states.${order.state}`),
-        tone: ORDER_TONES[order.state],
-      },
+      chip: orderChip(order),
       subtitle: t('common.items', { count: order.lines.length }),
     },
     opens: ['Order', { orderId: order.id }],

@@ -31,7 +31,7 @@ function DeliveriesDonut({ deliveries, today }) {
   }));
   return (
     <Touchable onPress={() => navigate('Deliveries', { date: today })}>
-      <Row gap="md" justify="space-evenly">
+      <Row gap="lg">
         <Donut
           segments={segments}
           title={`${deliveries.delivered}/${deliveries.planned}`}

@@ -91,7 +91,7 @@ export function DriverHome({ userId, today }) {
       {home && (
         <HomeBody>
           {home.round ? (
-            <RoundCard round={home.round} today={today} />
+            <RoundCard round={home.round} today={today} stopsShown={3} />
           ) : (
             <NoRound />
           )}

@@ -1,10 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, MenuButton, Row } from '../../components/index.js';
 import { useBusiness } from '../../hooks/useBusiness.js';
-import { formatDay } from '../../i18n/format.js';
 import { space } from '../../theme/tokens.js';
 
 export function HomeTitle({ today }) {
+  const { t } = useTranslation();
   const business = useBusiness();
   return (
     <Row style={styles.row}>
@@ -13,7 +14,7 @@ export function HomeTitle({ today }) {
           {business?.name}
         </AppText>
         <AppText variant="secondary" onBrand style={styles.day}>
-          {formatDay(today)}
+          {t('home.day', { today })}
         </AppText>
       </Row>
       <MenuButton />

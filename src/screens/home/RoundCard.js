@@ -41,9 +41,10 @@ export function RoundButton({ round, today, large }) {
   );
 }
 
-export function RoundCard({ round, today, children }) {
+/** How far a round has got, and the next few of its stops. */
+export function RoundCard({ round, today, stopsShown = 1, children }) {
   const { t } = useTranslation();
-  const next = round.stops.find(isPending);
+  const coming = round.stops.filter(isPending).slice(0, stopsShown);
   const headline =
     round.state === 'planned'
       ? t('home.round.stops', { count: round.stopCount })
@@ -78,16 +79,22 @@ export function RoundCard({ round, today, children }) {
           { value: round.failedCount, tone: 'error' },
         ]}
       />
-      {next && (
+      {coming.map((stop, index) => (
         <ListRow
+          key={stop.stopId}
           flat
-          leading={<NumberBadge number={next.number} tone="accent" />}
-          title={next.name}
-          chip={{ label: t('common.next'), tone: 'accent' }}
-          subtitle={next.address}
-          value={next.eta && formatTime(next.eta)}
+          leading={
+            <NumberBadge
+              number={stop.number}
+              tone={index === 0 ? 'accent' : 'brand'}
+            />
+          }
+          title={stop.name}
+          chip={index === 0 && { label: t('common.next'), tone: 'accent' }}
+          subtitle={stop.address}
+          value={stop.eta && formatTime(stop.eta)}
         />
-      )}
+      ))}
       {children}
     </Card>
   );

@@ -8,6 +8,7 @@ import {
   SectionTitle,
   Stack,
 } from '../../components/index.js';
+import { LateClientCard } from '../calendar/LateClientCard.js';
 
 export function ToDoList({ toDos: { tasks, late, count } }) {
   const { t } = useTranslation();
@@ -47,7 +48,9 @@ export function ToDoList({ toDos: { tasks, late, count } }) {
               />
             }
           />
-          {late.map(client => null)}
+          {late.map(client => (
+            <LateClientCard key={client.id} client={client} flat />
+          ))}
         </Stack>
       )}
     </Stack>

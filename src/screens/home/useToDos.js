@@ -1,15 +1,23 @@
 import { addDays } from '@dalguji/core/days.js';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Package from 'lucide-react-native/icons/package';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
+import { lateClients } from '../../db/queries/rhythms.js';
+import { useQuery } from '../../hooks/useQuery.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 
+const LATE_CLIENTS_SHOWN = 3;
+
 /** What is waiting for the office, most urgent first, and the clients whose usual order has not come. */
-export function useToDos({ figures, waiting }, today) {
+export function useToDos({ figures, waiting, unfiled }, today) {
   const { attention } = useSyncStatus();
-  const late = [];
+  const { data: late = [] } = useQuery(lateClients, {
+    today,
+    limit: LATE_CLIENTS_SHOWN,
+  });
 
   const tasks = [
     {
@@ -50,6 +58,13 @@ export function useToDos({ figures, waiting }, today) {
       icon: HandCoins,
       tone: 'error',
       opens: ['Collections', { tab: 'overdue' }],
+    },
+    {
+      name: 'unfiled',
+      count: unfiled.count,
+      icon: FileCheck,
+      tone: 'active',
+      opens: ['TaxInvoices'],
     },
   ].filter(task => task.count > 0);
 
