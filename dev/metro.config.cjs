@@ -1,8 +1,10 @@
-// One Metro for debug builds and for the browser preview. Phones resolve modules
-// exactly as in a release; the web gets react-native-web as its renderer.
+// One Metro for debug builds and for the browser preview. Phones get React
+// Native's defaults; the web gets react-native-web as its renderer.
 const http = require('node:http');
-const { mergeConfig } = require('@react-native/metro-config');
-const phoneConfig = require('../metro.config.cjs');
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const phoneConfig = getDefaultConfig(path.dirname(__dirname));
 
 const BROWSER_RESOLUTION = {
   preferNativePlatform: false,

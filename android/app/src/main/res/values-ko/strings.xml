@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">달구지</string>
+</resources>

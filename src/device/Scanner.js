@@ -1,0 +1,20 @@
+import { Suspense } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera, CameraType } from 'react-native-camera-kit';
+
+export function Scanner({ onScan, style }) {
+  // The library's Camera is a lazy component.
+  return (
+    <Suspense>
+      <Camera
+        cameraType={CameraType.Back}
+        scanBarcode
+        resizeMode="cover"
+        onReadCode={({ nativeEvent }) => onScan(nativeEvent.codeStringValue)}
+        style={[styles.camera, style]}
+      />
+    </Suspense>
+  );
+}
+
+const styles = StyleSheet.create({ camera: { flex: 1 } });
