@@ -1,5 +1,6 @@
 import { formatNumber } from '../amounts.js';
 import { Problem } from '../Problem.js';
+import { signatureOf } from '../sheets/header.js';
 import { MAX_ROWS_AT_ONCE } from '../sheets/limits.js';
 import { Finder } from './Finder.js';
 import { aliasKey } from './identify.js';
@@ -64,4 +65,18 @@ export function newAliases({ ready }) {
       { clientId: client.id, alias: ownName.alias, productId: product.id },
     ]);
   return [...new Map(explained).values()];
+}
+
+/** The columns that the user has pointed out in this preview, by their header. */
+export function newLayouts({ files }, { layouts: remembered }) {
+  return files.flatMap(({ grid, layout }) => {
+    const isNew =
+      layout?.isConfirmed &&
+      !remembered.some(known => known.columns === layout.columns);
+    const header =
+      isNew && grid.rows.find(row => row.number === layout.headerRow);
+    return header
+      ? [{ header: signatureOf(header), columns: layout.columns }]
+      : [];
+  });
 }
