@@ -10,7 +10,10 @@ const WIDTH_FOR_FOUR = 315;
 /** Icons with a word under each, four to a row. A tile is {label, icon, onPress}. */
 export function TileGrid({ tiles }) {
   const { width, fontScale } = useWindowDimensions();
-  const isTight = width / fontScale < WIDTH_FOR_FOUR;
+  const fitting = width / fontScale < WIDTH_FOR_FOUR ? 3 : 4;
+  const share = {
+    width: `${Math.floor(100 / Math.min(fitting, tiles.length))}%`,
+  };
   return (
     <View style={styles.grid}>
       {tiles.map(({ label, icon, onPress }) => (
@@ -18,7 +21,7 @@ export function TileGrid({ tiles }) {
           key={label}
           label={label}
           onPress={onPress}
-          style={[styles.tile, isTight && styles.third]}
+          style={[styles.tile, share]}
         >
           <IconBadge icon={icon} />
           <AppText variant="tile" align="center">
@@ -37,6 +40,5 @@ const styles = StyleSheet.create({
     rowGap: space.md,
     marginHorizontal: -space.sm,
   },
-  tile: { width: '25%', alignItems: 'center', gap: space.xs },
-  third: { width: '33.3%' },
+  tile: { alignItems: 'center', gap: space.xs },
 });

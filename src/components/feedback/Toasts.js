@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -7,6 +8,7 @@ import { radius, shadows, space, tones } from '../../theme/tokens.js';
 import { Row } from '../layout/Row.js';
 import { AppText } from '../text/AppText.js';
 import { Icon } from '../text/Icon.js';
+import { showLatestToast } from './toast.js';
 
 function ToastCard({ message, icon, tone }) {
   if (!message) {
@@ -37,6 +39,8 @@ const config = {
 /** Where toasts appear: over the brand row, so they cover nothing one needs. */
 export function Toasts() {
   const { top } = useSafeAreaInsets();
+  // The clean-up: a closing sheet hands its toast on.
+  useEffect(() => showLatestToast, []);
   return <Toast config={config} topOffset={top + space.xxs} />;
 }
 

@@ -2,8 +2,23 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { problemText } from '../../i18n/problemText.js';
 
-function show(type, message, visibilityTime) {
-  Toast.show({ type, text1: message, visibilityTime });
+let latest = { endsAt: 0 };
+
+/**
+ * Shows the latest toast for the time it has left. Each sheet draws toasts
+ * itself, so one that closes must hand its toast on to what lies underneath.
+ */
+export function showLatestToast() {
+  const { type, message, endsAt } = latest;
+  const visibilityTime = endsAt - Date.now();
+  if (visibilityTime > 0) {
+    Toast.show({ type, text1: message, visibilityTime });
+  }
+}
+
+function show(type, message, ms) {
+  latest = { type, message, endsAt: Date.now() + ms };
+  showLatestToast();
   AccessibilityInfo.announceForAccessibility(message);
 }
 

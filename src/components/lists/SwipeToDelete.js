@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
   container: { overflow: 'visible' },
   button: {
     width: 72,
+    // Set in a little, so that no red shows around a closed row's corners.
+    margin: space.xxs,
     marginLeft: space.sm,
     alignItems: 'center',
     justifyContent: 'center',

@@ -17,7 +17,6 @@ import { useQuery } from '../../hooks/useQuery.js';
 import { closePagesOf } from '../../navigation/closePagesOf.js';
 import { BusinessFold, CreditFold, DeliveryFold } from './ClientFolds.js';
 import { LocationNotice } from './LocationNotice.js';
-import { useLocateClient } from './useLocateClient.js';
 
 function ClientForm({ title, client, navigation }) {
   const { t } = useTranslation();
@@ -26,11 +25,10 @@ function ClientForm({ title, client, navigation }) {
     regNo: formatRegNo(client.regNo),
   });
   const leave = useLeaveGuard(form.formState.isDirty);
-  const locate = useLocateClient();
 
-  const save = submit(({ id }) => {
+  // The sync that follows a save looks the address up, so saving needs no server.
+  const save = submit(() => {
     showToast(t('common.saved'));
-    locate(id);
     leave();
   });
 

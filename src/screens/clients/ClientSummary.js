@@ -90,9 +90,14 @@ function Shortcuts({ client }) {
       tile('newPurchase', PackagePlus, 'DocumentForm', { kind: 'purchase' }),
     sellsToUs(client) && [
       tile('pay', Wallet, 'PaymentForm', { direction: 'payable' }),
-      tile('supplierStatement', BookOpenText, 'Statement', {
-        direction: 'payable',
-      }),
+      tile(
+        buysFromUs(client) ? 'supplierStatement' : 'statement',
+        BookOpenText,
+        'Statement',
+        {
+          direction: 'payable',
+        },
+      ),
     ],
   ];
   return <TileGrid tiles={tiles.flat().filter(Boolean)} />;
