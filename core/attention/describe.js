@@ -29,20 +29,22 @@ async function nameOf(store, record) {
   return nameOf(store, await store.get(REFERENCES[key], record[key]));
 }
 
-/** The records of an action that handles many at once, or else the one it has. */
+// The fields in which an action carries many records at once.
+const LISTS = [
+  'products',
+  'clients',
+  'prices',
+  'rows',
+  'records',
+  'places',
+  'orders',
+  'lists',
+  'invoices',
+];
+
 function recordsIn(payload) {
-  const { products, clients, prices, rows, places, orders, lists, invoices } =
-    payload;
-  const many =
-    products ??
-    clients ??
-    prices ??
-    rows ??
-    places ??
-    orders ??
-    lists ??
-    invoices;
-  return many ?? payload.ids?.map(id => ({ id })) ?? [payload];
+  const list = LISTS.find(field => payload[field]);
+  return payload[list] ?? payload.ids?.map(id => ({ id })) ?? [payload];
 }
 
 async function namedLines(store, lines) {
@@ -70,7 +72,9 @@ export async function describeAction(store, { op, payload }) {
 
   const records = recordsIn(data);
   const [first] = records;
-  const stored = first.id ? await store.get(action.collection, first.id) : null;
+  const stored = first?.id
+    ? await store.get(action.collection, first.id)
+    : null;
   const { lines = [], payment = null, amount } = data.sale ?? data;
   const isPriced = lines.some(line => 'unitPrice' in line);
   return {

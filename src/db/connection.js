@@ -1,3 +1,5 @@
+import { Problem } from '@dalguji/core/Problem.js';
+
 const bindable = value =>
   typeof value === 'boolean' ? Number(value) : (value ?? null);
 
@@ -6,9 +8,21 @@ const bindable = value =>
  * sees the middle of a transaction. The work gets `execute(sql, params)`.
  */
 export function shareConnection(handle) {
-  const execute = (sql, params = []) =>
-    handle.execute(sql, params.map(bindable));
   let lastInLine = Promise.resolve();
+  let isOpen = true;
+
+  // Work that outlives its session, such as an upload, ends here.
+  async function execute(sql, params = []) {
+    if (!isOpen) {
+      throw new Problem('sync.sessionOver');
+    }
+    return handle.execute(sql, params.map(bindable));
+  }
+
+  function close() {
+    isOpen = false;
+    return handle.close();
+  }
 
   function inTurn(work) {
     const result = lastInLine.then(() => work(execute));
@@ -33,6 +47,6 @@ export function shareConnection(handle) {
     execute: (sql, params) => inTurn(() => execute(sql, params)),
     read: inTurn,
     transaction: work => inTurn(() => atomically(work)),
-    close: () => inTurn(() => handle.close()),
+    close: () => inTurn(close),
   };
 }

@@ -104,3 +104,11 @@ test('an updated app runs only the migrations that its database lacks', async ()
     { text: 'kept', author: null },
   ]);
 });
+
+test('work that outlives its session never reaches the closed database', async () => {
+  const { db } = await aPhoneBusiness();
+
+  await db.close();
+
+  await expect(db.all('SELECT 1')).rejects.toThrow('sync.sessionOver');
+});

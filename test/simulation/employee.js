@@ -32,9 +32,10 @@ export async function anEmployee({ server, chance, journal }, user) {
 
   async function perform(op, payloadFrom) {
     await phone.perform(op, await payloadFrom(deskOf(phone, chance)));
-    journal.noteAction(
-      await phone.db.first('SELECT * FROM outbox ORDER BY seq DESC LIMIT 1'),
+    const [row] = await database.inspect(
+      'SELECT * FROM outbox ORDER BY seq DESC LIMIT 1',
     );
+    journal.noteAction(row);
   }
 
   /** A user shrugs off a Problem, signs in again on a 401 and reopens a killed app. */

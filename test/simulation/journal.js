@@ -24,7 +24,7 @@ export function createJournal() {
         }
         return response;
       } catch (error) {
-        failedStatuses.push(error.response?.status);
+        failedStatuses.push(error.response?.status ?? error.code);
         throw error;
       }
     },

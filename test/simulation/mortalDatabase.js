@@ -27,6 +27,8 @@ export async function createMortalDatabase() {
     killAfter(statements) {
       statementsLeft = statements;
     },
+    /** Reads the file from outside the app, which may be dead. */
+    inspect: file.execute,
     dispose: file.close,
   };
 }

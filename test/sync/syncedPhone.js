@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import axios from 'axios';
 import { createSqlJsDatabase } from '../../dev/sqlJsDatabase.js';
 import { createApi } from '../../src/api/createApi.js';
@@ -23,6 +24,8 @@ export async function aPhoneFor(
     getToken: () => phone.token,
     onRefused: () => {},
   });
+  // A kept connection that the server closes just then would be an unplanned fault.
+  api.defaults.httpAgent = new Agent({ keepAlive: false });
 
   const phone = {
     ...person,
