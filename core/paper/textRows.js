@@ -1,11 +1,17 @@
 import { padLeft, padRight, widthOf, wrap } from './columns.js';
 
+// Names often end in a number, which must not run into the quantity.
+const TEXT_GAP = 2;
+
 /** The columns between two figures. */
 export const gapFor = columns => (columns >= 42 ? 2 : 1);
 
 function figuresText({ figures, widths }, columns) {
   const gap = ' '.repeat(gapFor(columns));
-  return figures.map((figure, i) => padLeft(figure, widths[i])).join(gap);
+  return figures
+    .map((figure, i) => padLeft(figure, widths[i]))
+    .join(gap)
+    .trimStart();
 }
 
 /**
@@ -20,7 +26,7 @@ export function textRows(line, columns) {
   const figures = figuresText(line, columns);
   const room = columns - widthOf(figures);
   const last = rows[rows.length - 1];
-  if (widthOf(last) < room) {
+  if (widthOf(last) + TEXT_GAP <= room) {
     return [...rows.slice(0, -1), padRight(last, room) + figures];
   }
   const below =

@@ -82,6 +82,7 @@ function Steps({ selection, onFiled }) {
         <>
           <Step number={3} text={t('taxInvoices.hometax.comeBack')} />
           <Button
+            variant="secondary"
             label={t('taxInvoices.hometax.markFiled', { count })}
             onPress={markFiled}
           />

@@ -13,12 +13,16 @@ export function InvoiceRow({ invoice, selection }) {
   const { id, clientName, amendReason } = invoice;
   const number = invoice.number ?? t('taxInvoices.numberPending');
 
-  const checkbox = selection && invoice.state === 'issued' && (
+  const isTickable = selection && invoice.state === 'issued';
+  const tick = () => selection.toggle(id);
+  const open = () => navigation.navigate('TaxInvoice', { invoiceId: id });
+
+  const checkbox = isTickable && (
     <Checkbox
       hideLabel
       label={joinParts(clientName, number)}
       value={selection.has(id)}
-      onChange={() => selection.toggle(id)}
+      onChange={tick}
     />
   );
   return (
@@ -29,11 +33,7 @@ export function InvoiceRow({ invoice, selection }) {
       chip={invoiceChip(invoice, today)}
       value={formatWon(invoice.total)}
       valueNote={amendReason && t(`taxInvoices.reasons.${amendReason}`)}
-      onPress={
-        selection
-          ? undefined
-          : () => navigation.navigate('TaxInvoice', { invoiceId: id })
-      }
+      onPress={isTickable ? tick : open}
     />
   );
 }

@@ -16,6 +16,7 @@ export function MonthEndRow({ client, chosen, onToggle, onEnterRegNo }) {
     return (
       <ListRow
         {...row}
+        onPress={onToggle}
         leading={
           <Checkbox
             hideLabel

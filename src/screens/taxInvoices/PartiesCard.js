@@ -2,11 +2,16 @@ import { formatRegNo } from '@dalguji/core/regNo.js';
 import Store from 'lucide-react-native/icons/store';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, IconBadge, Stack } from '../../components/index.js';
+import {
+  AppText,
+  Card,
+  IconBadge,
+  Row,
+  Stack,
+} from '../../components/index.js';
 import { joinParts } from '../../i18n/format.js';
 
 function Party({ side, icon, party }) {
-  const { t } = useTranslation();
   return (
     <Row gap="md">
       <IconBadge icon={icon} tone="accent" />

@@ -112,7 +112,8 @@ export function TaxInvoicesScreen({ navigation }) {
         tabs={[
           {
             value: 'toFile',
-            label: t('taxInvoices.toFileTab', { number: summary.count }),
+            label: t('taxInvoices.toFileTab'),
+            count: summary.count,
           },
           { value: 'all', label: t('common.all') },
         ]}
