@@ -8,7 +8,9 @@ export function seededRandom(seed) {
 
   /** Above 0 and below 1. */
   function fraction() {
-    state = (state * MULTIPLIER) % MODULUS;
+    // The remainder, written out because % is slow on numbers this large.
+    const product = state * MULTIPLIER;
+    state = product - MODULUS * Math.floor(product / MODULUS);
     return state / MODULUS;
   }
 

@@ -1,57 +1,74 @@
-/** A round trip through every place, which knows where in it each place is. */
+/** A round trip through every place, kept as links so that it is cheap to change. */
 export class Loop {
-  constructor(seconds, places) {
-    this.seconds = seconds;
-    this.places = places;
-    this.positions = places.slice();
-    this.next = places.slice();
-    this.previous = places.slice();
-    this.relink();
+  /** The trip through the places in the order of their numbers. */
+  static inOrder(seconds) {
+    const positions = seconds.map((_, place) => place);
+    const next = positions.slice(1).concat(0);
+    const previous = positions.slice(-1).concat(positions.slice(0, -1));
+    const driving = next.reduce((sum, to, from) => sum + seconds[from][to], 0);
+    return new Loop({ seconds, positions, next, previous, driving });
   }
 
-  relink() {
-    const { seconds, places, positions, next, previous } = this;
-    let driving = 0;
-    let before = places[places.length - 1];
-    for (let position = 0; position < places.length; position += 1) {
-      const place = places[position];
-      positions[place] = position;
-      previous[place] = before;
-      next[before] = place;
-      driving += seconds[before][place];
-      before = place;
-    }
+  /** A copy of another loop. */
+  constructor({ seconds, positions, next, previous, driving }) {
+    this.seconds = seconds;
+    this.positions = positions.slice();
+    this.next = next.slice();
+    this.previous = previous.slice();
     this.driving = driving;
   }
 
   /** How many legs it is from one place onward to another. */
   legsBetween(from, to) {
     const legs = this.positions[to] - this.positions[from];
-    return legs < 0 ? legs + this.places.length : legs;
+    return legs < 0 ? legs + this.next.length : legs;
   }
 
-  /** Appends the places that follow `after`, up to and including `last`. */
-  copyStretch(after, last, into) {
-    let place = after;
-    do {
-      place = this.next[place];
-      into.push(place);
-    } while (place !== last);
-    return into;
+  /** The `count` places that follow `place`. */
+  stretchAfter(place, count) {
+    const stretch = [];
+    for (
+      let at = this.next[place];
+      stretch.length < count;
+      at = this.next[at]
+    ) {
+      stretch.push(at);
+    }
+    return stretch;
+  }
+
+  /** Visits `places`, which are a stretch of this loop, in a new order with the same ends. */
+  reorder(places) {
+    for (let index = 1; index < places.length; index += 1) {
+      this.link(places[index - 1], places[index]);
+    }
+    this.renumber(places[0], places[places.length - 1]);
   }
 
   /** Cuts after a, b and c, met in that order, and swaps the two inner stretches. */
   swapStretches(a, b, c) {
-    const places = [];
-    this.copyStretch(b, c, places);
-    this.copyStretch(a, b, places);
-    this.copyStretch(c, a, places);
-    this.places = places;
-    this.relink();
+    const afterA = this.next[a];
+    this.link(a, this.next[b]);
+    this.link(b, this.next[c]);
+    this.link(c, afterA);
+    this.renumber(a, b);
   }
 
-  /** The places as a van meets them after leaving place 0. */
-  stops() {
-    return this.copyStretch(0, 0, []).slice(0, -1);
+  link(from, to) {
+    this.driving +=
+      this.seconds[from][to] - this.seconds[from][this.next[from]];
+    this.next[from] = to;
+    this.previous[to] = from;
+  }
+
+  renumber(after, last) {
+    const { next, positions } = this;
+    let place = after;
+    let position = positions[after];
+    do {
+      place = next[place];
+      position = position + 1 === next.length ? 0 : position + 1;
+      positions[place] = position;
+    } while (place !== last);
   }
 }

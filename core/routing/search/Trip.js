@@ -8,14 +8,20 @@ const OVER_SHARE_COST = 3_000;
  * anywhere is read without walking the trip again.
  */
 export class Trip {
-  constructor(rules, van, stops) {
+  static through(rules, van, stops) {
+    return new Trip(rules, van, [0, ...stops, 0]);
+  }
+
+  /** `path` begins and ends with place 0. */
+  constructor(rules, van, path) {
     this.rules = rules;
     this.van = van;
-    this.path = [0].concat(stops, 0);
-    this.leaveAt = [];
-    this.latestArrival = [];
-    this.workLeft = [];
-    this.earliestFinish = [];
+    this.path = path;
+    // A copy is the quickest way to a list of the right length.
+    this.leaveAt = path.slice();
+    this.latestArrival = path.slice();
+    this.workLeft = path.slice();
+    this.earliestFinish = path.slice();
     this.timeForwards();
     this.timeBackwards();
   }
@@ -131,14 +137,10 @@ export class Trip {
     return rules.finishWeight * (finish - this.finish);
   }
 
-  insert(stop, index) {
-    this.path.splice(index, 0, stop);
-    this.timeForwards();
-    this.timeBackwards();
-  }
-
-  /** The same van's trip through other stops. */
-  through(stops) {
-    return new Trip(this.rules, this.van, stops);
+  /** A new trip with `stop` in the gap at `index`. */
+  withStop(stop, index) {
+    const path = this.path.slice();
+    path.splice(index, 0, stop);
+    return new Trip(this.rules, this.van, path);
   }
 }

@@ -22,7 +22,8 @@ const costOf = ({ trips, unplaced }) =>
   );
 
 /** The mean drive to a close neighbour, which scales the heat to the town. */
-function shortLeg(seconds, neighbours) {
+function shortLeg(seconds) {
+  const neighbours = nearestFirst(seconds);
   const rank = Math.min(2, seconds.length - 2);
   const legs = seconds.map((row, from) => row[neighbours[from][rank]]);
   return legs.reduce((sum, leg) => sum + leg) / legs.length;
@@ -30,14 +31,13 @@ function shortLeg(seconds, neighbours) {
 
 /** The best plan, {trips, unplaced}, met in `rounds` rounds that begin at `start`. */
 export function improvePlan(rules, start, { rounds, random }) {
-  const neighbours = nearestFirst(rules.seconds);
   const cooling = (LAST_HEAT / FIRST_HEAT) ** (1 / rounds);
-  let heat = FIRST_HEAT * shortLeg(rules.seconds, neighbours);
+  let heat = FIRST_HEAT * shortLeg(rules.seconds);
   let current = { plan: start, cost: costOf(start) };
   let best = current;
 
   for (let round = 0; round < rounds; round += 1) {
-    const { trips, removed } = ruin(current.plan.trips, neighbours, random);
+    const { trips, removed } = ruin(current.plan.trips, rules.seconds, random);
     const waiting = removed.concat(current.plan.unplaced);
     const plan = recreate(rules, trips, waiting, random);
     const cost = costOf(plan);

@@ -13,7 +13,7 @@ const ROUNDS_PER_STOP = 200;
 const GRACE_SECONDS = [5 * 60, 20 * 60, 60 * 60, Infinity];
 
 function suitsEveryone(rules, stops) {
-  const trip = new Trip(rules, 0, stops);
+  const trip = Trip.through(rules, 0, stops);
   const work =
     drivingSeconds(rules.seconds, stops) + stops.length * rules.serviceSeconds;
   return trip.isOnTime && trip.finish === work;
@@ -24,11 +24,10 @@ function withLateStop({ rules, stops }, stop) {
   const withGrace = grace => {
     const closes = rules.closes.slice();
     closes[stop] += grace;
-    return new Trip({ ...rules, closes }, 0, stops);
+    return Trip.through({ ...rules, closes }, 0, stops);
   };
   const trip = GRACE_SECONDS.map(withGrace).find(one => one.cheapestGap(stop));
-  trip.insert(stop, trip.cheapestGap(stop).index);
-  return trip;
+  return trip.withStop(stop, trip.cheapestGap(stop).index);
 }
 
 /** Every stop of a one-van problem (see rulesOf), in the order to drive them. */
@@ -42,7 +41,7 @@ export function orderStops(problem, { seed = 1, effort = 1 } = {}) {
 
   const random = seededRandom(seed);
   const search = { rounds: ROUNDS_PER_STOP * shortest.length * effort, random };
-  const start = recreate(rules, [new Trip(rules, 0, [])], shortest, random);
+  const start = recreate(rules, [Trip.through(rules, 0, [])], shortest, random);
   const onTime = improvePlan(rules, start, search);
   const whole = onTime.unplaced.reduce(withLateStop, onTime.trips[0]);
   const plan = improvePlan(

@@ -22,18 +22,14 @@ function cheapestPlace(trips, stop) {
   return best;
 }
 
-/** Puts each stop where it costs least, in copies of the trips that it changes. */
+/** Puts each stop where it costs least, one after another. */
 export function recreate(rules, given, stops, random) {
   const trips = given.slice();
   const unplaced = [];
   for (const stop of inTurn(rules, stops, random)) {
     const place = cheapestPlace(trips, stop);
     if (place) {
-      const { van, index } = place;
-      if (trips[van] === given[van]) {
-        trips[van] = given[van].through(given[van].stops);
-      }
-      trips[van].insert(stop, index);
+      trips[place.van] = trips[place.van].withStop(stop, place.index);
     } else {
       unplaced.push(stop);
     }

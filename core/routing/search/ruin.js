@@ -1,43 +1,42 @@
+import { Trip } from './Trip.js';
+
 const MAX_TRIPS = 3;
 const MAX_STRING = 10;
 
-/** Splits a trip's stops into a string of them around `stop`, and the rest. */
-function cutString(stops, stop, random) {
-  const length = 1 + random.below(Math.min(stops.length, MAX_STRING));
+/** The trip without a string of stops around `stop`, which are added to `removed`. */
+function cutString(trip, stop, removed, random) {
+  const { size } = trip;
+  const length = 1 + random.below(Math.min(size, MAX_STRING));
   // Half of the strings leave a run of stops in their middle where it is.
-  const spared =
-    random.fraction() < 0.5 ? random.below(stops.length - length + 1) : 0;
+  const spared = random.fraction() < 0.5 ? random.below(size - length + 1) : 0;
   const span = length + spared;
-  const wanted = stops.indexOf(stop) - random.below(span);
-  const first = Math.max(0, Math.min(wanted, stops.length - span));
+  const wanted = trip.path.indexOf(stop) - random.below(span);
+  const first = Math.max(1, Math.min(wanted, size + 1 - span));
   const headLength = random.below(length + 1);
 
-  const kept = stops.slice();
-  const head = kept.splice(first, headLength);
-  const tail = kept.splice(first + spared, length - headLength);
-  return { kept, cut: head.concat(tail) };
+  const path = trip.path.slice();
+  removed.push(...path.splice(first, headLength));
+  removed.push(...path.splice(first + spared, length - headLength));
+  return new Trip(trip.rules, trip.van, path);
 }
 
 /**
  * Takes a string of stops out of each of the few trips that pass nearest to a
  * random stop, which leaves room in all of them in the same part of town.
  */
-export function ruin(trips, neighbours, random) {
-  const centre = 1 + random.below(neighbours.length - 1);
-  const nearby = [centre].concat(neighbours[centre]);
-  const result = { trips: trips.slice(), removed: [] };
-  const whole = trips.filter(trip => trip.size > 0);
-  const toLeave = Math.max(0, whole.length - 1 - random.below(MAX_TRIPS));
+export function ruin(given, seconds, random) {
+  const fromCentre = seconds[1 + random.below(seconds.length - 1)];
+  const nearer = (a, b) => (fromCentre[b] < fromCentre[a] ? b : a);
+  const nearest = given
+    .filter(trip => trip.size > 0)
+    .map(trip => ({ trip, stop: trip.stops.reduce(nearer) }))
+    .sort((a, b) => fromCentre[a.stop] - fromCentre[b.stop] || a.stop - b.stop)
+    .slice(0, 1 + random.below(MAX_TRIPS));
 
-  for (let index = 0; whole.length > toLeave; index += 1) {
-    const stop = nearby[index];
-    const found = whole.findIndex(({ path }) => path.includes(stop));
-    if (stop !== 0 && found >= 0) {
-      const [trip] = whole.splice(found, 1);
-      const { kept, cut } = cutString(trip.stops, stop, random);
-      result.trips[trip.van] = trip.through(kept);
-      result.removed.push(...cut);
-    }
+  const trips = given.slice();
+  const removed = [];
+  for (const { trip, stop } of nearest) {
+    trips[trip.van] = cutString(trip, stop, removed, random);
   }
-  return result;
+  return { trips, removed };
 }

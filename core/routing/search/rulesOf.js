@@ -1,3 +1,6 @@
+/** Later than any day. Unlike Infinity, it keeps the searches' arithmetic in integers. */
+export const NEVER = 500_000_000;
+
 /**
  * A problem with its defaults filled in, in the form that the searches read.
  * Times are seconds after departure. Place 0 is where every van starts and ends.
@@ -15,9 +18,9 @@ export function rulesOf({
   usualVans = [],
   vans = 1,
   serviceSeconds = 0,
-  shiftSeconds = Infinity,
-  maxStopsPerVan = Infinity,
-  fairShare = Infinity,
+  shiftSeconds = NEVER,
+  maxStopsPerVan = seconds.length,
+  fairShare = seconds.length,
   finishWeight = 0,
 }) {
   const places = seconds.map((_, place) => place);
@@ -33,7 +36,7 @@ export function rulesOf({
     opens: [0, ...stops.map(stop => windows[stop]?.[0] ?? 0)],
     closes: [
       shiftSeconds,
-      ...stops.map(stop => windows[stop]?.[1] ?? Infinity),
+      ...stops.map(stop => Math.min(windows[stop]?.[1] ?? NEVER, NEVER)),
     ],
     usualVans: places.map(place => usualVans[place] ?? null),
   };

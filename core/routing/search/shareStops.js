@@ -4,7 +4,7 @@ import { recreate } from './recreate.js';
 import { rulesOf } from './rulesOf.js';
 import { Trip } from './Trip.js';
 
-const ROUNDS_PER_STOP = 400;
+const ROUNDS_PER_STOP = 300;
 
 /**
  * Shares a problem's stops (see rulesOf) among its vans with the least driving.
@@ -13,9 +13,8 @@ const ROUNDS_PER_STOP = 400;
 export function shareStops(problem, { seed = 1, effort = 1 } = {}) {
   const rules = rulesOf(problem);
   const random = seededRandom(seed);
-  const empty = Array.from(
-    { length: rules.vans },
-    (_, van) => new Trip(rules, van, []),
+  const empty = Array.from({ length: rules.vans }, (_, van) =>
+    Trip.through(rules, van, []),
   );
   const start = recreate(rules, empty, rules.stops, random);
   const rounds = ROUNDS_PER_STOP * rules.stops.length * effort;

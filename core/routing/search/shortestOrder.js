@@ -8,16 +8,19 @@ import { seededRandom } from '../seededRandom.js';
 import { Loop } from './Loop.js';
 import { nearestFirst } from './nearestFirst.js';
 
-const RUNS = 16;
-const SHAKES_PER_PLACE = 5;
+const RUNS = 24;
+const SHAKES_PER_PLACE = 3;
 
-function nearestNeighbourTrip(neighbours) {
+// Rounding can make a swap of equal legs look like a gain, again and again.
+const LEAST_GAIN = 1e-6;
+
+function nearestNeighbourOrder(neighbours) {
   const places = [0];
   while (places.length < neighbours.length) {
     const here = places[places.length - 1];
     places.push(neighbours[here].find(place => !places.includes(place)));
   }
-  return places;
+  return places.slice(1);
 }
 
 /**
@@ -41,7 +44,10 @@ function findSwap(loop, neighbours, a) {
       }
       const c = previous[afterC];
       const gain = secondGain + seconds[c][afterC] - seconds[c][next[a]];
-      if (gain > 0 && loop.legsBetween(a, b) < loop.legsBetween(a, c)) {
+      if (
+        gain > LEAST_GAIN &&
+        loop.legsBetween(a, b) < loop.legsBetween(a, c)
+      ) {
         return { b, c };
       }
     }
@@ -62,25 +68,40 @@ function improve(loop, neighbours, changed) {
   return loop;
 }
 
-/** A change that one swap cannot undo: a stretch is reversed or shuffled. */
-function shake({ seconds, places }, random) {
-  const first = random.below(places.length);
-  const turned = places.slice(first).concat(places.slice(0, first));
-  const stretch =
-    random.fraction() < 0.5
-      ? turned.splice(0, 2 + random.below(places.length - 1)).reverse()
-      : random.shuffled(turned.splice(0, 4 + random.below(5)));
-  return new Loop(seconds, stretch.concat(turned));
+/** A change that no single swap undoes: a stretch backwards, or its thirds backwards. */
+function disordered(stretch, random) {
+  if (random.fraction() < 0.4) {
+    return stretch.reverse();
+  }
+  const last = stretch.splice(2 + random.below(stretch.length - 2));
+  const middle = stretch.splice(1 + random.below(stretch.length - 1));
+  return last.concat(middle, stretch);
 }
 
-function searchFrom(start, neighbours, random) {
-  let best = improve(start, neighbours, start.places.slice());
-  const shakes = SHAKES_PER_PLACE * neighbours.length;
+/** A copy of the loop with one stretch disordered and then improved. */
+function shake(loop, neighbours, random) {
+  const before = random.below(neighbours.length);
+  const stretch = loop.stretchAfter(
+    before,
+    3 + random.below(neighbours.length - 3),
+  );
+  const after = loop.next[stretch[stretch.length - 1]];
+  const places = [before].concat(disordered(stretch, random), [after]);
+
+  const shaken = new Loop(loop);
+  shaken.reorder(places);
+  const changed = places.filter(at => shaken.next[at] !== loop.next[at]);
+  return improve(shaken, neighbours, changed);
+}
+
+function searchFrom(stops, { seconds, neighbours, random }) {
+  let best = Loop.inOrder(seconds);
+  best.reorder([0, ...stops, 0]);
+  improve(best, neighbours, [0, ...stops]);
+  const shakes = stops.length < 3 ? 0 : SHAKES_PER_PLACE * stops.length;
   for (let count = 0; count < shakes; count += 1) {
-    const { next } = best;
-    const loop = shake(best, random);
-    const changed = loop.places.filter(at => loop.next[at] !== next[at]);
-    if (improve(loop, neighbours, changed).driving <= best.driving) {
+    const loop = shake(best, neighbours, random);
+    if (loop.driving <= best.driving) {
       best = loop;
     }
   }
@@ -89,20 +110,20 @@ function searchFrom(start, neighbours, random) {
 
 /**
  * Places 1 and up, in the order that drives least from place 0 and back.
- * `seconds[from][to]` are whole numbers; `effort` scales the time spent.
+ * `effort` scales the time spent.
  */
 export function shortestOrder(seconds, { seed = 1, effort = 1 } = {}) {
   const random = seededRandom(seed);
   const neighbours = nearestFirst(seconds);
-  const run = places =>
-    searchFrom(new Loop(seconds, places), neighbours, random);
+  const search = { seconds, neighbours, random };
+  const stops = nearestNeighbourOrder(neighbours);
 
-  let best = run(nearestNeighbourTrip(neighbours));
-  for (let count = 1; count < RUNS * effort; count += 1) {
-    const loop = run(random.shuffled(best.places));
+  let best = searchFrom(stops, search);
+  for (let run = 1; run < RUNS * effort; run += 1) {
+    const loop = searchFrom(random.shuffled(stops), search);
     if (loop.driving < best.driving) {
       best = loop;
     }
   }
-  return best.stops();
+  return best.stretchAfter(0, stops.length);
 }

@@ -3,12 +3,15 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../theme/tokens.js';
+import { colors, sizes, space } from '../../theme/tokens.js';
 import { IconButton } from '../index.js';
 import { MapPage } from './MapPage.js';
 import { positionMarker, routeScene } from './routeScene.js';
 
 const STREET_ZOOM = 16;
+
+// Keeps stops out from under the locate button and the credit.
+const BUTTON_CLEARANCE = sizes.touch;
 
 /** The corners of the box around everything in the scene, or null if it is empty. */
 function cornersOf({ lines, markers }) {
@@ -58,7 +61,9 @@ export function RouteMap({
       <MapPage
         scene={scene}
         position={position && positionMarker(position, t)}
-        view={points && { points, zoom: STREET_ZOOM }}
+        view={
+          points && { points, zoom: STREET_ZOOM, clearance: BUTTON_CLEARANCE }
+        }
         inset={inset}
         onPress={onStopPress}
         onMove={() => setFocus('user')}

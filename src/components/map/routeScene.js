@@ -14,9 +14,6 @@ const RANKS = {
   position: 4,
 };
 
-// With more stops than one list can hold, markers shrink to leave the lines visible.
-const CROWD = 25;
-
 const markerAt = ({ lat, lng }, kind, title) => ({
   lat,
   lng,
@@ -76,7 +73,8 @@ export function routeScene(allRoutes, t) {
     .map(({ start }) => markerAt(start, 'start', t('map.start')))
     .map(withShift)
     .filter(({ shift }) => shift === 0);
-  const small = stops.length > CROWD;
+  // Several routes crowd the map, so their markers shrink to leave the lines visible.
+  const small = routes.length > 1;
 
   return {
     lines: routes

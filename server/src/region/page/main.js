@@ -31,7 +31,7 @@ function frame() {
     maxZoom: wanted.zoom,
     animate: false,
     paddingTopLeft: [MARGIN, MARGIN + inset.top],
-    paddingBottomRight: [MARGIN, MARGIN + inset.bottom],
+    paddingBottomRight: [MARGIN, MARGIN + inset.bottom + wanted.clearance],
   });
   isFraming = false;
 }
@@ -62,8 +62,8 @@ const commands = {
     }
   },
 
-  view({ points, zoom }) {
-    wanted = { points, zoom };
+  view({ points, zoom, clearance = 0 }) {
+    wanted = { points, zoom, clearance };
     frame();
   },
 };
