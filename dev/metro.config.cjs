@@ -1,6 +1,5 @@
 // One Metro for debug builds and for the browser preview. Phones get React
 // Native's defaults; the web gets react-native-web as its renderer.
-const http = require('node:http');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
@@ -23,25 +22,18 @@ function resolveRequest(context, name, platform) {
   );
 }
 
-/** A debug build already reaches Metro, so it finds the API there too. */
-function forwardToApi(request, response) {
-  const { method, headers, url } = request;
-  const forwarded = http.request(
-    process.env.PREVIEW_URL,
-    { method, headers, path: url },
-    reply => reply.pipe(response.writeHead(reply.statusCode, reply.headers)),
-  );
-  request.pipe(forwarded).on('error', () => response.destroy());
-}
+// Files come and go here while Metro runs, which can crash its watcher.
+const GENERATED = ['region', 'node_modules/.cache', 'android', 'ios'];
 
-const enhanceMiddleware = metro => (request, response, next) =>
-  request.url.startsWith('/api/')
-    ? forwardToApi(request, response)
-    : metro(request, response, next);
+const everythingIn = folder => {
+  const start = path.join(phoneConfig.projectRoot, folder, path.sep);
+  return new RegExp(`^${start.replace(/\W/g, '\\$&')}`);
+};
 
 module.exports = mergeConfig(phoneConfig, {
   resolver: {
     platforms: [...phoneConfig.resolver.platforms, 'web'],
+    blockList: [phoneConfig.resolver.blockList, ...GENERATED.map(everythingIn)],
     resolveRequest,
   },
   serializer: {
@@ -50,5 +42,4 @@ module.exports = mergeConfig(phoneConfig, {
         ? []
         : phoneConfig.serializer.getPolyfills(options),
   },
-  server: { enhanceMiddleware },
 });

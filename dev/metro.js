@@ -1,6 +1,5 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdir, readFile } from 'node:fs/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify, stripVTControlCharacters } from 'node:util';
 import { inCache, inProject, ROOT } from './paths.js';
 
@@ -17,34 +16,6 @@ export async function reactNative(...args) {
     { cwd: ROOT, maxBuffer: Infinity },
   );
   return stdout;
-}
-
-const isAnswering = url =>
-  fetch(`${url}/status`).then(
-    response => response.ok,
-    () => false,
-  );
-
-/** Starts Metro until this process ends. It forwards /api to `previewUrl`. */
-export async function startMetro({ port, previewUrl }) {
-  const metro = spawn(
-    process.execPath,
-    [CLI, 'start', ...CONFIG, '--port', port, '--no-interactive'],
-    {
-      cwd: ROOT,
-      env: { ...process.env, PREVIEW_URL: previewUrl },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
-  process.on('exit', () => metro.kill());
-
-  const url = `http://localhost:${port}`;
-  while (!(await isAnswering(url))) {
-    if (metro.exitCode !== null) {
-      throw new Error('Metro did not start.');
-    }
-    await sleep(200);
-  }
 }
 
 /** The preview's bundle from a running Metro. Throws Metro's own build error. */

@@ -3,7 +3,8 @@ import { createLogger } from '../server/src/logger.js';
 import { regionPaths } from '../server/src/region/regionPaths.js';
 import { openRoads } from '../server/src/roads/openRoads.js';
 import { TEAM } from './demo/team.js';
-import { fetchPreview, startMetro } from './metro.js';
+import { forkServer } from './forkServer.js';
+import { fetchPreview } from './metro.js';
 import { PostgresUnreachable } from './postgres.js';
 import { startDevServer } from './server/startDevServer.js';
 import { prepareTown } from './town/prepareTown.js';
@@ -39,9 +40,8 @@ async function start(openData) {
   const readBundle = () => fetchPreview(metroUrl);
 
   async function buildApp() {
-    await startMetro({
-      port: metroPort,
-      previewUrl: `http://127.0.0.1:${port}`,
+    await forkServer('dev/serveMetro.js', [metroPort], {
+      PREVIEW_URL: `http://127.0.0.1:${port}`,
     });
     console.log('Building the app, which takes a minute the first time…');
     await readBundle().catch(error => console.error(error.message));

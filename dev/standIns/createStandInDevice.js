@@ -59,6 +59,7 @@ export function createStandInDevice({ disk, language, chooseFiles }) {
     share: {
       async file({ path, type }) {
         const bytes = await files.read(path);
+        await files.remove(path); // as on a phone, where it moves to the cache
         append(shared, { name: nameOf(path), type, bytes });
       },
       text: async message => append(shared, { message }),

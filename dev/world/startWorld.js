@@ -1,10 +1,10 @@
 import { dayOf } from '@dalguji/core/days.js';
 import axios from 'axios';
-import { TEAM } from '../demo/team.js';
 import { launchChromium } from '../chromium.js';
+import { TEAM } from '../demo/team.js';
+import { forkServer } from '../forkServer.js';
 import { spreadAddresses } from '../town/addresses.js';
 import { eventually } from './eventually.js';
-import { forkServer } from './forkServer.js';
 import { openPhone } from './openPhone.js';
 import { pushAction } from './pushAction.js';
 
@@ -23,7 +23,7 @@ async function signEveryoneIn(dev) {
  * and whatever they throw is collected in `errors`.
  */
 export async function startWorld({ demo = false } = {}) {
-  const server = await forkServer({ demo });
+  const server = await forkServer('dev/world/serve.js', demo ? ['--demo'] : []);
   const browser = await launchChromium();
   const { url } = server;
   const dev = axios.create({ baseURL: `${url}/dev`, proxy: false });

@@ -1,15 +1,16 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { inProject } from '../paths.js';
+import { inProject } from './paths.js';
 
-/** Runs serve.js and waits for its address. */
-export async function forkServer({ demo }) {
-  const child = fork(inProject('dev/world/serve.js'), demo ? ['--demo'] : [], {
+/** Runs a server script as a child process, and waits for it to send its address. */
+export async function forkServer(script, args, env = {}) {
+  const child = fork(inProject(script), args, {
+    env: { ...process.env, ...env },
     execArgv: [],
   });
   const exited = once(child, 'exit');
   const failed = exited.then(() => {
-    throw new Error('The server did not start: its own error is above.');
+    throw new Error(`${script} did not start: its own error is above.`);
   });
   const [url] = await Promise.race([once(child, 'message'), failed]);
 
