@@ -5,7 +5,7 @@ import {
   secondsSaved,
   whyUnreachable,
 } from './searchProblem.js';
-import { timetable } from './timetable.js';
+import { hoursOf, timetable } from './timetable.js';
 
 const SHIFT_SECONDS = 12 * 60 * 60;
 
@@ -28,11 +28,12 @@ function fleetOf({ drivers, shareEvenly }, stops) {
   };
 }
 
-function whyLeftOut(stop, routes) {
+function whyLeftOut(stop, routes, { departAt }) {
   if (routes.every(route => route.stops.length === MAX_STOPS)) {
     return 'vansFull';
   }
-  return stop.receiveUntil ? 'hoursMissed' : 'dayTooLong';
+  const [, closes] = hoursOf(stop, departAt);
+  return closes < SHIFT_SECONDS ? 'hoursMissed' : 'dayTooLong';
 }
 
 function unplacedOf(request, reachable, routes) {
@@ -43,7 +44,7 @@ function unplacedOf(request, reachable, routes) {
     .filter(stop => !placed.has(stop.id))
     .map(stop => {
       const why = reachable.includes(stop)
-        ? whyLeftOut(stop, routes)
+        ? whyLeftOut(stop, routes, request)
         : whyUnreachable(stop);
       return { id: stop.id, reason: `map.${why}` };
     });

@@ -3,10 +3,7 @@ import { isLocated } from './isLocated.js';
 import { drivingSeconds } from './search/drivingSeconds.js';
 import { endOf, hoursOf, pointsOf, SERVICE_SECONDS } from './timetable.js';
 
-// A matrix and the legs finally driven differ a little, so the search aims early.
-const MARGIN_SECONDS = 2 * 60;
-
-// Half an hour less at a closed door is worth about ten more minutes of driving.
+// Finishing half an hour sooner is worth a quarter of an hour more driving.
 const FINISH_WEIGHT = 0.5;
 
 /** The stops that the router can drive to. */
@@ -32,9 +29,7 @@ export const whyUnreachable = stop =>
 export async function searchProblem(router, request, stops) {
   const places = stops.length + 1;
   const matrix = await router.matrix(pointsOf(request, stops));
-  const windows = stops
-    .map(stop => hoursOf(stop, request.departAt))
-    .map(([opens, closes]) => [opens, closes - MARGIN_SECONDS]);
+  const windows = stops.map(stop => hoursOf(stop, request.departAt));
   return {
     seconds: matrix
       .slice(0, places)

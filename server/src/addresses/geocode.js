@@ -9,30 +9,34 @@ function parentOf(road) {
   return letter ? `${trunk}${number}길` : trunk;
 }
 
+const exists = ({ buildings, lines }) => buildings.length + lines.length > 0;
+
 /** Where an address is, as {lat, lng, exact}, or null if that is not known for sure. */
 export async function geocode(addressBook, text) {
   const address = parseAddress(text);
   if (!address) {
     return null;
   }
-  const names = address.readings.flatMap(({ road }) => [
-    road,
-    parentOf(road) ?? road,
-  ]);
-  const known = await addressBook.lookUp(names);
+  const names = address.readings.map(reading => reading.road);
+  const parents = names.map(parentOf).filter(Boolean);
+  const known = await addressBook.lookUp([...names, ...parents]);
   const named = name => ({
-    buildings: known.buildings.filter(({ road }) => road === name),
-    lines: known.lines.filter(({ road }) => road === name),
+    buildings: known.buildings.filter(entry => entry.road === name),
+    lines: known.lines.filter(entry => entry.road === name),
   });
 
-  const exists = ({ buildings, lines }) => buildings.length + lines.length > 0;
-  const reading = address.readings.find(({ road }) => exists(named(road)));
-  const street = reading && streetIn(reading.areas, named(reading.road));
+  const road = address.readings.find(reading =>
+    exists(named(reading.road)),
+  )?.road;
+  const street = address.readings
+    .filter(reading => reading.road === road)
+    .map(({ areas }) => streetIn(areas, named(road)))
+    .find(found => found && exists(found));
   if (!street) {
     return null;
   }
   return placeNumber(address.number, {
     ...street,
-    parentLines: named(parentOf(reading.road)).lines,
+    parentLines: named(parentOf(road)).lines,
   });
 }

@@ -1,0 +1,78 @@
+import {
+  aStop,
+  AT_EIGHT,
+  idsOf,
+  manyStops,
+} from '../../test/roads/requests.js';
+import { planRoutes } from './planRoutes.js';
+import { straightLines } from './straightLines.js';
+
+const KIM = { id: 'kim' };
+const PARK = { id: 'park' };
+
+const plan = (stops, options) =>
+  planRoutes(straightLines, {
+    ...AT_EIGHT,
+    drivers: [KIM, PARK],
+    shareEvenly: true,
+    stops,
+    ...options,
+  });
+
+const sizesOf = ({ routes }) => routes.map(({ stops }) => stops.length).sort();
+
+test('the chosen drivers share the day evenly', async () => {
+  expect(sizesOf(await plan(manyStops(8)))).toEqual([4, 4]);
+});
+
+test('without even shares a van stays home if that drives less', async () => {
+  expect(sizesOf(await plan(manyStops(8), { shareEvenly: false }))).toEqual([
+    0, 8,
+  ]);
+});
+
+test('a client is on the list of its usual driver', async () => {
+  const { routes } = await plan([aStop('mart', 10, { usualDriverId: 'park' })]);
+
+  expect(idsOf(routes.find(({ driverId }) => driverId === 'park'))).toEqual([
+    'mart',
+  ]);
+});
+
+test('a client whose usual driver is off today is still served', async () => {
+  const { unplaced } = await plan([
+    aStop('mart', 10, { usualDriverId: 'choi' }),
+  ]);
+
+  expect(unplaced).toEqual([]);
+});
+
+test('a client that can be reached with a minute to spare is served', async () => {
+  const { unplaced } = await plan([
+    aStop('school', 19, { receiveUntil: '08:20' }),
+  ]);
+
+  expect(unplaced).toEqual([]);
+});
+
+test('a 26th stop for a single driver is left out because his list is full', async () => {
+  const { unplaced } = await plan(manyStops(26), { drivers: [KIM] });
+
+  expect(unplaced.map(({ reason }) => reason)).toEqual(['map.vansFull']);
+});
+
+test.each([
+  ['has no location', { id: 'mart' }, 'map.noLocation'],
+  [
+    'closes before anyone can get there',
+    aStop('mart', 30, { receiveUntil: '08:15' }),
+    'map.hoursMissed',
+  ],
+  [
+    'opens after the working day',
+    aStop('mart', 10, { receiveFrom: '21:00', receiveUntil: '22:00' }),
+    'map.dayTooLong',
+  ],
+])('a client that %s is left out with that reason', async (_, stop, reason) => {
+  expect((await plan([stop])).unplaced).toEqual([{ id: 'mart', reason }]);
+});
