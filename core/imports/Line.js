@@ -42,11 +42,12 @@ export class Line {
   }
 
   ownKey(field) {
-    return `${field}@${this.row.number}`;
+    const { number, part } = this.row;
+    return part ? `${field}@${number}.${part}` : `${field}@${number}`;
   }
 
   problem(field, code, fix, details) {
-    const column = this.table.columns[field];
+    const column = this.cells[field]?.column ?? this.table.columns[field];
     return new RowProblem(
       code,
       { text: this.cells[field]?.text ?? '', field, ...details },

@@ -66,11 +66,13 @@ export function groupOrders(
   );
 
   const orders = [];
-  let repeatCount = 0;
+  const repeats = [];
   for (const [key, rows] of rowsByKey) {
     const { fresh, repeated } = partRepeats(rows, existingByKey.get(key) ?? []);
     const kept = keepRepeats ? rows : fresh;
-    repeatCount += repeated.length > 0 ? 1 : 0;
+    if (repeated.length > 0) {
+      repeats.push(orderOf(key, repeated));
+    }
     if (kept.length > 0) {
       const order = orderOf(key, kept);
       orders.push({
@@ -81,5 +83,5 @@ export function groupOrders(
       });
     }
   }
-  return { orders, repeatCount };
+  return { orders, repeats };
 }

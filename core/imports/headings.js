@@ -1,7 +1,6 @@
 // A sheet can state a client or a day outside its columns: in a label above the
 // table, or in a heading row over each block of lines.
-import { Problem } from '../Problem.js';
-import { readDay } from '../sheets/dates.js';
+import { looksLikeDay } from '../sheets/dates.js';
 import { isRemark } from '../sheets/table.js';
 
 const DECORATION =
@@ -17,20 +16,6 @@ function loneCell({ cells }) {
   return filled.length === 1 ? filled[0] : null;
 }
 
-function readsAsDay(cell, sheet) {
-  try {
-    return (
-      Boolean(cell.day) ||
-      (/\D/.test(cell.text) && Boolean(readDay(cell, sheet)))
-    );
-  } catch (error) {
-    if (error instanceof Problem) {
-      return /^\d+ ?[-./년월] ?\d/.test(cell.text);
-    }
-    throw error;
-  }
-}
-
 /** What a row of one cell names: a 'client', a 'date', a 'product' or something 'other'. */
 function withHeading(entry, sheet) {
   const cell =
@@ -40,11 +25,13 @@ function withHeading(entry, sheet) {
   }
   const name = undecorated(cell);
   const topic =
-    (sheet.products.byName(cell).length > 0 && 'product') ||
+    (entry.type === 'line' &&
+      sheet.products.byName(cell).length > 0 &&
+      'product') ||
     (sheet.clients.byName(name).length > 0 &&
       /\D/.test(name.text) &&
       'client') ||
-    (readsAsDay(name, sheet) && 'date') ||
+    (looksLikeDay(name) && 'date') ||
     (/\D/.test(name.text) && 'other');
   return { ...entry, heading: { topic, cell: name, isRemark: isRemark(cell) } };
 }

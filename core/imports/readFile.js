@@ -2,40 +2,36 @@ import { Problem } from '../Problem.js';
 import { findLayout, unmetNeeds } from '../sheets/header.js';
 import { MAX_ROWS, tooManyRows } from '../sheets/limits.js';
 import { hasFixedDecimals } from '../sheets/numbers.js';
+import { assertTrusted } from './doubts.js';
 import { attempt, Line } from './Line.js';
 import { readLines } from './readLines.js';
+import { unfold } from './wideSheets.js';
 
-/** Rows that may not be what they seem wait for the user to say "take it as it is". */
-function assertTrusted(line, grid) {
-  const { row, table, sheet } = line;
-  const fix = { type: 'accept', key: line.ownKey('row') };
-  if (sheet.fixes[fix.key]) {
-    return;
-  }
-  if (row.isHidden) {
-    throw line.problem('row', 'imports.hiddenRow', fix);
-  }
-  // In a CSV, 1,200 without quotes is two cells, and pushes the rest along.
-  const width = table.header.length;
-  if (grid.isDelimited && width > 0 && row.cells.length > width) {
-    throw line.problem('row', 'imports.extraCells', fix);
-  }
-}
-
-function readRow(line, grid, kind) {
+function readRow(line, kind) {
   const { value, problem } = attempt(() => {
-    assertTrusted(line, grid);
+    assertTrusted(line, kind);
     return kind.readLine(line);
   });
   const place = problem && kind.placeOf?.(line);
-  return { number: line.row.number, cells: line.cells, value, problem, place };
+  const { number, part } = line.row;
+  return { number, part, cells: line.cells, value, problem, place };
 }
 
 /** Whether a sheet can be read by this layout with nothing left to guess. */
-export const isClear = ({ columns, disputed = [] }, kind) =>
+const isClear = ({ columns, disputed = [] }, kind) =>
   unmetNeeds(kind.needs, columns).length === 0 &&
   !disputed.some(field => kind.vital.includes(field)) &&
   !kind.isUnclear?.(columns);
+
+/** The {grid, layout} to read by. An order sheet that is no plain table may be a wide one. */
+function findTable(file, kind, known) {
+  const found = findLayout(file.grid, kind, known.layouts);
+  if (!kind.mayBeWide || isClear(found, kind)) {
+    return { grid: file.grid, layout: file.layout ?? found };
+  }
+  const grid = unfold(file.grid, { ...known, meaningOf: kind.meaningOf });
+  return { grid, layout: file.layout ?? findLayout(grid, kind, known.layouts) };
+}
 
 /**
  * What is asked once for the whole sheet because it has no column for it, as
@@ -63,28 +59,31 @@ function questionsFor(lines, { columns }, kind) {
  *   read          with `rows`, each {number, cells} and a `value` or a `problem`
  */
 export function readFile(file, kind, known) {
-  const { grid, fixes = {} } = file;
-  const result = { ...file, questions: [], rows: [] };
   if (file.problem) {
-    return { ...result, state: 'refused' };
+    return { ...file, questions: [], rows: [], state: 'refused' };
   }
 
-  const layout = file.layout ?? findLayout(grid, kind, known.layouts);
+  const { grid, layout } = findTable(file, kind, known);
+  const result = { ...file, grid, layout, questions: [], rows: [] };
   if (!isClear(layout, kind)) {
-    return { ...result, layout, state: 'needsColumns' };
+    return { ...result, state: 'needsColumns' };
   }
 
-  const sheet = { ...known, fixes, date1904: grid.date1904 };
+  const { date1904, isDelimited } = grid;
+  const sheet = { ...known, fixes: file.fixes ?? {}, date1904, isDelimited };
   const entries = readLines(grid, layout, kind, sheet);
   if (entries.length === 0 || entries.length > MAX_ROWS) {
     const problem = entries.length
       ? tooManyRows()
       : new Problem('imports.noRows');
-    return { ...result, layout, problem, state: 'refused' };
+    return { ...result, problem, state: 'refused' };
   }
   sheet.fixedDecimals = hasFixedDecimals(
     entries.flatMap(({ cells }) => cells.qty ?? []),
   );
+  sheet.hasFullRows =
+    entries.filter(({ cells }) => Object.keys(cells).length > 2).length >
+    entries.length / 2;
 
   const lines = entries.map(entry => new Line(entry, sheet));
   const questions = questionsFor(lines, layout, kind);
@@ -94,14 +93,13 @@ export function readFile(file, kind, known) {
       cell => cell && !kind.meaningOf(cell.text),
     );
     return hasUnknownColumn && !layout.isConfirmed
-      ? { ...result, layout, state: 'needsColumns' }
-      : { ...result, layout, questions, state: 'needsAnswers' };
+      ? { ...result, state: 'needsColumns' }
+      : { ...result, questions, state: 'needsAnswers' };
   }
 
-  const rows = lines.map(line => readRow(line, grid, kind));
+  const rows = lines.map(line => readRow(line, kind));
   return {
     ...result,
-    layout,
     questions,
     rows: rows.filter(row => row.value !== null),
     state: 'read',

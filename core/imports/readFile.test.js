@@ -142,6 +142,15 @@ describe('rows in doubt', () => {
     );
   });
 
+  test('a row that an export marks as cancelled is not ordered', () => {
+    const rows = [
+      [...ORDER_HEADER, '상태'],
+      [...RICE, '주문취소'],
+    ];
+
+    expect(problemsOf(rows)).toEqual({ 2: 'imports.saysCancelled' });
+  });
+
   test('1,200 without quotes in a CSV is not read as 1', () => {
     const csv = `거래처,납품일,품목코드,수량\n솔밭식당,${DAY},RICE-20,1,200`;
 

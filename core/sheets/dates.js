@@ -138,3 +138,7 @@ export function monthAndDayOf({ text, day }) {
   const index = MONTHS.indexOf(name?.toLowerCase());
   return index < 0 ? null : [index + 1, Number(number)];
 }
+
+/** Whether a cell outside any date column is meant as a day, be it a good one or not. */
+export const looksLikeDay = cell =>
+  /^\d{1,4} ?[-./년월] ?\d{1,2}(?![\da-z]|-\d{3})/i.test(cell.text);

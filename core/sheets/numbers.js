@@ -38,6 +38,9 @@ export function readNumber(cell, { fixedDecimals } = {}) {
 
 /** Whole won. A fraction that a formula left, such as a price ÷ 1.1, is rounded. */
 export function readWon(cell) {
+  if (cell.number === undefined && /^\D*\d{1,3}\.\d{3}원?$/.test(cell.text)) {
+    throw new Problem('imports.numberAmbiguous');
+  }
   const { number, unit } = readNumber(cell);
   const size = { '': 1, 원: 1, won: 1, krw: 1, 천원: 1000, 만원: 10_000 }[unit];
   if (typeof size !== 'number') {
@@ -46,3 +49,6 @@ export function readWon(cell) {
   const won = Math.round(Math.abs(number * size));
   return number < 0 && won > 0 ? -won : won;
 }
+
+/** Nothing ordered, in stock or owed is written 0 or as a dash. */
+export const isZero = cell => /^(-|0(\.0+)?)$/.test(cell?.text ?? '');

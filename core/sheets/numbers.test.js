@@ -57,6 +57,10 @@ test.each([
   expect(readWon({ text })).toBe(won);
 });
 
+test('12.345 won is not rounded down to 12', () => {
+  expect(() => readWon({ text: '12.345' })).toThrow('imports.numberAmbiguous');
+});
+
 test('500 g of what is sold by the kilogram is 0.5', () => {
   expect(inUnitOf({ unit: 'kg' }, 500, 'g')).toBe(0.5);
 });

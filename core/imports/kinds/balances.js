@@ -1,6 +1,7 @@
 import { openingBalanceFields, openingEntryId } from '../../books/opening.js';
 import { Problem } from '../../Problem.js';
 import { readDay } from '../../sheets/dates.js';
+import { isZero } from '../../sheets/numbers.js';
 import { validate } from '../../validate.js';
 import { clientOf } from '../identify.js';
 import {
@@ -11,7 +12,7 @@ import {
   words,
 } from '../words.js';
 import { defineKind } from './defineKind.js';
-import { isZero, optionalChoice, requiredWon } from './values.js';
+import { optionalChoice, requiredWon } from './values.js';
 
 const rules = openingBalanceFields.shape;
 

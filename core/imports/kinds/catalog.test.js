@@ -88,6 +88,17 @@ describe('a product list', () => {
     expect(recordsOf('products', rows)).toMatchObject([{ name: '간장' }]);
   });
 
+  test('does not make a product of a heading', () => {
+    const rows = [
+      ['품명', '단위', '판매가'],
+      ['채소류'],
+      ['쪽파', '단', 3000],
+      ['부추', '단', 2500],
+    ];
+
+    expect(problemsIn(rows)).toEqual({ 2: 'imports.onlyAName' });
+  });
+
   test('cannot give one code twice', () => {
     expect(
       problemsIn([

@@ -130,6 +130,7 @@ export const clients = defineKind({
   needs: [CLIENT_FIELDS],
   subject: CLIENT_FIELDS,
   optional: ['note'],
+  addsNames: true,
   isName: hasCodeAndName('client'),
   readLine,
   recordsOf: (values, { newId }) =>

@@ -128,6 +128,7 @@ export const products = defineKind({
   },
   needs: [['product', 'productCode']],
   subject: ['product', 'productCode'],
+  addsNames: true,
   isName: hasCodeAndName('product'),
   readLine,
   recordsOf: (values, { catalog, newId }) =>

@@ -1,5 +1,6 @@
 import { openingLotId } from '../../books/opening.js';
 import { unitPrice } from '../../fields.js';
+import { isZero } from '../../sheets/numbers.js';
 import { productOf } from '../identify.js';
 import {
   COST_WORDS,
@@ -12,7 +13,7 @@ import {
   words,
 } from '../words.js';
 import { defineKind } from './defineKind.js';
-import { isZero, optionalWon } from './values.js';
+import { optionalWon } from './values.js';
 
 function readLine(line) {
   if (isZero(line.cells.qty)) {

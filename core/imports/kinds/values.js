@@ -56,9 +56,6 @@ export const withoutBlanks = fields =>
     Object.entries(fields).filter(([, value]) => value !== undefined),
   );
 
-/** A full list has rows with nothing in stock or nothing owed, written 0 or as a dash. */
-export const isZero = cell => /^(-|0(\.0+)?)$/.test(cell?.text ?? '');
-
 export const onlyFieldsOf = (rules, record) =>
   withoutBlanks(
     Object.fromEntries(

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Icon, ListRow, Stack } from '../../components/index.js';
 import { formatShortDay, joinParts } from '../../i18n/format.js';
 import { LateActions } from './LateActions.js';
-import { intervalOf, lateChip } from './wording.js';
+import { lateChip } from './wording.js';
 
 /** A row of `lateClients`. With `flat` it is for use inside another card. */
 export function LateClientCard({ client, flat }) {
@@ -18,7 +18,7 @@ export function LateClientCard({ client, flat }) {
         title={client.name}
         chip={lateChip(client)}
         subtitle={joinParts(
-          t('calendar.rhythm.every', intervalOf(client)),
+          t('calendar.rhythm.every', { count: Math.round(client.averageDays) }),
           t('calendar.rhythm.lastOn', { date: formatShortDay(client.lastDay) }),
         )}
         trailing={<Icon icon={ChevronRight} />}

@@ -81,5 +81,5 @@ export function MonthCard({ clientId, value, onChange }) {
 const styles = StyleSheet.create({
   card: { padding: space.xs },
   pages: { overflow: 'hidden' },
-  legend: { minHeight: sizes.touch - space.sm },
+  legend: { minHeight: sizes.touch - space.sm, alignContent: 'center' },
 });

@@ -6,7 +6,7 @@ import { EVENT_TYPES, monthDots } from '../../db/queries/calendar.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDay, formatWeekday, joinParts } from '../../i18n/format.js';
-import { colors, radius, space, tones } from '../../theme/tokens.js';
+import { colors, radius, tones } from '../../theme/tokens.js';
 import { EVENT_TONES } from './wording.js';
 
 export function EventDot({ type }) {
@@ -47,22 +47,14 @@ function Day({ day, types, isChosen, isToday, onPress }) {
         ...types.map(type => t(`calendar.types.${type}`)),
       )}
       onPress={onPress}
-      style={styles.day}
+      style={[styles.day, isToday && styles.today, isChosen && styles.chosen]}
     >
-      <View
-        style={[
-          styles.number,
-          isToday && styles.today,
-          isChosen && styles.chosen,
-        ]}
+      <AppText
+        variant={isChosen || isToday ? 'strong' : 'body'}
+        tone={isChosen ? 'brand' : undefined}
       >
-        <AppText
-          variant={isChosen || isToday ? 'strong' : 'body'}
-          onBrand={isChosen}
-        >
-          {Number(day.slice(-2))}
-        </AppText>
-      </View>
+        {Number(day.slice(-2))}
+      </AppText>
       <Row gap="xxs" style={styles.dots}>
         {types.map(type => (
           <EventDot key={type} type={type} />
@@ -103,17 +95,12 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xxs,
-  },
-  number: {
-    minWidth: 30,
-    minHeight: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
+    borderRadius: radius.chip,
+    borderWidth: 2,
+    borderColor: 'transparent',
   },
   today: { backgroundColor: colors.field },
-  chosen: { backgroundColor: colors.brand },
+  chosen: { borderColor: colors.brand },
   dots: { height: DOT },
   dot: { width: DOT, height: DOT, borderRadius: radius.pill },
 });

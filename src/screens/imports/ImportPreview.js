@@ -22,7 +22,8 @@ import { afterPaint } from './useImportFiles.js';
 import { useImportPlan } from './useImportPlan.js';
 import { RECORD_ROWS } from './wording.js';
 
-const keyOf = item => item.key ?? `${item.fileIndex}:${item.number}`;
+const keyOf = ({ key, fileIndex, number, part }) =>
+  key ?? [fileIndex, number, part].join();
 
 export function ImportPreview({ title, session, onSaved }) {
   const { t } = useTranslation();
@@ -52,6 +53,11 @@ export function ImportPreview({ title, session, onSaved }) {
       value: 'ready',
       name: t(`imports.kinds.${kindName}.name`),
       rows: plan.items,
+    },
+    {
+      value: 'repeats',
+      name: t('imports.preview.repeated'),
+      rows: plan.keepRepeats ? [] : plan.repeats,
     },
   ]
     .filter(({ rows }) => rows.length > 0)

@@ -91,7 +91,7 @@ export function ImportStart({ title, session: { kindName, pick } }) {
         subtitle={Object.keys(ICONS)
           .filter(kind => kind !== kindName)
           .map(nameOf)
-          .join(' · ')}
+          .join(', ')}
         onPress={others.open}
       />
       {kindName === 'orders' && <RecentImports />}

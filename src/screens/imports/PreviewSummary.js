@@ -6,7 +6,8 @@ import { Notice, StatStrip } from '../../components/index.js';
 /** How many rows are good, and the warning that some orders are there already. */
 export function PreviewSummary({ preview: { ready, toFix }, plan }) {
   const { t } = useTranslation();
-  const { repeatCount: count, keepRepeats, setKeepRepeats } = plan;
+  const { repeats, keepRepeats, setKeepRepeats } = plan;
+  const count = repeats.length;
   return (
     <>
       <StatStrip

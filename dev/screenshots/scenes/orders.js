@@ -1,0 +1,60 @@
+import { addDays } from '@dalguji/core/days.js';
+
+const tomorrow = (phone, world) => ({ date: addDays(world.today, 1) });
+
+const latestOrder = (phone, state) =>
+  phone.first(
+    `SELECT id, clientId FROM orders WHERE state = ? AND deleted = 0
+     ORDER BY json_array_length(lines) <> 3, deliveryDate DESC`,
+    [state],
+  );
+
+const anOrderThatIs = state => async phone => ({
+  orderId: (await latestOrder(phone, state)).id,
+});
+
+async function aRegular(phone, world) {
+  const { clientId } = await latestOrder(phone, 'delivered');
+  return { clientId, date: addDays(world.today, 3) };
+}
+
+export const scenes = [
+  { name: 'list', screen: 'Orders' },
+  { name: 'list-tomorrow', screen: 'Orders', params: tomorrow },
+  {
+    name: 'selecting',
+    screen: 'Orders',
+    params: tomorrow,
+    async act(phone) {
+      await phone.tap('Select orders');
+      await phone.settle();
+      await phone.tap('Select all');
+    },
+  },
+  { name: 'form', screen: 'OrderForm', params: aRegular },
+  {
+    name: 'form-repeated',
+    screen: 'OrderForm',
+    params: async (phone, world) => ({
+      ...(await aRegular(phone, world)),
+      repeatLast: true,
+    }),
+  },
+  {
+    name: 'form-edit',
+    screen: 'OrderForm',
+    params: anOrderThatIs('confirmed'),
+  },
+  {
+    name: 'detail-assigned',
+    screen: 'Order',
+    params: anOrderThatIs('assigned'),
+  },
+  {
+    name: 'detail-delivered',
+    screen: 'Order',
+    params: anOrderThatIs('delivered'),
+  },
+  { name: 'needs', screen: 'OrderNeeds', params: tomorrow },
+  { name: 'empty', screen: 'Orders', business: 'empty' },
+];
