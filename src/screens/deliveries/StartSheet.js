@@ -58,7 +58,7 @@ function AddressStart({ onPick }) {
 export function StartSheet({ departure: { startSheet, findPhone } }) {
   const { t } = useTranslation();
   const { name, address, lat, lng } = useBusiness();
-  const { notice, resolve } = startSheet.subject ?? {};
+  const { problem, resolve } = startSheet.subject ?? {};
 
   async function pickPhone() {
     const position = await findPhone();
@@ -75,8 +75,8 @@ export function StartSheet({ departure: { startSheet, findPhone } }) {
       title={t('deliveries.start.title')}
       onClose={() => resolve(null)}
     >
-      {notice ? (
-        <Notice message={notice} />
+      {problem ? (
+        <Notice message={problemText(problem)} />
       ) : (
         <ListRow
           leading={<IconBadge icon={LocateFixed} />}

@@ -42,9 +42,9 @@ export function useDeparture(date, saved) {
       : null;
   }
 
-  async function pickStart(notice) {
+  async function pickStart(problem) {
     const picked = await new Promise(resolve =>
-      startSheet.open({ notice, resolve }),
+      startSheet.open({ problem, resolve }),
     );
     startSheet.close();
     setStart(picked ?? start);
@@ -55,7 +55,7 @@ export function useDeparture(date, saved) {
   async function requireStart() {
     const known = start ?? (await findPhone());
     if (!known) {
-      return pickStart(t('deliveries.problems.noPosition'));
+      return pickStart('deliveries.noPosition');
     }
     setStart(known);
     return known;

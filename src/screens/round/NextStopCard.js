@@ -7,6 +7,7 @@ import {
   AppText,
   Button,
   ButtonRow,
+  LinkButton,
   Notice,
   NumberBadge,
   Row,
@@ -21,6 +22,7 @@ export function NextStopCard({ stop }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const call = useCall();
+  const { clientId, listId } = stop;
   const chip = stopChip(stop);
   const note = joinParts(stop.note, stop.orderNote);
 
@@ -36,12 +38,27 @@ export function NextStopCard({ stop }) {
         </Row>
         {stop.eta && <AppText variant="strong">{formatTime(stop.eta)}</AppText>}
       </Row>
-      <AppText variant="secondary">
-        {joinParts(
-          stopSummary(stop),
-          stop.balance > 0 && t('round.owes', { amount: stop.balance }),
+      <Row>
+        {' '}
+        <AppText variant="secondary" grow>
+          {joinParts(
+            stopSummary(stop),
+            stop.balance > 0 && t('round.owes', { amount: stop.balance }),
+          )}
+        </AppText>
+        {stop.balance > 0 && (
+          <LinkButton
+            label={t('round.collect')}
+            onPress={() =>
+              navigate('PaymentForm', {
+                direction: 'receivable',
+                clientId,
+                listId,
+              })
+            }
+          />
         )}
-      </AppText>
+      </Row>
       {note ? <Notice message={note} /> : null}
       <ButtonRow>
         {isLocated(stop) ? (
@@ -51,7 +68,7 @@ export function NextStopCard({ stop }) {
             variant="secondary"
             icon={MapPin}
             label={t('round.setPin')}
-            onPress={() => navigate('ClientPin', { clientId: stop.clientId })}
+            onPress={() => navigate('ClientPin', { clientId })}
           />
         )}
         <Button
