@@ -8,14 +8,17 @@ import { ensureRegion } from './prepareTown.js';
 
 const MADE_FROM = ['dev/town', 'server/src/region'];
 
-/**
- * The server's `roads` for the made-up town, with no database. This town is kept
- * apart from the developer's region, which may be a real one.
- */
-export async function openTownRoads({ logger = createLogger('silent') } = {}) {
+/** The folder of a town kept apart from the developer's region, which may be real. */
+export async function cachedTown() {
   const regionDir = inCache('town', sourceHash(MADE_FROM));
-  const addressBook = createMemoryAddressBook();
   await ensureRegion(regionDir);
+  return regionDir;
+}
+
+/** The server's `roads` for the made-up town, with no database. */
+export async function openTownRoads({ logger = createLogger('silent') } = {}) {
+  const regionDir = await cachedTown();
+  const addressBook = createMemoryAddressBook();
   await loadAddresses(addressBook, regionDir);
   return {
     ...(await openRoads({ regionDir, addressBook, logger })),

@@ -6,6 +6,8 @@ const MARGIN = 28;
 const map = L.map('map', {
   zoomControl: false,
   attributionControl: false,
+  // The map stops where the finger does, so a pin saved at once is where it looks.
+  inertia: false,
   zoomSnap: 0.25,
   minZoom: 3,
   maxZoom: 19,
