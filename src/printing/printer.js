@@ -6,12 +6,12 @@ import { createTurns } from './inTurn.js';
 const PAIR_MS = 45_000;
 
 /**
- * The phone's receipt printer. `paired` is the one chosen last time, as
+ * The phone's receipt printer. `recall()` gives the paired one, as
  * {id, name, transport}, and `remember` keeps a new choice. Every failure is a
  * Problem of its own, and nothing is ever printed again by itself.
  */
-export function createPrinter({ bluetooth, permissions, paired, remember }) {
-  let connection = paired && createConnection(bluetooth, paired);
+export function createPrinter({ bluetooth, permissions, recall, remember }) {
+  let connection = null;
   const inTurn = createTurns();
 
   // Android 12 ends an app that touches Bluetooth unpermitted, so this comes first.
@@ -50,10 +50,12 @@ export function createPrinter({ bluetooth, permissions, paired, remember }) {
   }
 
   async function print(bytes) {
-    if (!connection) {
+    const paired = recall();
+    if (!paired) {
       throw new Problem('printing.notPaired');
     }
     await assertUsable();
+    connection ??= createConnection(bluetooth, paired);
     await connection.send(bytes);
   }
 

@@ -23,12 +23,14 @@ async function outcomeOf(job) {
 
 function aPrinter({ paired = SERIAL_PRINTER, permission = 'granted' } = {}) {
   const fake = createFakePrinter();
-  const remember = jest.fn();
+  const remember = jest.fn(choice => {
+    paired = choice;
+  });
   const permissions = { request: async () => permission };
   const printer = createPrinter({
     bluetooth: fake.bluetooth,
     permissions,
-    paired,
+    recall: () => paired,
     remember,
   });
   return {

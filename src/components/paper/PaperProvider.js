@@ -1,12 +1,14 @@
 import { encodeSlip } from '@dalguji/core/paper/encodeSlip.js';
 import { Problem } from '@dalguji/core/Problem.js';
 import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'react-redux';
 import { useDevice } from '../../hooks/useDevice.js';
 import { PrinterContext } from '../../hooks/usePrinter.js';
 import { usePrinterOptions } from '../../hooks/usePrinterOptions.js';
 import { useSetting } from '../../hooks/useSetting.js';
 import { createTurns } from '../../printing/inTurn.js';
 import { createPrinter } from '../../printing/printer.js';
+import { selectSetting } from '../../store/settings.js';
 import { PrintProblemSheet } from './PrintProblemSheet.js';
 import { SlipEasel } from './SlipEasel.js';
 
@@ -20,9 +22,11 @@ import { SlipEasel } from './SlipEasel.js';
 export function PaperProvider({ children }) {
   const { bluetooth, permissions, crashes } = useDevice();
   const [paired, remember] = useSetting('printer', null);
+  const store = useStore();
+  const recall = () => selectSetting(store.getState(), 'printer');
   const [options] = usePrinterOptions();
   const [printer] = useState(() =>
-    createPrinter({ bluetooth, permissions, paired, remember }),
+    createPrinter({ bluetooth, permissions, recall, remember }),
   );
   const [inTurn] = useState(createTurns);
   const [state, setState] = useState('idle');
