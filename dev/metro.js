@@ -8,20 +8,25 @@ const CONFIG = ['--config', inProject('dev/metro.config.cjs')];
 const PREVIEW_ENTRY = 'dev/preview/main';
 const BUILT_PREVIEW = inCache('preview.js');
 
+// React's debug build explains its errors and warns, but draws at half the speed.
+const DEBUG = Boolean(process.env.PREVIEW_DEBUG);
+
 /** Runs a command of React Native's CLI and gives what it printed. */
 export async function reactNative(...args) {
   const { stdout } = await promisify(execFile)(
     process.execPath,
     [CLI, ...args],
     { cwd: ROOT, maxBuffer: Infinity },
-  );
+  ).catch(({ stderr }) => {
+    throw new Error(`react-native ${args[0]} failed:\n${stderr}`);
+  });
   return stdout;
 }
 
 /** The preview's bundle from a running Metro. Throws Metro's own build error. */
 export async function fetchPreview(metroUrl) {
   const response = await fetch(
-    `${metroUrl}/${PREVIEW_ENTRY}.bundle?platform=web`,
+    `${metroUrl}/${PREVIEW_ENTRY}.bundle?platform=web&dev=${DEBUG}&minify=false`,
     { headers: { 'Accept-Encoding': 'identity' } },
   );
   if (!response.ok) {
@@ -41,7 +46,7 @@ export async function preparePreview() {
   await reactNative(
     'bundle',
     ...CONFIG,
-    ...['--platform', 'web'],
+    ...['--platform', 'web', '--dev', DEBUG, '--minify', false],
     ...['--entry-file', `${PREVIEW_ENTRY}.js`],
     ...['--bundle-output', BUILT_PREVIEW],
   );

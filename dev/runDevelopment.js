@@ -1,7 +1,9 @@
 import getPort, { portNumbers } from 'get-port';
+import { startHousekeeping } from '../server/src/housekeeping.js';
 import { createLogger } from '../server/src/logger.js';
 import { regionPaths } from '../server/src/region/regionPaths.js';
 import { openRoads } from '../server/src/roads/openRoads.js';
+import { systemClock as clock } from '../server/src/systemClock.js';
 import { TEAM } from './demo/team.js';
 import { forkServer } from './forkServer.js';
 import { fetchPreview } from './metro.js';
@@ -27,7 +29,7 @@ function describe({ url, metroUrl }) {
     'Test logins (one click in the preview; codes also appear here):',
     ...logins,
     '',
-    'Ctrl-C stops everything.',
+    'Ctrl-C stops everything. `npm run dev -- --reset` seeds a new demo for today.',
   ].join('\n');
 }
 
@@ -54,8 +56,10 @@ async function start(openData) {
     const roads = await openRoads({ regionDir, addressBook, logger });
     const onMail = ({ to, subject }) =>
       console.log(`Mail to ${to}: ${subject}`);
+    startHousekeeping({ store, clock, logger });
     return startDevServer({
       store,
+      clock,
       roads,
       regionDir,
       readBundle,

@@ -3,6 +3,7 @@ import { createPostgresAddressBook } from '../server/src/addresses/postgresAddre
 import { migrate } from '../server/src/migrations/index.js';
 import { connectToPostgres } from '../server/src/store/connect.js';
 import { createPostgresStore } from '../server/src/store/index.js';
+import { systemClock } from '../server/src/systemClock.js';
 import { ensureDemoDatabase } from './demo/demoDatabase.js';
 import { dropDatabase, urlOf } from './postgres.js';
 import { runDevelopment } from './runDevelopment.js';
@@ -14,6 +15,7 @@ await runDevelopment(async () => {
     await dropDatabase(DATABASE);
   }
   await ensureDemoDatabase(DATABASE, {
+    clock: systemClock,
     onSeed: () => console.log(`Creating ${DATABASE} with the demo wholesaler…`),
   });
   const knex = connectToPostgres(urlOf(DATABASE));

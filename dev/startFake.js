@@ -1,4 +1,5 @@
 // `npm run dev:fake`: the same server on a memory store, with no PostgreSQL.
+import { systemClock } from '../server/src/systemClock.js';
 import { seedDemo } from './demo/seedDemo.js';
 import { createFakeStore } from './fake/store.js';
 import { runDevelopment } from './runDevelopment.js';
@@ -7,6 +8,6 @@ import { createMemoryAddressBook } from './town/memoryAddressBook.js';
 await runDevelopment(async () => {
   console.log('Seeding the demo wholesaler in memory…');
   const store = createFakeStore();
-  await seedDemo(store);
+  await seedDemo({ store, clock: systemClock });
   return { store, addressBook: createMemoryAddressBook() };
 });

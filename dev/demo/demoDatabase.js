@@ -12,13 +12,13 @@ import { seedDemo } from './seedDemo.js';
 
 const UNFINISHED = 'dalguji_seeding';
 
-async function seed(name) {
+async function seed(name, clock) {
   await dropDatabase(name);
   await createDatabase(name);
   const knex = connectToPostgres(urlOf(name));
   try {
     await migrate(knex);
-    await seedDemo(createPostgresStore(knex));
+    await seedDemo({ store: createPostgresStore(knex), clock });
     await knex.raw('analyze');
   } finally {
     await knex.destroy();
@@ -29,7 +29,7 @@ async function seed(name) {
  * Makes a database of this name with the demo in it, unless there is one. It gets
  * its name last, so an interrupted run leaves no half-filled demo behind.
  */
-export async function ensureDemoDatabase(name, { onSeed } = {}) {
+export async function ensureDemoDatabase(name, { clock, onSeed }) {
   const exists = async () => (await databaseNames()).includes(name);
   if (await exists()) {
     return;
@@ -38,7 +38,7 @@ export async function ensureDemoDatabase(name, { onSeed } = {}) {
     await client.query('select pg_advisory_lock(hashtext($1))', [UNFINISHED]);
     if (!(await exists())) {
       onSeed?.();
-      await seed(UNFINISHED);
+      await seed(UNFINISHED, clock);
       await client.query(`alter database ${UNFINISHED} rename to ${name}`);
     }
   });

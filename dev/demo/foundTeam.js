@@ -2,11 +2,10 @@ import {
   addEmployee,
   foundBusiness,
 } from '../../server/src/accounts/founding.js';
-import { systemClock as clock } from '../../server/src/systemClock.js';
 import { BUSINESS, TEAM } from './team.js';
 
 /** Creates the business with nothing in it but its people. Gives them by login. */
-export async function foundTeam(store) {
+export async function foundTeam({ store, clock }) {
   const { owner: founder, ...employees } = TEAM;
   const { email, displayName } = founder;
   const owner = await foundBusiness(

@@ -1,6 +1,6 @@
 import { ONE, sumOf } from '@dalguji/core/amounts.js';
 import { addDays, daysBetween, weekdayOf } from '@dalguji/core/days.js';
-import { newId } from '../../src/db/newId.js';
+import { demoId } from './demoId.js';
 
 const MONDAY = 1;
 const WEDNESDAY = 3;
@@ -20,7 +20,7 @@ const transfer = (client, amount, date) => ({
   as: 'clerk',
   op: 'recordPayment',
   payload: {
-    id: newId(),
+    id: demoId(),
     clientId: client.id,
     direction: client.type === 'supplier' ? 'payable' : 'receivable',
     method: 'transfer',
@@ -58,7 +58,7 @@ async function payments(shop, date) {
 
 function takeBack({ id, clientId, lines: [line] }, date) {
   const payload = {
-    id: newId(),
+    id: demoId(),
     kind: 'saleReturn',
     clientId,
     date,
@@ -70,7 +70,7 @@ function takeBack({ id, clientId, lines: [line] }, date) {
 }
 
 function writeOff({ productId }) {
-  const payload = { id: newId(), productId, qty: -ONE, reason: '파손 폐기' };
+  const payload = { id: demoId(), productId, qty: -ONE, reason: '파손 폐기' };
   return { as: 'owner', op: 'adjustStock', payload };
 }
 
@@ -91,7 +91,7 @@ async function taxInvoices({ store, customers, today }, sales, date) {
   const steps = sales.filter(wantsOne).map(sale => ({
     as: 'owner',
     op: 'issueTaxInvoice',
-    payload: { id: newId(), docId: sale.id },
+    payload: { id: demoId(), docId: sale.id },
   }));
 
   const unfiled = await store.find('taxInvoices', {
@@ -107,6 +107,13 @@ async function taxInvoices({ store, customers, today }, sales, date) {
   return steps;
 }
 
+function officeLog(sales, date) {
+  const text = `주문 ${sales.length}건 배차, 입금 확인, 내일 발주서 등록.`;
+  const hours = { startTime: '07:00', endTime: '16:00' };
+  const payload = { ...hours, id: demoId(), date, text };
+  return { as: 'clerk', op: 'saveWorkLog', payload };
+}
+
 /** The office's afternoon. */
 export async function paperwork(shop, date) {
   const sales = await shop.store.find('documents', { kind: 'sale', date });
@@ -114,5 +121,6 @@ export async function paperwork(shop, date) {
     ...(await payments(shop, date)),
     ...(await taxInvoices(shop, sales, date)),
     ...(await mishaps(shop, sales, date)),
+    officeLog(sales, date),
   ];
 }

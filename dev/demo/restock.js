@@ -1,5 +1,5 @@
 import { fromQty, sumOf, toQty } from '@dalguji/core/amounts.js';
-import { newId } from '../../src/db/newId.js';
+import { demoId } from './demoId.js';
 import { dealsIn } from './habits.js';
 
 const about = (price, chance) =>
@@ -7,7 +7,8 @@ const about = (price, chance) =>
 
 /**
  * The morning's purchases. A supplier is called when one of its products would run
- * out today, and then brings whatever else of its own is low.
+ * out today, and then brings whatever else of its own is low. On the demo's last day
+ * the rest is left low, for the owner to order.
  */
 export async function restock(shop, date) {
   const { store, products, suppliers, chance } = shop;
@@ -41,8 +42,10 @@ export async function restock(shop, date) {
     if (low.every(product => leftTonight(product) >= 0)) {
       return [];
     }
-    const lines = low.map(lineFor);
-    const payload = { id: newId(), clientId: supplier.id, date, lines };
+    const lines = low
+      .map(lineFor)
+      .filter((_, index) => date < shop.today || leftTonight(low[index]) < 0);
+    const payload = { id: demoId(), clientId: supplier.id, date, lines };
     return [{ as: 'clerk', op: 'postPurchase', payload }];
   });
 }

@@ -2,12 +2,12 @@ import { priceLines } from '@dalguji/core/books/lines.js';
 import { clientPriceId, priceFor } from '@dalguji/core/catalog/prices.js';
 import { clockOf } from '@dalguji/core/days.js';
 import { addMinutes } from 'date-fns/addMinutes';
-import { newId } from '../../src/db/newId.js';
 import { WHOLESALER } from '../town/addresses.js';
+import { demoId } from './demoId.js';
 import { DRIVERS } from './team.js';
 
 const METHODS = ['cash', 'card', 'transfer'];
-const FAIL_REASON = '가게 문이 닫혀 있음';
+const FAIL_REASON = '문 닫음';
 const REMARKS = [
   '배송 마쳤습니다. 특이사항 없습니다.',
   '시장로 공사로 10분쯤 돌아갔습니다.',
@@ -26,7 +26,7 @@ async function planList(shop, { driver, orders, date, departAt }) {
   const visits = orders
     .map(order => ({ order, customer: byId(shop.customers, order.clientId) }))
     .filter(({ customer }) => customer.driver === driver)
-    .map(visit => ({ ...visit, id: newId(), orderId: visit.order.id }));
+    .map(visit => ({ ...visit, id: demoId(), orderId: visit.order.id }));
   const { stops, finishAt, ...route } = await shop.route({
     start: WHOLESALER,
     departAt,
@@ -34,7 +34,7 @@ async function planList(shop, { driver, orders, date, departAt }) {
     stops: visits.map(({ id, customer }) => ({ ...customer, id })),
   });
   return {
-    id: newId(),
+    id: demoId(),
     date,
     driver,
     driverId: shop.users[driver].id,
@@ -68,7 +68,7 @@ function saleAt({ products, prices }, { order, customer }, date) {
   const payment = METHODS.includes(customer.pays)
     ? { method: customer.pays, amount: priceLines(lines).total }
     : null;
-  return { id: newId(), date, lines, payment };
+  return { id: demoId(), date, lines, payment };
 }
 
 /** A round as far as its first `made` stops. The one at `failsAt` finds nobody. */
@@ -92,7 +92,7 @@ export function drive(shop, list, { made = Infinity, failsAt }) {
 /** Back at the warehouse: the round is closed and the work log written. */
 export function comeBack({ chance }, list) {
   const workLog = {
-    id: newId(),
+    id: demoId(),
     date: list.date,
     startTime: clockOf(minutesAfter(list.departAt, -60)),
     endTime: chance.oneOf(['14:00', '14:30', '15:00', '15:30']),

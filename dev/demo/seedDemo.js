@@ -5,10 +5,10 @@ import { addDays, dayOf, timeAt, weekdayOf } from '@dalguji/core/days.js';
 import { routeRequest } from '@dalguji/core/routing/requests.js';
 import { routeStops } from '@dalguji/core/routing/routeStops.js';
 import { straightLines } from '@dalguji/core/routing/straightLines.js';
-import { newId } from '../../src/db/newId.js';
 import { openTownRoads } from '../town/openTownRoads.js';
 import { createChance } from './chance.js';
 import { CLIENTS } from './clients.js';
+import { demoId } from './demoId.js';
 import { foundTeam } from './foundTeam.js';
 import { withHabits } from './habits.js';
 import { openShop } from './openShop.js';
@@ -28,7 +28,7 @@ const routerOn = roads => request =>
 
 function createShop({ store, users, roads, today }) {
   const chance = createChance(7);
-  const withId = row => ({ ...row, id: newId() });
+  const withId = row => ({ ...row, id: demoId() });
   const products = PRODUCTS.map(withId);
   const ofType = type =>
     CLIENTS.filter(client => client.type === type).map(withId);
@@ -54,7 +54,7 @@ const createRunner =
     for (const { as, op, payload, at } of timed) {
       await runAction(
         { store, nextNumber, user: users[as], keepsStock: true },
-        { id: newId(), op, payload, at: at < now ? at : now },
+        { id: demoId(), op, payload, at: at < now ? at : now },
       );
     }
   };
@@ -98,10 +98,10 @@ async function liveToday(shop, run, now) {
 }
 
 /** Creates the demo wholesaler, with five weeks behind it and a day under way. */
-export async function seedDemo(store) {
-  const users = await foundTeam(store);
+export async function seedDemo({ store, clock }) {
+  const users = await foundTeam({ store, clock });
   const roads = await openTownRoads();
-  const now = new Date().toISOString();
+  const now = clock.now().toISOString();
   const today = dayOf(now);
   const firstDay = addDays(today, -HISTORY_DAYS);
 

@@ -1,10 +1,10 @@
-import { newId } from '../../src/db/newId.js';
+import { demoId } from './demoId.js';
 import { isDue, isRegular, usualLines } from './habits.js';
 
 const NOTES = ['오전 중으로 부탁드립니다', '지난번과 같은 걸로', '단체 예약분'];
 
 const orderOf = ({ chance }, customer, deliveryDate) => ({
-  id: newId(),
+  id: demoId(),
   clientId: customer.id,
   deliveryDate,
   note: chance.oneIn(10) ? chance.oneOf(NOTES) : null,
@@ -20,7 +20,7 @@ export function importDueOrders(shop, day) {
     .filter(customer => isDue(customer, day, shop.today))
     .map(customer => orderOf(shop, customer, day));
   const fileName = `발주서_${day.slice(5).replace('-', '')}.xlsx`;
-  const payload = { id: newId(), fileName, orders };
+  const payload = { id: demoId(), fileName, orders };
   return [{ as: 'clerk', op: 'importOrders', payload }];
 }
 

@@ -5,7 +5,6 @@ import { createApp } from '../../server/src/app.js';
 import { RATES } from '../../server/src/limits.js';
 import { createLogger } from '../../server/src/logger.js';
 import { createSmtpMailer } from '../../server/src/mail/smtpMailer.js';
-import { systemClock as clock } from '../../server/src/systemClock.js';
 import { devRoutes } from './devRoutes.js';
 import { createFaults } from './faults.js';
 import { startInbox } from './inbox.js';
@@ -26,7 +25,15 @@ const DEV_RATES = {
  * /dev signs anyone in.
  */
 export async function startDevServer(options) {
-  const { store, roads, regionDir, readBundle, onMail, port = 0 } = options;
+  const {
+    store,
+    roads,
+    clock,
+    regionDir,
+    readBundle,
+    onMail,
+    port = 0,
+  } = options;
   const inbox = await startInbox({ onMail });
   const faults = createFaults();
   const api = createApp({

@@ -2,6 +2,7 @@ import { eventually, PATIENCE_MS } from './eventually.js';
 import { appCalls, deviceCalls } from './remoteCalls.js';
 import { settle } from './settle.js';
 import { touch } from './touch.js';
+import { moveDateAhead } from './worldClock.js';
 
 const START_MS = 90_000;
 
@@ -12,7 +13,7 @@ let phoneCount = 0;
 
 /** One phone: a browser context with the app in it, signed in `as` a test login. */
 export async function openPhone(
-  { browser, url, errors, warnings },
+  { browser, url, aheadMs, errors, warnings },
   { as = 'owner', language = 'en', width = 390, scale = 1 } = {},
 ) {
   const page = await browser.newPage({
@@ -20,6 +21,7 @@ export async function openPhone(
     deviceScaleFactor: scale,
     reducedMotion: 'reduce',
   });
+  await page.addInitScript(moveDateAhead, aheadMs);
   page.setDefaultTimeout(PATIENCE_MS);
   page.setDefaultNavigationTimeout(START_MS);
   page.on('pageerror', error => errors.push(error));

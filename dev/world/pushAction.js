@@ -6,7 +6,7 @@ export async function pushAction(api, { op, payload, at }) {
     id: randomUUID(),
     op,
     payload,
-    at: at ?? new Date().toISOString(),
+    at,
     epoch: 1,
   };
   const { data } = await api.post('/sync/push', { rows: [row] });

@@ -11,8 +11,10 @@ import { createDatabase, dropDatabase, urlOf } from '../postgres.js';
 import { startDevServer } from '../server/startDevServer.js';
 import { openTownRoads } from '../town/openTownRoads.js';
 import { demoTemplate } from './demoTemplate.js';
+import { clockAheadBy } from './worldClock.js';
 
-const hasDemo = process.argv.includes('--demo');
+const { demo: hasDemo, aheadMs } = JSON.parse(process.argv[2]);
+const clock = clockAheadBy(aheadMs);
 const name = `dalguji_world_${randomBytes(6).toString('hex')}`;
 const ended = Promise.race([
   once(process, 'disconnect'),
@@ -24,12 +26,18 @@ async function serve() {
   const store = createPostgresStore(knex);
   if (!hasDemo) {
     await migrate(knex);
-    await foundTeam(store);
+    await foundTeam({ store, clock });
   }
   const roads = await openTownRoads();
   const bundle = await readPreparedPreview();
   const { regionDir } = roads;
-  return startDevServer({ store, roads, regionDir, readBundle: () => bundle });
+  return startDevServer({
+    store,
+    roads,
+    clock,
+    regionDir,
+    readBundle: () => bundle,
+  });
 }
 
 await createDatabase(name, hasDemo ? await demoTemplate() : undefined);

@@ -7,6 +7,7 @@ import { spreadAddresses } from '../town/addresses.js';
 import { eventually } from './eventually.js';
 import { openPhone } from './openPhone.js';
 import { pushAction } from './pushAction.js';
+import { aheadMsForNewWorld, clockAheadBy } from './worldClock.js';
 
 async function signEveryoneIn(dev) {
   const users = {};
@@ -23,7 +24,11 @@ async function signEveryoneIn(dev) {
  * and whatever they throw is collected in `errors`.
  */
 export async function startWorld({ demo = false } = {}) {
-  const server = await forkServer('dev/world/serve.js', demo ? ['--demo'] : []);
+  const aheadMs = aheadMsForNewWorld();
+  const { now } = clockAheadBy(aheadMs);
+  const server = await forkServer('dev/world/serve.js', [
+    JSON.stringify({ demo, aheadMs }),
+  ]);
   const browser = await launchChromium();
   const { url } = server;
   const dev = axios.create({ baseURL: `${url}/dev`, proxy: false });
@@ -49,15 +54,16 @@ export async function startWorld({ demo = false } = {}) {
     users,
     errors,
     warnings,
-    today: dayOf(Date.now()),
+    now,
+    today: dayOf(now()),
     places: spreadAddresses(200),
     apiAs,
     codeFor,
-    perform: (op, payload, { as = 'owner', at } = {}) =>
+    perform: (op, payload, { as = 'owner', at = now().toISOString() } = {}) =>
       pushAction(apiAs(as), { op, payload, at }),
     setFaults: faults => dev.patch('/faults', faults),
     openPhone: options =>
-      openPhone({ browser, url, errors, warnings }, options),
+      openPhone({ browser, url, aheadMs, errors, warnings }, options),
     async close() {
       await browser.close();
       await server.stop();
