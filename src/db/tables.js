@@ -1,8 +1,9 @@
 // Rows reach SQLite as one JSON array, which it takes apart itself: any number
 // of rows is one statement with one parameter, off the JavaScript thread.
+// jsonb_each needs SQLite 3.51, and spares parsing a row again for each field.
 import { collections } from '@dalguji/core/schema/index.js';
 
-/** SQL for a field of the JSON row that `json_each(…) AS given` is on. */
+/** SQL for a field of the JSON row that `jsonb_each(…) AS given` is on. */
 function givenValue(collection, field) {
   switch (collections[collection][field]) {
     case 'json':
@@ -18,7 +19,7 @@ function insertSql(collection) {
   const fields = ['id', ...Object.keys(collections[collection])];
   return `INSERT INTO ${collection} (${fields})
     SELECT ${fields.map(field => givenValue(collection, field))}
-    FROM json_each(?) AS given`;
+    FROM jsonb_each(?) AS given`;
 }
 
 async function executeOver(execute, sql, rows) {
@@ -46,7 +47,7 @@ export function updateRows(execute, collection, { fields, rows }) {
     field => `${field} = ${givenValue(collection, field)}`,
   );
   const sql = `UPDATE ${collection} SET ${assignments}
-    FROM json_each(?) AS given
+    FROM jsonb_each(?) AS given
     WHERE ${collection}.id = given.value ->> '$.id'`;
   return executeOver(execute, sql, rows);
 }

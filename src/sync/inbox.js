@@ -6,6 +6,8 @@ export const addToInbox = (execute, page) =>
     JSON.stringify(page),
   ]);
 
+export const emptyInbox = execute => execute('DELETE FROM inbox');
+
 /** Where the waiting pages end, or null if there are none. */
 export async function inboxCursor(execute) {
   const [last] = await execute(
@@ -21,6 +23,6 @@ export async function applyInbox(execute) {
     const [row] = await execute('SELECT page FROM inbox WHERE seq = ?', [seq]);
     changed = (await applyPage(execute, JSON.parse(row.page))) || changed;
   }
-  await execute('DELETE FROM inbox');
+  await emptyInbox(execute);
   return changed;
 }

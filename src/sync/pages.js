@@ -29,7 +29,7 @@ export async function applyPage(execute, { changes, views }) {
 
 /** Forgets all that came from the server, before loading it afresh. */
 export async function clearSyncedData(execute) {
-  for (const table of [...Object.keys(collections), 'beforeImages', 'inbox']) {
+  for (const table of [...Object.keys(collections), 'beforeImages']) {
     await execute(`DELETE FROM ${table}`);
   }
 }

@@ -1,5 +1,5 @@
 import { restoreBeforeImages } from './beforeImages.js';
-import { addToInbox, applyInbox, inboxCursor } from './inbox.js';
+import { addToInbox, applyInbox, emptyInbox, inboxCursor } from './inbox.js';
 import { countUnsent } from './outbox.js';
 import { applyPage, clearSyncedData } from './pages.js';
 import { readSyncState, updateSyncState } from './syncState.js';
@@ -10,18 +10,23 @@ async function cursorToPullFrom(execute) {
   return (await inboxCursor(execute)) ?? (await readSyncState(execute)).cursor;
 }
 
+/** Stops work on the phone so that its data can be replaced, unless some is unsent. */
+async function beginReload(execute) {
+  if (await hasUnsent(execute)) {
+    return false;
+  }
+  await emptyInbox(execute);
+  await updateSyncState(execute, { ready: false, cursor: null, progress: 0 });
+  return true;
+}
+
 /**
  * Keeps a page for later. While the phone is loading everything and nobody can
- * work on it, the page goes straight to the tables instead. False if the page
- * starts the data afresh but must wait for the outbox.
+ * work on it, the page goes straight to the tables instead.
  */
-async function keepPage(execute, page) {
+async function writePage(execute, page) {
   if (page.fresh) {
-    if (await hasUnsent(execute)) {
-      return false;
-    }
     await clearSyncedData(execute);
-    await updateSyncState(execute, { ready: false });
   }
   if ((await readSyncState(execute)).ready) {
     await addToInbox(execute, page);
@@ -32,7 +37,6 @@ async function keepPage(execute, page) {
       progress: page.cursor.since / page.latest,
     });
   }
-  return true;
 }
 
 /** Swaps what the phone worked out for what the server did, all at once. */
@@ -47,10 +51,18 @@ async function settle(execute, cursor, now) {
   return { settled: true, changed: undone || applied || !ready };
 }
 
-async function keepAndAnnounce(db, page) {
-  const kept = await db.transaction(execute => keepPage(execute, page));
+/** False if the page starts the data afresh but must wait for the outbox. */
+async function keepPage(db, page) {
+  if (page.fresh) {
+    if (!(await db.transaction(beginReload))) {
+      return false;
+    }
+    // Clearing years of data takes a while, so the progress screen comes first.
+    db.announce('progress');
+  }
+  await db.transaction(execute => writePage(execute, page));
   db.announce('progress');
-  return kept;
+  return true;
 }
 
 /** Downloads and keeps every page. Gives the last, or null if one must wait. */
@@ -60,17 +72,15 @@ async function keepAllPages({ db, api, signal }) {
 
   let page = await fetchPage(await db.transaction(cursorToPullFrom));
   while (page.more) {
-    // The next page downloads while this one is written.
-    const [kept, next] = await Promise.all([
-      keepAndAnnounce(db, page),
-      fetchPage(page.cursor),
-    ]);
-    if (!kept) {
+    // The next page downloads while this one is written, and fails when awaited.
+    const download = fetchPage(page.cursor);
+    download.catch(() => {});
+    if (!(await keepPage(db, page))) {
       return null;
     }
-    page = next;
+    page = await download;
   }
-  return (await keepAndAnnounce(db, page)) ? page : null;
+  return (await keepPage(db, page)) ? page : null;
 }
 
 /**

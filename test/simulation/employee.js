@@ -38,10 +38,14 @@ export async function anEmployee({ server, chance, journal }, user) {
     journal.noteAction(row);
   }
 
-  /** A user shrugs off a Problem, signs in again on a 401 and reopens a killed app. */
+  /**
+   * A user shrugs off a Problem, signs in again on a 401 and reopens a killed
+   * app. True if the work got done.
+   */
   async function copingWith(work) {
     try {
       await work();
+      return true;
     } catch (error) {
       if (error instanceof Killed) {
         await phone.db.close();
@@ -51,6 +55,7 @@ export async function anEmployee({ server, chance, journal }, user) {
       } else if (error.status === 401) {
         phone.token = await signIn();
       }
+      return false;
     }
   }
 

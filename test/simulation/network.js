@@ -1,5 +1,6 @@
 import {
   answers,
+  isPush,
   losesReply,
   losesRequest,
   repeatsRequest,
@@ -21,7 +22,6 @@ export function createNetwork({ chance, journal }) {
   }
 
   const MISHAPS = [
-    [30, clear],
     [2, losesRequest],
     [3, losesReply],
     [2, repeatsRequest],
@@ -47,7 +47,9 @@ export function createNetwork({ chance, journal }) {
     aBadLine: (meanwhile = async () => {}) =>
       aLine(async (send, request) => {
         await meanwhile();
-        return chance.weighted(MISHAPS)(send, request);
+        // A pull is many requests, so each of them is luckier than a push.
+        const luck = [isPush(request) ? 10 : 40, clear];
+        return chance.weighted([luck, ...MISHAPS])(send, request);
       }),
 
     async deliverStraggler() {

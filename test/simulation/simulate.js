@@ -22,7 +22,7 @@ import { createJournal } from './journal.js';
 import { createNetwork } from './network.js';
 import { aList, anOrder, newClient, newProduct } from './officeWork.js';
 
-const STEPS = 150;
+const STEPS = 200;
 const STEP_MS = 10 * 60 * 1000;
 const START = Date.parse('2027-01-08T09:00:00+09:00');
 
@@ -95,6 +95,16 @@ async function check({ server, team, journal }) {
   checkBooks(books);
 }
 
+// A later reload would wipe the evidence, so phones are also checked on the way.
+async function spotCheck({ server, chance, network, team }) {
+  const { sync, phone, user } = chance.pick(team);
+  if (await sync(network.aGoodLine())) {
+    const { books } = await readBooks(server, user.businessId);
+    await checkPhone(phone, { books, today: dayOf(server.clock.now()) });
+    checkBooks(books);
+  }
+}
+
 async function playSteps(run, passTime) {
   const { server, chance, team } = run;
   const tablet = await aPhoneFor(
@@ -104,7 +114,7 @@ async function playSteps(run, passTime) {
   const planned = chance.happens(0.5)
     ? restoreByStep({ chance, steps: STEPS }, tablet)
     : {};
-  const events = eventsOf(run);
+  const events = [...eventsOf(run), [12, () => spotCheck(run)]];
   for (let step = 0; step < STEPS; step += 1) {
     passTime();
     await planned[step]?.();
@@ -115,7 +125,7 @@ async function playSteps(run, passTime) {
 
 /**
  * Plays one seed in a new business of `store`, and throws if anything is wrong
- * at rest. Gives the run's journal. `tamper(team)` is for planting a fault.
+ * at rest. Gives the run's journal. `tamper(phone)` is for planting a fault.
  */
 export async function simulate(store, seed, { tamper } = {}) {
   let now = START;
@@ -125,7 +135,7 @@ export async function simulate(store, seed, { tamper } = {}) {
   try {
     run.network = createNetwork(run);
     run.team = await hireTeam(run);
-    await tamper?.(run.team);
+    await Promise.all(run.team.map(({ phone }) => tamper?.(phone)));
     await openShop(run);
     await playSteps(run, () => (now += STEP_MS));
     await comeToRest(run);

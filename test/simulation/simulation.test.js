@@ -18,8 +18,8 @@ test.each([1, 2, 3])(
 );
 
 test('the simulation catches a phone that keeps no before-images', async () => {
-  const tamper = ([owner]) =>
-    owner.phone.db.run(
+  const tamper = phone =>
+    phone.db.run(
       `CREATE TRIGGER planted BEFORE INSERT ON beforeImages
        BEGIN SELECT raise(IGNORE); END`,
     );

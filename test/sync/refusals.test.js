@@ -159,3 +159,13 @@ describe('a deactivated user with unsent rows', () => {
     });
   });
 });
+
+test('a push behind a long restore is told to try again, not refused', async () => {
+  const owner = await server.anOwner();
+
+  const reply = await server.store.writeBusiness(owner.user.businessId, () =>
+    push(owner, [aRow()]),
+  );
+
+  expect(outcomeOf(reply)).toBe('503 common.serverError');
+});

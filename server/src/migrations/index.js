@@ -41,6 +41,10 @@ const migrationSource = {
  */
 export const migrate = knex =>
   knex.transaction(async lock => {
-    await lock.raw("select pg_advisory_xact_lock(hashtext('migrations'))");
+    await lock.raw(`
+      set local lock_timeout = 0;
+      set local idle_in_transaction_session_timeout = 0;
+      select pg_advisory_xact_lock(hashtext('migrations'));
+    `);
     await knex.migrate.latest({ migrationSource });
   });

@@ -2,15 +2,15 @@ import { tables } from './tables.js';
 
 const versionsOf = collection => `(
   select '${collection}' as collection, version from ${tables[collection].name}
-  where business_id = :businessId and version > :since
-  order by version limit :limit)`;
+  where business_id = $1 and version > $2
+  order by version limit $3)`;
 
 // Reads only the version indexes, to learn which tables the page touches.
 const outlineOf = collections => `
   select collection, max(version) as "lastVersion", count(*) as count
   from (
     ${collections.map(versionsOf).join(' union all ')}
-    order by version limit :limit
+    order by version limit $3
   ) as page
   group by collection`;
 
@@ -24,11 +24,11 @@ export async function changesSince(
   since,
   { collections, limit },
 ) {
-  const outline = await query(outlineOf(collections), {
+  const outline = await query(outlineOf(collections), [
     businessId,
     since,
     limit,
-  });
+  ]);
   const page = { changes: {}, count: 0, lastVersion: since };
   for (const { collection, lastVersion, count } of outline) {
     const table = tables[collection];

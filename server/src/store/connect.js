@@ -23,7 +23,14 @@ const ignore = () => {};
 export const connectToPostgres = (url, { poolSize = 10 } = {}) =>
   createKnex({
     client: 'pg',
-    connection: { connectionString: url, types },
+    connection: {
+      connectionString: url,
+      types,
+      // Phones that queue behind one business's restore must not fill the pool,
+      // and a process that froze must not hold its business's lock for good.
+      lock_timeout: 5000,
+      idle_in_transaction_session_timeout: 120_000,
+    },
     pool: { min: 0, max: poolSize },
     acquireConnectionTimeout: 10_000,
     // Values are client data, so they stay out of error messages. Knex also

@@ -15,21 +15,29 @@ export function explained(error) {
 }
 
 // A named statement is parsed once for each connection instead of every time.
-const statementNames = new Map();
+const statements = new Map();
 
-function nameOf(sql) {
-  if (!statementNames.has(sql)) {
-    statementNames.set(sql, `store${statementNames.size}`);
+function statementFor(sql) {
+  if (!statements.has(sql)) {
+    let position = 0;
+    const text = sql.replaceAll('?', () => `$${(position += 1)}`);
+    statements.set(sql, { name: `store${statements.size}`, text });
   }
-  return statementNames.get(sql);
+  return statements.get(sql);
 }
 
-/** Gives `query(sql, params)`, which returns rows, for a pool or a transaction. */
-export const queryOn = knex => async (sql, params) => {
+// An action is some twenty small statements, so they skip knex's builder.
+async function sendWithPg({ client }, statement) {
+  const connection = await client.acquireConnection();
   try {
-    const { rows } = await knex.raw(sql, params).options({ name: nameOf(sql) });
-    return rows;
-  } catch (error) {
-    throw explained(error);
+    return (await connection.query(statement)).rows;
+  } finally {
+    await client.releaseConnection(connection);
   }
-};
+}
+
+/** Gives `query(sql, values)`, which returns rows, for a pool or a transaction. */
+export const queryOn = knex => (sql, values) =>
+  sendWithPg(knex, { ...statementFor(sql), values }).catch(error => {
+    throw explained(error);
+  });

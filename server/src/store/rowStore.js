@@ -4,7 +4,8 @@ import { tables } from './tables.js';
 
 const TESTS = {
   equals: column => `${column} = ?`,
-  not: column => `${column} is distinct from ?`,
+  // Unlike `is distinct from`, this lets an index skip years of empty lots.
+  not: column => `(${column} < ? or ${column} > ? or ${column} is null)`,
   in: column => `${column} = any(?)`,
   inOrNull: column => `(${column} = any(?) or ${column} is null)`,
   isNull: column => `${column} is null`,
@@ -23,9 +24,7 @@ function filterOf(table, conditions) {
   for (const { field, test, value } of conditions) {
     const clause = TESTS[test](table.columns[field].name);
     clauses.push(clause);
-    if (clause.includes('?')) {
-      params.push(value);
-    }
+    clause.match(/\?/g)?.forEach(() => params.push(value));
   }
   return { filter: clauses.join(' and '), params };
 }
