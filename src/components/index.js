@@ -12,7 +12,6 @@ export { BarChart } from './charts/BarChart.js';
 export { Donut } from './charts/Donut.js';
 export { Legend } from './charts/Legend.js';
 export { ProgressBar } from './charts/ProgressBar.js';
-export { TrendChart } from './charts/TrendChart.js';
 export { EmptyState } from './feedback/EmptyState.js';
 export { ErrorText } from './feedback/ErrorText.js';
 export { LoadFailed } from './feedback/LoadFailed.js';

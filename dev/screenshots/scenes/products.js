@@ -9,7 +9,7 @@ export const scenes = [
   {
     name: 'no-match',
     screen: 'Products',
-    act: phone => phone.fill('Name, code or barcode', '0000000'),
+    act: phone => phone.fill('Name, code or barcode', '99999'),
   },
   { name: 'excel', screen: 'Products', act: phone => phone.tap('Excel') },
   {

@@ -65,21 +65,17 @@ export function ProductPriceFields({ form: { control } }) {
   const { t } = useTranslation();
   return (
     <>
-      <Row gap="md" align="flex-start">
-        <AmountField
-          control={control}
-          name="buyPrice"
-          label={t('products.fields.buyPrice')}
-          placeholder="0"
-          grow
-        />
-        <AmountField
-          control={control}
-          name="sellPrice"
-          label={t('products.fields.sellPrice')}
-          grow
-        />
-      </Row>
+      <AmountField
+        control={control}
+        name="buyPrice"
+        label={t('products.fields.buyPrice')}
+        placeholder="0"
+      />
+      <AmountField
+        control={control}
+        name="sellPrice"
+        label={t('products.fields.sellPrice')}
+      />
       <ChoiceField
         control={control}
         name="taxType"

@@ -1,23 +1,83 @@
-import { Rect } from 'react-native-svg';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line, Rect } from 'react-native-svg';
 import { colors } from '../../theme/tokens.js';
-import { ChartFrame } from './ChartFrame.js';
+import { Touchable } from '../buttons/Touchable.js';
+import { Row } from '../layout/Row.js';
+import { Stack } from '../layout/Stack.js';
+import { AppText } from '../text/AppText.js';
 
+const MARGIN = 6;
 const WIDEST_BAR = 28;
 
-export function BarChart({ bars, ...frame }) {
-  function draw({ x, y, step, chosen }) {
-    const width = Math.min(step * 0.68, WIDEST_BAR);
-    return bars.map(({ value }, index) => (
-      <Rect
-        key={index}
-        x={x(index) - width / 2}
-        y={Math.min(y(value), y(0))}
-        width={width}
-        height={Math.abs(y(value) - y(0))}
-        rx={Math.min(3, width / 2)}
-        fill={index === chosen ? colors.accent : colors.slate}
-      />
-    ));
-  }
-  return <ChartFrame points={bars} draw={draw} {...frame} />;
+/** Where the nth bar and any value lie. Zero is always in view. */
+function scalesOf(bars, width, height) {
+  const values = bars.map(bar => bar.value);
+  const low = Math.min(0, ...values);
+  const high = Math.max(low + 1, 0, ...values);
+  const step = width / bars.length;
+  const barWidth = Math.min(step * 0.68, WIDEST_BAR);
+  return {
+    barWidth,
+    x: index => step * (index + 0.5) - barWidth / 2,
+    y: value =>
+      MARGIN + ((high - value) / (high - low)) * (height - 2 * MARGIN),
+  };
 }
+
+/** Bars under the figure of the one that was tapped, which at first is the last. */
+export function BarChart({ bars, formatValue = String, label, height = 110 }) {
+  const [width, setWidth] = useState(0);
+  const [tapped, setTapped] = useState(Infinity);
+  if (bars.length === 0) {
+    return null;
+  }
+  const chosen = Math.min(tapped, bars.length - 1);
+  const { x, y, barWidth } = scalesOf(bars, width, height);
+
+  return (
+    <Stack gap="xxs" role="group" aria-label={label}>
+      <Row spread>
+        <AppText variant="secondary">{bars[chosen].label}</AppText>
+        <AppText variant="strong">{formatValue(bars[chosen].value)}</AppText>
+      </Row>
+      <View
+        style={{ height }}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        <Svg width="100%" height={height} aria-hidden>
+          <Line x1={0} x2={width} y1={y(0)} y2={y(0)} stroke={colors.outline} />
+          {bars.map(({ value }, index) => (
+            <Rect
+              key={index}
+              x={x(index)}
+              y={Math.min(y(value), y(0))}
+              width={barWidth}
+              height={Math.abs(y(value) - y(0))}
+              rx={Math.min(3, barWidth / 2)}
+              fill={index === chosen ? colors.accent : colors.slate}
+            />
+          ))}
+        </Svg>
+        <Row gap="none" align="stretch" style={StyleSheet.absoluteFill}>
+          {bars.map((bar, index) => (
+            <Touchable
+              key={index}
+              label={`${bar.label} ${formatValue(bar.value)}`}
+              onPress={() => setTapped(index)}
+              style={styles.column}
+            />
+          ))}
+        </Row>
+      </View>
+      <Row spread aria-hidden>
+        <AppText variant="caption">{bars[0].label}</AppText>
+        <AppText variant="caption">{bars.at(-1).label}</AppText>
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+});

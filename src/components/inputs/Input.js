@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.field,
   },
   focused: { borderColor: colors.brand, backgroundColor: colors.card },

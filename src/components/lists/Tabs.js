@@ -1,4 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { colors, sizes, space } from '../../theme/tokens.js';
 import { Touchable } from '../buttons/Touchable.js';
 import { Stack } from '../layout/Stack.js';
@@ -6,15 +12,31 @@ import { AppText } from '../text/AppText.js';
 import { StatusChip } from '../text/StatusChip.js';
 import { TabPages } from './TabPages.js';
 
+const SMALL_PHONE = 360;
+
 function TabBar({ tabs, value, onChange }) {
+  const gap = useWindowDimensions().width < SMALL_PHONE ? space.md : space.lg;
+  const strip = useRef(null);
+  const [starts, setStarts] = useState({});
+  const chosenStart = starts[value] ?? 0;
+
+  // Where the tabs do not all fit, the chosen one is brought into view with a glimpse of the one before.
+  useEffect(() => {
+    strip.current?.scrollTo({ x: Math.max(0, chosenStart - sizes.touch) });
+  }, [chosenStart]);
+
+  const noteStart = (tab, { x }) =>
+    setStarts(known => ({ ...known, [tab.value]: x }));
+
   return (
     <View style={styles.bar}>
       <ScrollView
+        ref={strip}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.tabs}
+        contentContainerStyle={{ gap }}
       >
         {tabs.map(tab => (
           <Touchable
@@ -23,6 +45,7 @@ function TabBar({ tabs, value, onChange }) {
             label={tab.label}
             aria-selected={tab.value === value}
             onPress={() => onChange(tab.value)}
+            onLayout={event => noteStart(tab, event.nativeEvent.layout)}
             style={[styles.tab, tab.value === value && styles.chosen]}
           >
             <AppText
@@ -58,7 +81,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.outline,
   },
-  tabs: { gap: space.lg },
+
   tab: {
     flexDirection: 'row',
     gap: space.xs,

@@ -9,7 +9,7 @@ export function HomeTitle({ today }) {
   const business = useBusiness();
   return (
     <Row style={styles.row}>
-      <Row align="baseline" grow>
+      <Row gap="xs" align="baseline" grow>
         <AppText role="heading" variant="heading" onBrand numberOfLines={1}>
           {business?.name}
         </AppText>

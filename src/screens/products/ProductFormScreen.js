@@ -52,6 +52,7 @@ function ProductForm({ title, product, navigation }) {
       </Card>
       <Fold
         title={t('products.moreFields')}
+        startOpen={Boolean(product.spec || product.reorderLevel)}
         forceOpen={errors.spec || errors.reorderLevel}
       >
         <TextField
