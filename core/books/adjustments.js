@@ -26,7 +26,7 @@ export const adjustStock = {
   payload: adjustmentFields,
   async run(context, { id, productId, qty, reason }) {
     const { store, at } = context;
-    const products = await reviveRows(store, 'products', [productId]);
+    await reviveRows(store, 'products', [productId]);
     const room = await Stockroom.open(context, [productId], id);
     const line = {
       productId,
@@ -39,7 +39,7 @@ export const adjustStock = {
     if (qty < 0) {
       room.take(line, -qty);
     } else {
-      const unitCost = await latestCostOf(store, products.get(productId));
+      const unitCost = await latestCostOf(room, productId);
       const value = amountOf(qty, unitCost);
       room.receive(line, { qty, value, unitCost, receivedAt: at });
     }

@@ -10,7 +10,7 @@ export const lineFields = z.object({
 });
 
 // A quantity and a price can each be within bounds and their product absurd.
-const isBelievable = lines =>
+export const isBelievable = lines =>
   lines.reduce((sum, line) => sum + fromQty(line.qty) * line.unitPrice, 0) <=
   field.MAX_AMOUNT;
 

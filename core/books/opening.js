@@ -10,6 +10,7 @@ import { OFFICE } from '../roles.js';
 import { Account } from './ledger/Account.js';
 import { dueDateOf } from './ledger/aging.js';
 import { UNSETTLED } from './ledger/settle.js';
+import { isBelievable } from './lines.js';
 import { directionField } from './payments.js';
 import { Stockroom } from './stock/Stockroom.js';
 
@@ -31,11 +32,16 @@ async function findRepeat(store, collection, rows) {
   return null;
 }
 
-export const openingStockFields = z.object({
-  productId: field.id,
-  qty: field.qty,
-  unitCost: field.unitPrice,
-});
+export const openingStockFields = z
+  .object({
+    productId: field.id,
+    qty: field.qty,
+    unitCost: field.unitPrice,
+  })
+  .refine(({ qty, unitCost }) => isBelievable([{ qty, unitPrice: unitCost }]), {
+    error: 'common.tooLarge',
+    path: ['unitCost'],
+  });
 
 export const openStock = {
   op: 'openStock',

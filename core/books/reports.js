@@ -25,15 +25,3 @@ export function salesSeries(days, period) {
   }
   return { unit, points: [...sums].map(([key, sales]) => ({ key, sales })) };
 }
-
-/** Each of the largest rows' share of all sales and, without a name, the rest's. */
-export function sharesOf(largest, allSales) {
-  const named = largest.filter(row => row.sales > 0);
-  const rest = { name: null, sales: allSales - sumOf(named, 'sales') };
-  const parts = rest.sales > 0 ? [...named, rest] : named;
-  return parts.map(({ name, sales }) => ({
-    name,
-    sales,
-    percent: Math.round((100 * sales) / sumOf(parts, 'sales')),
-  }));
-}

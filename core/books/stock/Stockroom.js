@@ -1,5 +1,5 @@
 import { amountOf, ONE, shareOf, sumOf } from '../../amounts.js';
-import { drawsOf, firstOf } from './draws.js';
+import { drawsOf, upTo } from './draws.js';
 import { oldestFirst, takeInOrder } from './fifo.js';
 
 /**
@@ -137,7 +137,7 @@ export class Stockroom {
       lot => lot.negative && onShelf(lot.productId) > 0,
     );
     for (const draw of await this.drawsOn(fillable)) {
-      const filled = firstOf([draw], onShelf(draw.line.productId));
+      const filled = upTo(draw, onShelf(draw.line.productId));
       this.giveBack(filled, 'recost');
       this.takeAgain(filled);
     }

@@ -22,17 +22,10 @@ export function drawsOf(moves) {
   return sortedBy(held, 'date', 'key');
 }
 
-/** The first `qty` of the draws, the last of them cut to fit. */
-export function firstOf(draws, qty) {
-  const parts = [];
-  let wanted = qty;
-  for (const draw of draws) {
-    const part = Math.min(wanted, draw.qty);
-    if (part > 0) {
-      const value = shareOf(draw.value, part, draw.qty);
-      parts.push({ ...draw, qty: part, value });
-      wanted -= part;
-    }
-  }
-  return parts;
+/** A list of the draw cut down to at most `most`, which is empty if that is nothing. */
+export function upTo(draw, most) {
+  const qty = Math.min(most, draw.qty);
+  return qty > 0
+    ? [{ ...draw, qty, value: shareOf(draw.value, qty, draw.qty) }]
+    : [];
 }

@@ -5,6 +5,11 @@ export const oldestFirst = lots => sortedBy(lots, 'receivedAt', 'id');
 
 export const newestFirst = lots => oldestFirst(lots).reverse();
 
+export const startingWith = first => lots => [
+  first,
+  ...oldestFirst(lots).filter(lot => lot !== first),
+];
+
 /**
  * What taking `qty` from the lots, in the order given, removes from each, and
  * how much is `short`. A take is worth its share of what the lot is still

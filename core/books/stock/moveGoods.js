@@ -1,7 +1,7 @@
 import { amountOf, shareOf, sumOf } from '../../amounts.js';
 import { clockOf, dayOf, timeAt } from '../../days.js';
-import { drawsOf, firstOf } from './draws.js';
-import { newestFirst, oldestFirst } from './fifo.js';
+import { drawsOf, upTo } from './draws.js';
+import { newestFirst, oldestFirst, startingWith } from './fifo.js';
 import { latestCostOf } from './latestCost.js';
 import { Stockroom } from './Stockroom.js';
 
@@ -50,7 +50,7 @@ function lotAsSold(room, saleDraws, { originalLineNo, qty }) {
 }
 
 async function lotAtLatestCost(room, document, { productId, qty }) {
-  const unitCost = await latestCostOf(room.store, room.products.get(productId));
+  const unitCost = await latestCostOf(room, productId);
   const value = amountOf(qty, unitCost);
   return { value, unitCost, receivedAt: arrivalOf(document) };
 }
@@ -70,24 +70,41 @@ async function takeBackFromClient(room, document) {
   }
 }
 
+/** The latest draws on the items' lots, as many as must go for the items to fit. */
+async function drawsInTheWay(room, items) {
+  const missing = new Map(items.map(({ lot }) => [lot, -lot.qtyLeft]));
+  items.forEach(({ lot, qty }) => missing.set(lot, missing.get(lot) + qty));
+  const crowded = [...missing.keys()].filter(lot => missing.get(lot) > 0);
+  const draws = await room.drawsOn(crowded);
+  const movable = draws.filter(draw => draw.line.kind !== 'purchaseReturn');
+
+  const inTheWay = [];
+  for (const draw of movable.reverse()) {
+    const lot = room.lots.get(draw.lotId);
+    inTheWay.push(...upTo(draw, missing.get(lot)));
+    missing.set(lot, missing.get(lot) - draw.qty);
+  }
+  return inTheWay.reverse();
+}
+
 // The goods leave the very lot they came in with. If FIFO has given that lot to
 // sales, the latest of them make room by moving to the next lots.
 async function sendBackPurchase(room, document) {
   const receipts = await room.recall(document.originalId);
-  for (const { line, qty, originalLineNo } of itemsOf(document)) {
-    const { lotId } = receipts.find(move => move.lineNo === originalLineNo);
-    const lot = room.lots.get(lotId);
-    const missing = qty - lot.qtyLeft;
-    const draws = missing > 0 ? await room.drawsOn([lot]) : [];
-    const movable = draws.filter(draw => draw.line.kind !== 'purchaseReturn');
-    const displaced = firstOf(movable.reverse(), missing).reverse();
-    room.giveBack(displaced, 'recost');
-    room.take(line, qty, lots => [
-      lot,
-      ...oldestFirst(lots).filter(other => other !== lot),
-    ]);
-    room.takeAgain(displaced);
-  }
+  const lots = new Map(
+    receipts.map(({ lineNo, lotId }) => [lineNo, room.lots.get(lotId)]),
+  );
+  const items = itemsOf(document).map(item => ({
+    ...item,
+    lot: lots.get(item.originalLineNo),
+  }));
+
+  const displaced = await drawsInTheWay(room, items);
+  room.giveBack(displaced, 'recost');
+  items.forEach(({ line, qty, lot }) =>
+    room.take(line, qty, startingWith(lot)),
+  );
+  room.takeAgain(displaced);
 }
 
 async function sendBackToSupplier(room, document) {

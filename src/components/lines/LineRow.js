@@ -31,10 +31,12 @@ export function LineRow({
   const { t } = useTranslation();
   const words = (
     <>
-      <AppText variant="strong">{name}</AppText>
+      <Row gap="xs">
+        <AppText variant="strong">{name}</AppText>
+        {onPress && <Icon icon={Pencil} tone="active" size={14} />}
+      </Row>
       <Row wrap gap="xs">
         {detail ? <AppText variant="secondary">{detail}</AppText> : null}
-        {onPress && <Icon icon={Pencil} tone="active" size={13} />}
         {tags.filter(Boolean).map(tag => (
           <StatusChip key={tag.label} {...tag} />
         ))}

@@ -24,24 +24,13 @@ export const documentRows = (db, page, params) =>
     params,
   );
 
-export const recentDocuments = (db, { limit }) =>
-  documentRows(
-    db,
-    `SELECT id FROM documents
-     WHERE kind IN ('sale', 'purchase', 'saleReturn', 'purchaseReturn')
-       AND status = 'posted'
-     ORDER BY ${NEWEST_FIRST} LIMIT ?`,
-    [limit],
-  );
-
-/** A client's documents of every kind or, given one, its posted ones of that kind. */
-export const clientDocuments = (db, { clientId, kind, limit, offset = 0 }) =>
+export const clientDocuments = (db, { clientId, kind, limit, offset }) =>
   documentRows(
     db,
     `SELECT id FROM documents INDEXED BY documentsByClient
-     WHERE clientId = ? AND ${kind ? "kind = ? AND status = 'posted'" : 'NOT deleted'}
+     WHERE clientId = ? AND kind = ? AND status = 'posted'
      ORDER BY ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
-    [clientId, ...(kind ? [kind] : []), limit, offset],
+    [clientId, kind, limit, offset],
   );
 
 // A cost is an estimate for as long as some of the goods come from a negative lot.

@@ -29,11 +29,11 @@ export const marginByProduct = (db, { from, to, limit = -1, offset = 0 }) =>
          SELECT id, sum(qty) AS qty, sum(sales) AS sales, sum(cost) AS cost
          FROM (
            SELECT
-             value ->> 'productId' AS id, value ->> 'qty' AS qty,
-             value ->> 'supply' AS sales, 0 AS cost
+             value ->> 'productId' AS id, value ->> 'supply' AS sales,
+             0 AS qty, 0 AS cost
            FROM documents d, json_each(d.lines) WHERE ${SOLD}
            UNION ALL
-           SELECT m.productId, 0, 0, -m.value
+           SELECT m.productId, 0, -m.qty, -m.value
            FROM documents d JOIN moves m ON m.refId = d.id AND m.kind = d.kind
            WHERE ${SOLD}
          )

@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, ListRow, Row } from '../../components/index.js';
+import { AppText, ListRow, ProgressBar, Row } from '../../components/index.js';
 import { formatWon, joinParts } from '../../i18n/format.js';
-import { marginTone, rateText } from './wording.js';
+import { marginTone, rateText, splitOf } from './wording.js';
 
-/** A day's, product's or client's sales, with their cost and margin. */
-export function MarginCard({ figures, ...row }) {
+/** A day's, product's or client's sales, as a bar of cost and margin scaled to the `largest`. */
+export function MarginCard({ figures, largest, ...row }) {
   const { t } = useTranslation();
   return (
-    <ListRow value={formatWon(figures.sales)} gap="xs" {...row}>
+    <ListRow value={formatWon(figures.sales)} {...row}>
+      <ProgressBar
+        label={t('reports.sales')}
+        segments={splitOf(figures)}
+        total={largest}
+      />
       <Row spread wrap>
         <AppText variant="secondary">
           {t('reports.costOf', { amount: figures.cost })}

@@ -10,49 +10,49 @@ import {
   Stack,
 } from '../../components/index.js';
 import { formatMonth, formatShortDay, formatWon } from '../../i18n/format.js';
-import { marginText, marginTone } from './wording.js';
+import { splitOf } from './wording.js';
 
 const FORMATS = { day: formatShortDay, month: formatMonth };
 
-/** A period's sales, split into cost and margin, and drawn over time. */
+/** A period's sales, split into cost and margin. It is also the key to the bars below it. */
+export function SalesSplit({ figures }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Stack gap="xxs">
+        <AppText variant="secondary">{t('reports.salesHint')}</AppText>
+        <AppText variant="display">{formatWon(figures.sales)}</AppText>
+      </Stack>
+      <ProgressBar label={t('reports.sales')} segments={splitOf(figures)} />
+      <Legend segments={splitOf(figures)} />
+    </Card>
+  );
+}
+
+function SalesChart({ days, period }) {
+  const { t } = useTranslation();
+  const { unit, points } = salesSeries(days, period);
+  const title = t(`reports.chart.${unit}`);
+  const bars = points.map(({ key, sales }) => ({
+    label: FORMATS[unit](key),
+    value: sales,
+  }));
+  return (
+    <Card title={title}>
+      <BarChart label={title} bars={bars} formatValue={formatWon} />
+    </Card>
+  );
+}
+
 export function Overview({ report }) {
   const { t } = useTranslation();
-  const { unit, points } = salesSeries(report.days, report.period);
-  const split = [
-    {
-      label: t('reports.cost'),
-      value: report.cost,
-      text: formatWon(report.cost),
-      tone: 'brand',
-    },
-    {
-      label: t('reports.margin'),
-      value: report.margin,
-      text: marginText(report),
-      tone: marginTone(report),
-    },
-  ];
+  const { days, period } = report;
+  const hasSales = days.length > 0;
   return (
     <>
-      <Card>
-        <Stack gap="xxs">
-          <AppText variant="secondary">{t('reports.salesHint')}</AppText>
-          <AppText variant="display">{formatWon(report.sales)}</AppText>
-        </Stack>
-        <ProgressBar label={t('reports.margin')} segments={split} />
-        <Legend segments={split} />
-      </Card>
-      {report.days.length > 0 && points.length > 1 && (
-        <Card title={t(`reports.chart.${unit}`)}>
-          <BarChart
-            label={t(`reports.chart.${unit}`)}
-            bars={points.map(({ key, sales }) => ({
-              label: FORMATS[unit](key),
-              value: sales,
-            }))}
-            formatValue={formatWon}
-          />
-        </Card>
+      {hasSales && <SalesSplit figures={report} />}
+      {hasSales && period.from < period.to && (
+        <SalesChart days={days} period={period} />
       )}
       <Card>
         <KeyValue

@@ -6,8 +6,7 @@ import { marginByClient, marginByProduct } from '../../db/queries/reports.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { formatDay, formatQuantity, joinParts } from '../../i18n/format.js';
 import { MarginCard } from './MarginCard.js';
-import { Overview } from './Overview.js';
-import { ShareChart } from './ShareChart.js';
+import { Overview, SalesSplit } from './Overview.js';
 import { VatReport } from './VatReport.js';
 
 /** `describe(row)` gives a row's title and subtitle, and the [screen, params] that it `opens`. */
@@ -16,11 +15,17 @@ function MarginList({ describe, ...list }) {
   const navigation = useNavigation();
   const addSale = () => navigation.navigate('DocumentForm', { kind: 'sale' });
 
+  const largest = list.query.rows.reduce(
+    (most, row) => Math.max(most, row.sales),
+    0,
+  );
+
   function renderRow(row) {
     const { opens, ...words } = describe(row);
     return (
       <MarginCard
         figures={row}
+        largest={largest}
         {...words}
         onPress={() => navigation.push(...opens)}
       />
@@ -42,10 +47,13 @@ function MarginList({ describe, ...list }) {
 
 function Ranking({ report, queryFn, describe }) {
   const query = usePagedQuery(queryFn, report.period);
-  const header = query.rows.length > 0 && (
-    <ShareChart rows={query.rows} sales={report.sales} />
+  return (
+    <MarginList
+      query={query}
+      header={query.rows.length > 0 && <SalesSplit figures={report} />}
+      describe={describe}
+    />
   );
-  return <MarginList query={query} header={header} describe={describe} />;
 }
 
 function DaysPage({ report }) {

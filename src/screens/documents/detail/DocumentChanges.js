@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import {
-  Card,
+  Divider,
   LinkButton,
   Row,
   showToast,
@@ -46,7 +46,8 @@ export function DocumentChanges({ document: { id, kind } }) {
     );
 
   return (
-    <Card>
+    <>
+      <Divider />
       <Row wrap justify="space-around">
         {!isReturn(kind) && (
           <>
@@ -69,6 +70,6 @@ export function DocumentChanges({ document: { id, kind } }) {
           onPress={cancel}
         />
       </Row>
-    </Card>
+    </>
   );
 }

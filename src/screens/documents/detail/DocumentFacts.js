@@ -12,7 +12,7 @@ import { formatDate } from '../../../i18n/format.js';
 import { chipOf } from '../wording.js';
 
 /** Whose document it is, when it was made and under which numbers. */
-export function DocumentFacts({ document, entry, author }) {
+export function DocumentFacts({ document, entry, author, children }) {
   const { t } = useTranslation();
   const { parties, number, provisionalNumber, date, note } = document;
   const unpaid = entry ? leftOn(entry) : 0;
@@ -41,6 +41,7 @@ export function DocumentFacts({ document, entry, author }) {
         value={author?.displayName}
       />
       <KeyValue label={t('common.note')} value={note} />
+      {children}
     </Card>
   );
 }

@@ -65,7 +65,9 @@ export function DocumentScreen({ route }) {
           })}
         />
       ) : null}
-      <DocumentFacts {...data} />
+      <DocumentFacts {...data}>
+        {isOpenToOffice && <DocumentChanges document={document} />}
+      </DocumentFacts>
       <DocumentLines lines={document.lines} />
       <DocumentTotals document={document} />
       <OpenBill entry={data.entry} />
@@ -74,11 +76,10 @@ export function DocumentScreen({ route }) {
       {related.length > 0 && (
         <Card divided title={t('documents.detail.related')}>
           {related.map(other => (
-            <DocumentCard key={other.id} flat document={other} />
+            <DocumentCard key={other.id} flat hideClient document={other} />
           ))}
         </Card>
       )}
-      {isOpenToOffice && <DocumentChanges document={document} />}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { useQuery } from '../../../hooks/useQuery.js';
 import { AccountSelect } from '../../money/AccountSelect.js';
 import { EntryLines } from './EntryLines.js';
 import { EntryPayment } from './EntryPayment.js';
+import { footerNoteOf } from './footerNote.js';
 import { priceSourceOf } from './formLines.js';
 import { documentStart, useDocumentForm } from './useDocumentForm.js';
 import { UsualProducts } from './UsualProducts.js';
@@ -49,7 +50,7 @@ function DocumentForm({ kind, draftId, start }) {
           onPress: discardDraft,
         }
       }
-      footerNote={entry.errors.any && t('documents.form.checkFields')}
+      footerNote={footerNoteOf(entry, totals)}
       footer={
         <ButtonRow>
           <Button

@@ -30,7 +30,11 @@ function Originals({ kind, clientId, onPick }) {
         />
       }
       renderRow={document => (
-        <DocumentCard document={document} onPress={() => onPick(document.id)} />
+        <DocumentCard
+          hideClient
+          document={document}
+          onPress={() => onPick(document.id)}
+        />
       )}
     />
   );

@@ -5,6 +5,7 @@ import { useQuery } from '../../../hooks/useQuery.js';
 import { AccountSelect } from '../../money/AccountSelect.js';
 import { EntryLines } from './EntryLines.js';
 import { EntryPayment } from './EntryPayment.js';
+import { footerNoteOf } from './footerNote.js';
 import { OriginalLines } from './OriginalLines.js';
 import { OriginalSelect } from './OriginalSelect.js';
 import { returnStart, useReturnForm } from './useReturnForm.js';
@@ -32,7 +33,7 @@ function ReturnForm({ kind, listId, start }) {
   return (
     <Screen
       title={t(`documents.kinds.${kind}`)}
-      footerNote={errors.any && t('documents.form.checkFields')}
+      footerNote={footerNoteOf(entry, totals)}
       footer={<Button label={t('documents.return.save')} onPress={save} />}
     >
       <AccountSelect

@@ -17,7 +17,7 @@ export function PeriodTotals({ period, totals }) {
   return (
     <>
       <PeriodPicker {...period.picker} />
-      {totals && (
+      {(totals?.count > 0 || totals?.returns < 0) && (
         <StatStrip
           stats={[
             {

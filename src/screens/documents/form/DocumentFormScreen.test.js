@@ -1,0 +1,115 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderScreen } from '../../../../test/renderScreen.js';
+import { aShop } from '../../../../test/shop.js';
+import { DocumentFormScreen } from './DocumentFormScreen.js';
+
+const tap = async label => fireEvent.press(await screen.findByLabelText(label));
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** The form with a draft for 2 × 1,100 in it. */
+const openDraft = prepare =>
+  renderScreen(DocumentFormScreen, {
+    language: 'en',
+    async seed(business) {
+      const shop = await aShop(business);
+      await prepare?.(shop);
+      const { id } = await shop.draft(
+        { qty: 2, unitPrice: 1100 },
+        { date: '2025-03-03' },
+      );
+      return { kind: 'sale', draftId: id };
+    },
+  });
+
+async function save({ db, route }) {
+  await tap('Save sale');
+  await waitFor(() => expect(route().name).toBe('Document'));
+  return db.store.get('documents', route().params.docId);
+}
+
+test('a sale that passes the credit limit says by how much', async () => {
+  await openDraft(({ store, client }) =>
+    store.update('clients', [{ id: client.id, creditLimit: 2000 }]),
+  );
+
+  expect(await screen.findByText('₩420 over the credit limit')).toBeTruthy();
+});
+
+test('a line that wants more than is in stock says how much is short', async () => {
+  await openDraft(shop => shop.buy({ qty: 0.5 }));
+
+  expect(await screen.findByText('1.5 short')).toBeTruthy();
+});
+
+test('a quantity of zero gets a message, and the rest of the form stays', async () => {
+  const app = await openDraft();
+  await tap('Cash');
+  await type('쌀 20kg', '0');
+
+  await tap('Save sale');
+  await screen.findAllByText('Enter more than 0.');
+  await type('쌀 20kg', '1.5');
+
+  expect(await save(app)).toMatchObject({
+    total: 1815,
+    paidAmount: 1815,
+    paidMethod: 'cash',
+  });
+});
+
+test.each([
+  ['0', 'Enter more than 0.'],
+  ['-500', 'Enter 0 or more.'],
+  ['999999999999', 'This number is too large. Check the digits.'],
+])('%s as the amount received gets a message', async (amount, message) => {
+  await openDraft();
+  await tap('Cash');
+  await type('Received', amount);
+
+  await tap('Save sale');
+
+  expect(await screen.findByText(message)).toBeTruthy();
+});
+
+test('a ticked price is kept for the client', async () => {
+  const app = await openDraft();
+  await tap('Edit 쌀 20kg');
+  await type('Unit price', '950');
+  await tap('Keep this price for this client');
+  await tap('Done');
+  await screen.findByText('New final price');
+
+  await save(app);
+
+  expect(await app.db.store.find('clientPrices')).toMatchObject([
+    { finalUnitPrice: 950 },
+  ]);
+});
+
+test('choosing another client brings that client’s prices', async () => {
+  await openDraft(async ({ add, perform, product }) => {
+    const { id } = await add('clients', { name: '우리마트' });
+    await perform('setClientPrices', {
+      prices: [{ clientId: id, productId: product.id, sellingUnitPrice: 800 }],
+    });
+  });
+
+  await tap('Customer');
+  fireEvent.press(await screen.findByText('우리마트'));
+
+  expect(await screen.findByText('₩800 · 포')).toBeTruthy();
+});
+
+test('a double tap saves one sale', async () => {
+  const app = await openDraft();
+  const button = await screen.findByLabelText('Save sale');
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await waitFor(() => expect(app.route().name).toBe('Document'));
+  expect(
+    await app.db.store.find('documents', { status: 'posted' }),
+  ).toHaveLength(1);
+});
