@@ -1,7 +1,7 @@
 import { Problem } from '@dalguji/core/Problem.js';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/feedback/toast.js';
-import { markPrinted } from '../db/queries/printed.js';
+import { isReprint, markPrinted } from '../db/queries/printed.js';
 import { readSubject } from '../printing/subjects.js';
 import { useDb } from './useDb.js';
 import { usePrinter } from './usePrinter.js';
@@ -21,14 +21,16 @@ const uploadOf = ({ kind, id }) =>
 export function usePaper({ kind, id }) {
   const { t } = useTranslation();
   const db = useDb();
-  const subject = { kind, id, userId: useUser().id };
+  const userId = useUser().id;
+  const subject = { kind, id };
   const { data } = useQuery(readSubject, subject);
   const { printSlip, state } = usePrinter();
   const share = useSharePdf();
 
-  // Read again at each tap, so that a second print is marked as one.
-  async function read() {
-    const found = await db.read(reader => readSubject(reader, subject));
+  async function read(marks) {
+    const found = await db.read(reader =>
+      readSubject(reader, { ...subject, ...marks }),
+    );
     if (!found.content) {
       throw new Problem('common.notFound');
     }
@@ -50,7 +52,8 @@ export function usePaper({ kind, id }) {
   }
 
   async function print() {
-    const { slip } = await read();
+    const reprint = await isReprint(db, { id, userId });
+    const { slip } = await read({ reprint });
     await printSlip({ slip, sharePdf: shareReceipt, onPrinted });
   }
 

@@ -13,7 +13,40 @@ const printWith = (fault, message) => async phone => {
   await phone.see(message);
 };
 
+const SCRIBBLE = [
+  [0.15, 0.7],
+  [0.25, 0.2],
+  [0.3, 0.75],
+  [0.45, 0.35],
+  [0.5, 0.7],
+  [0.85, 0.45],
+];
+
+async function sign(phone) {
+  await phone.tap(/^Sign/);
+  const pad = phone.page.getByLabel('Signature pad');
+  const { width, height } = await pad.boundingBox();
+  const [start, ...rest] = SCRIBBLE.map(([x, y]) => ({
+    x: x * width,
+    y: y * height,
+  }));
+  await pad.hover({ position: start });
+  await phone.page.mouse.down();
+  for (const position of rest) {
+    await pad.hover({ position });
+  }
+  await phone.page.mouse.up();
+}
+
 export const scenes = [
+  {
+    name: 'signature',
+    screen: 'Arrive',
+    as: 'driver',
+    params: phone =>
+      phone.first("SELECT id AS stopId FROM stops WHERE result = 'pending'"),
+    act: sign,
+  },
   { name: 'settings', screen },
   {
     name: 'not-paired',

@@ -3,21 +3,16 @@ import {
   describePayment,
 } from '@dalguji/core/paper/describe.js';
 import { businessOf } from '@dalguji/core/team/business.js';
-import { wasPrinted } from './printed.js';
 
-export async function documentPaper(db, { id, userId }) {
+export async function documentPaper(db, { id, reprint }) {
   const document = await db.store.get('documents', id);
   if (!document?.parties) {
     return null;
   }
-  // The first slip of a delivery is the one that its driver left at the door.
-  const wasLeftByAnother =
-    Boolean(document.listId) && document.createdBy !== userId;
-  const reprint = wasLeftByAnother || (await wasPrinted(db, id));
   return describeDocument(document, await businessOf(db.store), { reprint });
 }
 
-export async function paymentPaper(db, { id }) {
+export async function paymentPaper(db, { id, reprint }) {
   const payment = await db.store.get('payments', id);
   if (!payment) {
     return null;
@@ -27,7 +22,7 @@ export async function paymentPaper(db, { id }) {
     client: await db.store.get('clients', payment.clientId),
   };
   return describePayment(payment, parties, {
-    reprint: await wasPrinted(db, id),
+    reprint,
     reversed: Boolean(await db.store.get('payments', `${id}:reversal`)),
   });
 }
