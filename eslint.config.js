@@ -77,6 +77,7 @@ export default [
       'dev/**',
       'test/**',
       'bench/**',
+      'scripts/**',
       '*.config.*',
       ...TESTS,
     ],

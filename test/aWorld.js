@@ -1,6 +1,8 @@
-import { startWorld } from '../dev/world/startWorld.js';
+import { openWorld } from '../dev/world/openWorld.js';
+import { startHost } from '../dev/world/startHost.js';
 
 const worlds = [];
+let host;
 
 afterEach(async () => {
   const finished = worlds.splice(0);
@@ -11,9 +13,12 @@ afterEach(async () => {
   }
 });
 
+afterAll(() => host?.close());
+
 /** A world that ends with the test, and fails it if any of its phones threw. */
 export async function aWorld(options) {
-  const world = await startWorld(options);
+  host ??= await startHost();
+  const world = await openWorld(host, options);
   worlds.push(world);
   return world;
 }

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { startWorld } from '../world/startWorld.js';
+import { openWorld } from '../world/openWorld.js';
 
 // Ordered so that each picture differs from the last in one thing.
 const PICTURES = [
@@ -45,8 +45,8 @@ function report({ area, name }, errors, warnings) {
 }
 
 /** Shoots scenes of one business in turn, on one world. Gives how many failed. */
-export async function shoot(scenes, { folder, scale }) {
-  const world = await startWorld({ demo: scenes[0].business === 'demo' });
+export async function shoot(scenes, { host, folder, scale }) {
+  const world = await openWorld(host, { demo: scenes[0].business === 'demo' });
   const phones = {};
   let failures = 0;
   try {

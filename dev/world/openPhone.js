@@ -2,7 +2,6 @@ import { eventually, PATIENCE_MS } from './eventually.js';
 import { appCalls, deviceCalls } from './remoteCalls.js';
 import { settle } from './settle.js';
 import { touch } from './touch.js';
-import { moveDateAhead } from './worldClock.js';
 
 const START_MS = 90_000;
 
@@ -13,23 +12,16 @@ let phoneCount = 0;
 
 /** One phone: a browser context with the app in it, signed in `as` a test login. */
 export async function openPhone(
-  { browser, url, aheadMs, errors, warnings },
+  { newPage, url, errors },
   { as = 'owner', language = 'en', width = 390, scale = 1 } = {},
 ) {
-  const page = await browser.newPage({
+  const page = await newPage({
     viewport: viewportOf(width),
     deviceScaleFactor: scale,
     reducedMotion: 'reduce',
   });
-  await page.addInitScript(moveDateAhead, aheadMs);
   page.setDefaultTimeout(PATIENCE_MS);
   page.setDefaultNavigationTimeout(START_MS);
-  page.on('pageerror', error => errors.push(error));
-  page.on('console', message => {
-    if (message.type() === 'error' && message.args().length > 0) {
-      warnings.add(message.text());
-    }
-  });
 
   const phone = { ...touch(page), ...appCalls(page), ...deviceCalls(page) };
 

@@ -14,6 +14,10 @@
         margin: 0;
         overflow: hidden;
       }
+      /* As on a phone, Korean breaks between words. */
+      body {
+        word-break: keep-all;
+      }
       #app {
         display: flex;
         flex-direction: column;
