@@ -118,6 +118,8 @@ export function createFakeParts() {
     cascadeFrom: businessId =>
       tables.forEach(table => table.remove({ businessId })),
 
+    async refreshStatistics() {},
+
     async ping() {},
   };
 }

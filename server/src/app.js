@@ -40,7 +40,7 @@ export function createApp({ trustProxy = 0, rates = RATES, ...given }) {
   app.use(authenticate(deps), accountRoutes(deps));
 
   // A business's users. Large bodies are read from nobody else.
-  app.use(requireMember);
+  app.use(requireMember(deps));
   app.use(inviteRoutes(deps), fileRoutes(deps), backupRoutes(deps));
   app.use(jsonBody, roadRoutes(deps));
   app.use(syncRoutes(deps));

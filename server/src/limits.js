@@ -21,6 +21,7 @@ export const RATES = {
   joinsPerEmail: { points: 10, duration: HOUR },
   joinsPerIp: { points: 100, duration: HOUR },
   invitesPerBusiness: { points: 200, duration: DAY },
+  pushesPerDeactivatedUser: { points: 100, duration: DAY },
   filesPerUser: { points: 2000, duration: HOUR },
   backupsPerBusiness: { points: 30, duration: HOUR },
 };

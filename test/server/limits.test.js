@@ -3,6 +3,7 @@ import { createFakeStore } from '../../dev/fake/store.js';
 import { MAX_JSON_BYTES } from '../../server/src/limits.js';
 import { aSharedServer, outcomeOf } from './sharedServer.js';
 import { anEmail } from './startServer.js';
+import { deactivate, pushAs } from './trade.js';
 
 describe('a body', () => {
   const server = aSharedServer({ store: createFakeStore() });
@@ -46,6 +47,21 @@ describe('a body', () => {
 
   test('that is not JSON is refused', async () => {
     expect(outcomeOf(await push('{"rows": ['))).toBe('400 common.invalid');
+  });
+});
+
+describe('a deactivated user', () => {
+  const rates = { pushesPerDeactivatedUser: { points: 1, duration: 600 } };
+  const server = aSharedServer({ store: createFakeStore(), rates });
+
+  test('cannot go on filling Needs attention', async () => {
+    const { owner, driver } = await server.aTeam();
+    await deactivate(server, owner, driver);
+    await pushAs(server, driver, 'saveWorkLog', {});
+
+    const reply = await pushAs(server, driver, 'saveWorkLog', {});
+
+    expect(outcomeOf(reply)).toBe('429 signIn.tooOften');
   });
 });
 

@@ -1,7 +1,19 @@
+import { createBusiness, proveEmail } from '../../world/signUp.js';
+
 const screen = 'Employees';
 
 export const scenes = [
-  { name: 'list-empty', screen, business: 'empty' },
+  {
+    name: 'list-empty',
+    screen: 'SignIn',
+    shows: screen,
+    as: null,
+    async act(phone, world) {
+      await proveEmail(phone, world, 'sunja.park@example.com');
+      await createBusiness(phone);
+      await phone.navigate(screen);
+    },
+  },
   { name: 'invite', screen, act: phone => phone.tap('Invite an employee') },
   {
     name: 'invite-code',

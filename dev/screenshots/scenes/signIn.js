@@ -1,16 +1,6 @@
+import { askForCode, proveEmail } from '../../world/signUp.js';
+
 const signedOut = { screen: 'SignIn', as: null };
-
-async function askForCode(phone, email) {
-  await phone.fill('E-mail', email);
-  await phone.tap('Send code');
-  await phone.see('Enter the code');
-}
-
-async function proveEmail(phone, world, email) {
-  await askForCode(phone, email);
-  await phone.fill('Code', await world.codeFor(email));
-  await phone.see('Welcome to Dalguji');
-}
 
 export const scenes = [
   { ...signedOut, name: 'email' },
@@ -37,7 +27,10 @@ export const scenes = [
     ...signedOut,
     name: 'start',
     shows: 'GetStarted',
-    act: (phone, world) => proveEmail(phone, world, 'start@example.com'),
+    async act(phone, world) {
+      await proveEmail(phone, world, 'start@example.com');
+      await phone.see('Welcome to Dalguji');
+    },
   },
   {
     ...signedOut,

@@ -38,7 +38,7 @@ export function accountRoutes(deps) {
     res.status(204).end();
   });
 
-  const ownerOnly = [requireMember, allow(OWNER)];
+  const ownerOnly = [requireMember(deps), allow(OWNER)];
   router.delete('/business', ownerOnly, formBody, async (req, res) => {
     await deleteBusiness(deps.store, req.user, req.body);
     res.status(204).end();

@@ -16,13 +16,17 @@ export const authenticate = deps => async (req, _res, next) => {
  * Lets a business's active users through. A deactivated one may still hand in
  * the work on their phone, which sync parks for the owner to judge.
  */
-export function requireMember(req, _res, next) {
-  if (!req.user) {
-    throw new HttpProblem(403, 'signIn.noBusiness');
-  }
-  const isHandingIn = req.method === 'POST' && req.path === '/sync/push';
-  if (!req.user.active && !isHandingIn) {
-    throw new HttpProblem(403, 'signIn.deactivated');
-  }
-  next();
-}
+export const requireMember =
+  ({ spend }) =>
+  async (req, _res, next) => {
+    if (!req.user) {
+      throw new HttpProblem(403, 'signIn.noBusiness');
+    }
+    if (!req.user.active) {
+      if (req.path !== '/sync/push') {
+        throw new HttpProblem(403, 'signIn.deactivated');
+      }
+      await spend('pushesPerDeactivatedUser', req.user.id);
+    }
+    next();
+  };

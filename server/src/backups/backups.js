@@ -87,6 +87,7 @@ export function restoreBackup({ store, clock }, user, backupId, typed) {
     const undo = await fillBackup(parts, clock, begun, pages);
 
     await replaceRecords(business, backup.header, pagesOnShelf(parts, backup));
+    await parts.refreshStatistics();
     return undo;
   }
 

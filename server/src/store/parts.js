@@ -3,6 +3,7 @@ import { createBackups } from './parts/backups.js';
 import { createFiles } from './parts/files.js';
 import { createInvites } from './parts/invites.js';
 import { createAccounts, createCodes, createSessions } from './parts/signIn.js';
+import { tables } from './tables.js';
 
 const EXPIRING_TABLES = ['sign_in_codes', 'sessions', 'invites', 'backups'];
 
@@ -30,6 +31,16 @@ export const createParts = knex => ({
       await knex(table).where('expires_at', '<=', now).delete();
     }
     await knex('rate_limits').where('expire', '<=', Date.parse(now)).delete();
+  },
+
+  /**
+   * Tells PostgreSQL that the tables have changed size, before it checks a
+   * transaction's foreign keys. With plans made for tables that were nearly
+   * empty, it reads every lot once for each stock move.
+   */
+  async refreshStatistics() {
+    const names = Object.values(tables).map(table => table.name);
+    await knex.raw(`set local lock_timeout = 0; analyze ${names}`);
   },
 
   async ping() {

@@ -10,13 +10,17 @@ export const employees = (db, { limit, offset }) =>
   );
 
 /** How much has been entered since a time, and would go if its backup were restored. */
-export const enteredSince = (db, { time }) =>
-  db.first(
+export function enteredSince(db, { time }) {
+  // Nothing is back-dated by a year, and the bound spares reading older rows.
+  const since = [addDays(dayOf(time), -365), time];
+  return db.first(
     `SELECT
-       (SELECT count(*) FROM documents WHERE at > ?) AS documents,
-       (SELECT count(*) FROM payments WHERE at > ?) AS payments,
+       (SELECT count(*) FROM documents
+        WHERE kind IN ('sale', 'purchase', 'saleReturn', 'purchaseReturn')
+          AND date >= ? AND at > ?) AS documents,
+       (SELECT count(*) FROM payments WHERE date >= ? AND at > ?) AS payments,
        (SELECT count(*) FROM orders
         WHERE deliveryDate >= ? AND createdAt > ? AND NOT deleted) AS orders`,
-    // No order is entered a year after its day, and the bound spares reading them all.
-    [time, time, addDays(dayOf(time), -365), time],
+    [...since, ...since, ...since],
   );
+}

@@ -11,7 +11,7 @@ const STOP_COUNTS = `
   ${countOfStops("'failed'")} AS failedCount`;
 
 const ENTRIES = `
-  SELECT log.*, users.displayName, ${STOP_COUNTS}
+  SELECT log.*, users.displayName, users.role, ${STOP_COUNTS}
   FROM workLogs log
   LEFT JOIN users ON users.id = log.userId
   LEFT JOIN deliveryLists list ON list.id = log.deliveryListId`;

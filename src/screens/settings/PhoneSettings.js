@@ -20,9 +20,9 @@ import { OptionCard } from './OptionCard.js';
 const NAVIGATION_APPS = ['kakao', 'naver', 'tmap'];
 
 export function PhoneSettings() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { navigate } = useNavigation();
-  const { language, setLanguage, options } = useLanguage();
+  const { setLanguage, options } = useLanguage();
   const [navigationApp, setNavigationApp] = useSetting('navigationApp', null);
   const { state, pending, lastSyncAt, syncNow } = useSyncStatus();
 
@@ -69,7 +69,7 @@ export function PhoneSettings() {
         icon={Languages}
         title={t('settings.language')}
         options={options}
-        value={language}
+        value={i18n.language}
         onPick={setLanguage}
       />
     </>

@@ -16,8 +16,11 @@ import { colors, sizes, space } from '../../theme/tokens.js';
 // Room for a field's error and the button under it, above the keyboard.
 const CLEARANCE = 2 * sizes.control + space.lg;
 
-/** The frame of the screens that come before Home. The `first` has no way back. */
-export function EntryPage({ first, title, intro, children }) {
+/**
+ * The frame of the screens that come before Home. The `first` has no way back, and
+ * one that is `roomy` shows the whole brand panel.
+ */
+export function EntryPage({ first, roomy, title, intro, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { KeyboardAwareScrollView } = useDevice().views;
@@ -31,7 +34,7 @@ export function EntryPage({ first, title, intro, children }) {
         bounces={false}
         keyboardShouldPersistTaps="handled"
       >
-        <BrandPanel compact={!first || isTyping} />
+        <BrandPanel compact={!roomy || isTyping} />
         <Stack style={[styles.form, { paddingBottom: bottom + space.xl }]}>
           <Stack
             gap="sm"

@@ -43,7 +43,11 @@ export function GetStartedScreen({ navigation, route }) {
   }
 
   return (
-    <EntryPage title={t('signIn.start.title')} intro={t('signIn.start.intro')}>
+    <EntryPage
+      roomy
+      title={t('signIn.start.title')}
+      intro={t('signIn.start.intro')}
+    >
       {session.deactivated && (
         <Notice
           icon={UserX}

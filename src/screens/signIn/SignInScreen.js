@@ -20,7 +20,8 @@ import { Refusal } from './Refusal.js';
 import { useAttempt } from './useAttempt.js';
 
 function OtherLanguage() {
-  const { language, setLanguage, options } = useLanguage();
+  const { language } = useTranslation().i18n;
+  const { setLanguage, options } = useLanguage();
   const other = options.find(option => option.value !== language);
   return (
     <LinkButton
@@ -33,9 +34,9 @@ function OtherLanguage() {
 }
 
 export function SignInScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const api = useApi();
-  const { language } = useLanguage();
+  const { language } = i18n;
   const { ended, unsent } = useSession();
   const form = useZodForm(codeRequestFields, { email: ended?.email ?? '' });
 
@@ -51,7 +52,7 @@ export function SignInScreen({ navigation }) {
 
   const wasDeactivated = ended?.code === 'signIn.deactivated';
   return (
-    <EntryPage first title={t('signIn.title')} intro={t('signIn.intro')}>
+    <EntryPage first roomy title={t('signIn.title')} intro={t('signIn.intro')}>
       {ended && (
         <Notice
           icon={LogOut}

@@ -2,7 +2,8 @@ import { minutesWorked } from '@dalguji/core/team/workLogs.js';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { AppText, Icon, ListRow, Row } from '../../components/index.js';
-import { formatDay, joinParts } from '../../i18n/format.js';
+import { formatDay } from '../../i18n/format.js';
+import { Avatar } from '../employees/Avatar.js';
 import { formatMinutes, formatRound, formatShift } from './words.js';
 
 /** One entry. `named` says whose it is, and `whole` shows all of its text. */
@@ -11,8 +12,10 @@ export function WorkLogCard({ entry, named, whole, onPress }) {
   const day = formatDay(entry.date);
   return (
     <ListRow
+      leading={named && <Avatar person={entry} />}
       title={named ? entry.displayName : day}
-      subtitle={joinParts(named && day, formatShift(entry))}
+      subtitle={named ? day : formatShift(entry)}
+      valueNote={named && formatShift(entry)}
       chip={
         !entry.endTime && { label: t('workLog.unfinished'), tone: 'active' }
       }
