@@ -1,9 +1,9 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 /** Fills its parent with evenly spaced colours, top to bottom. */
-export function Gradient({ stops }) {
+export const Gradient = memo(({ stops }) => {
   const id = useId();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -28,4 +28,4 @@ export function Gradient({ stops }) {
       </Svg>
     </View>
   );
-}
+});

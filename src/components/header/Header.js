@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import User from 'lucide-react-native/icons/user';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +12,7 @@ import { Icon } from '../text/Icon.js';
 import { SyncBadge } from './SyncBadge.js';
 import { Wordmark } from './Wordmark.js';
 
-function BrandRow() {
+const BrandRow = memo(() => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -31,7 +32,7 @@ function BrandRow() {
       </Row>
     </Row>
   );
-}
+});
 
 /** The brand row over a title row. It gives way to the map and the keyboard. */
 export function Header({ compact, children }) {

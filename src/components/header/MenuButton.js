@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import Menu from 'lucide-react-native/icons/menu';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSheet } from '../../hooks/useSheet.js';
@@ -43,7 +44,7 @@ function MenuGroups({ onOpen }) {
 }
 
 /** The grouped menu, which reaches every part of the app from any screen. */
-export function MenuButton() {
+export const MenuButton = memo(() => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const menu = useSheet();
@@ -77,7 +78,7 @@ export function MenuButton() {
       </Sheet>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   item: {
