@@ -8,6 +8,7 @@ export async function forkServer(script, args, env = {}) {
     env: { ...process.env, ...env },
     execArgv: [],
   });
+  process.once('exit', () => child.kill());
   const exited = once(child, 'exit');
   const failed = exited.then(() => {
     throw new Error(`${script} did not start: its own error is above.`);

@@ -1,5 +1,5 @@
 // Metro, with the routes that debug builds and React Native DevTools talk to:
-//   node dev/serveMetro.js PORT [HOST]
+//   node dev/serveMetro.js PORT
 // This is `react-native start` without its calls to the internet at every start, and
 // without serving the whole project folder to the local network.
 import serverApi from '@react-native-community/cli-server-api';
@@ -9,7 +9,7 @@ import http from 'node:http';
 import { inProject } from './paths.js';
 
 const port = Number(process.argv[2]);
-const host = process.argv[3];
+const host = process.env.METRO_HOST ?? '127.0.0.1';
 
 /** A debug build already reaches Metro, so it finds the API there too. */
 function forwardToApi(request, response, next) {

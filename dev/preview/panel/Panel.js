@@ -10,15 +10,19 @@ import { Position } from './Position.js';
 export function Panel({ remote }) {
   return (
     <>
-      <Logins remote={remote} />
-      <Inbox />
-      <Faults remote={remote} />
-      <Files remote={remote} />
-      <Position remote={remote} />
-      <PhoneSettings remote={remote} />
-      <Section title="Receipt printer">
-        <PrinterPanel printer={remote.printer} />
-      </Section>
+      <div className="column">
+        <Logins remote={remote} />
+        <Inbox />
+        <Faults remote={remote} />
+        <Files remote={remote} />
+        <Position remote={remote} />
+        <PhoneSettings remote={remote} />
+      </div>
+      <div className="column">
+        <Section title="Receipt printer">
+          <PrinterPanel printer={remote.printer} />
+        </Section>
+      </div>
     </>
   );
 }

@@ -46,7 +46,8 @@
     </style>
   </head>
   <body>
-    <div id="app"><p class="building">Metro is building the app…</p></div>
-    <script defer src="/app.js"></script>
+    <div id="app"><p class="building">Loading the app…</p></div>
+    <!-- A bundle that cannot be built is answered with Metro's explanation. -->
+    <script defer src="/app.js" onerror="location.assign(this.src)"></script>
   </body>
 </html>

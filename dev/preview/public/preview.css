@@ -24,8 +24,20 @@ body {
 }
 
 #panel {
-  width: 380px;
   overflow-y: auto;
+}
+
+.column {
+  width: 380px;
+  max-width: 100%;
+}
+
+/* In a wide window the printer stands beside the rest, so its paper is in view. */
+@media (min-width: 1260px) {
+  #panel > div {
+    display: flex;
+    gap: 12px;
+  }
 }
 
 details {
@@ -102,7 +114,6 @@ button:hover {
   }
 
   #panel {
-    width: auto;
     padding: 16px;
   }
 }
