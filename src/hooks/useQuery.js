@@ -29,7 +29,7 @@ export function useQuery(queryFn, args) {
         show({ key, error });
       },
     });
-  }, [db, device, key]);
+  }, [db, device, key, queryFn]);
 
   const loading = answer.key !== key;
   return { data: answer.data, loading, error: loading ? null : answer.error };

@@ -1,9 +1,12 @@
+import { WHOLESALER } from '../../dev/town/addresses.js';
 import { aWorld } from '../aWorld.js';
 import { aClient, aProduct } from '../builders.js';
 
 async function aShop() {
   const world = await aWorld();
   const client = aClient();
+  // Or the first phone would look it up, and have one more thing to send.
+  await world.perform('locateBusiness', WHOLESALER);
   await world.perform('saveProducts', { products: [aProduct()] });
   await world.perform('saveClients', { clients: [client] });
 

@@ -38,21 +38,16 @@ export async function anEmployee({ server, chance, journal }, user) {
     journal.noteAction(row);
   }
 
-  /**
-   * A user shrugs off a Problem, signs in again on a 401 and reopens a killed
-   * app. True if the work got done.
-   */
+  /** A user shrugs off a failure, and signs in again on a 401. True if it worked. */
   async function copingWith(work) {
     try {
       await work();
       return true;
     } catch (error) {
-      if (error instanceof Killed) {
-        await phone.db.close();
-        await phone.launch();
-      } else if (!(error instanceof Problem)) {
+      if (!(error instanceof Problem || error instanceof Killed)) {
         throw error;
-      } else if (error.status === 401) {
+      }
+      if (error.status === 401) {
         phone.token = await signIn();
       }
       return false;
@@ -83,7 +78,7 @@ export async function anEmployee({ server, chance, journal }, user) {
     async killDuring(work) {
       database.killAfter(chance.below(40));
       await work();
-      database.killAfter(Infinity);
+      await phone.launch();
     },
   };
 }

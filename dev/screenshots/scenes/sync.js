@@ -54,7 +54,7 @@ async function causeTrouble(phone, world) {
   ].map((row, index) => ({
     ...row,
     id: randomUUID(),
-    at: new Date(Date.now() - (30 - index) * 60_000).toISOString(),
+    at: new Date(world.now() - (30 - index) * 60_000).toISOString(),
   }));
   await world.apiAs('clerk').post('/sync/push', { rows });
   await phone.sync();
