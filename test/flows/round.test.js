@@ -141,6 +141,13 @@ test('a photo taken offline is uploaded once the phone is back', async () => {
   const { world, phone } = await aDriverOnHisRound(1);
   await phone.setOnline(false);
   await phone.tap('Arrive');
+  phone.page.once('filechooser', camera =>
+    camera.setFiles({
+      name: 'door.jpg',
+      mimeType: 'image/jpeg',
+      buffer: Buffer.from('the door'),
+    }),
+  );
   await phone.tap('Photo');
   await eventually('the photo', () => phone.first('SELECT id FROM uploads'));
   await complete(phone, 'Cash');
@@ -156,7 +163,7 @@ test('a photo taken offline is uploaded once the phone is back', async () => {
       .get(`/files/${photoFileId}`)
       .catch(() => null),
   );
-  expect(photo.headers['content-type']).toMatch(/^image/);
+  expect(photo.data).toBe('the door');
 });
 
 test('a stop can be taken out of turn', async () => {
