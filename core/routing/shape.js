@@ -12,8 +12,13 @@ const withoutRepeats = line =>
   );
 
 /** Joins legs, each a list of [lat, lng], into one shape. */
-export const encodeShape = lines =>
-  polyline.encode(lines.flatMap(withoutRepeats), PRECISION);
+export function encodeShape(legs) {
+  const points = [];
+  for (const leg of legs) {
+    points.push(...withoutRepeats([...points.slice(-1), ...leg]));
+  }
+  return polyline.encode(points, PRECISION);
+}
 
 export const decodeShape = shape =>
   polyline.decode(shape, PRECISION).map(([lat, lng]) => ({ lat, lng }));

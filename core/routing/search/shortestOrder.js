@@ -8,8 +8,8 @@ import { seededRandom } from '../seededRandom.js';
 import { Loop } from './Loop.js';
 import { nearestFirst } from './nearestFirst.js';
 
-const RUNS = 24;
-const SHAKES_PER_PLACE = 3;
+const RUNS = 36;
+const SHAKES_PER_PLACE = 1.5;
 
 // Rounding can make a swap of equal legs look like a gain, again and again.
 const LEAST_GAIN = 1e-6;

@@ -6,7 +6,7 @@ const NUMBER =
 // After these the digits were not a building's number: 헌릉로 571길 is a lane,
 // 을지로 3가 a neighbourhood, 3층 a floor and 2번 출구 a station's exit.
 const LANE = /\s?번?\s?[가-힣]?\s?길(?:지하|[^가-힣]|$)/;
-const UNIT = /\s?(?:[가층호동F]|번\s?출구)(?![가-힣A-Z])|[.~]\d/;
+const UNIT = /(?:번?가|[동F]|\s?(?:[층호]|번\s?출구))(?![가-힣A-Z])|[.~]\d/;
 
 const ADDRESS = new RegExp(
   `^(?<place>.+?(?:로|길|거리))[\\s,]*${NUMBER.source}(?!${LANE.source}|${UNIT.source})`,
@@ -47,12 +47,23 @@ export function parseBuildingNumber(text) {
   return match?.index === 0 ? numberOf(match.groups) : null;
 }
 
+const wordsOf = text => text.split(/[\s,:)]+/).filter(Boolean);
+
+const isTopArea = word => TOP_AREA.exec(word)?.[0] === word;
+const isCityOrAbove = word =>
+  isTopArea(word) || /^[가-힣]{2,3}[시군]$/.test(word);
+
 /** Each way to cut words into areas and a road, the longest road first. */
 const readingsOf = words =>
   words.map((_, cut) => ({
     areas: words.slice(0, cut).flatMap(areasOf),
     road: roadKey(words.slice(cut).join('')),
   }));
+
+/** The words from the province or big city on, without a name typed before it. */
+function fromTopArea(words) {
+  return words.slice(Math.max(0, words.findIndex(isTopArea)));
+}
 
 /**
  * A road-name address as {number, readings}, or null if it has no road and number.
@@ -64,10 +75,17 @@ export function parseAddress(text) {
   if (!match) {
     return null;
   }
-  const words = match.groups.place.split(/[\s,)]+/).filter(Boolean);
+  const words = fromTopArea(wordsOf(match.groups.place));
   const pieces = RUN_TOGETHER.exec(words.join('')).slice(1).filter(Boolean);
+  const detail = wordsOf(match.input.slice(match[0].length));
+  const namedLast = detail.filter(isCityOrAbove).flatMap(areasOf);
   return {
     number: numberOf(match.groups),
-    readings: [...readingsOf(words), ...readingsOf(pieces)],
+    readings: [...readingsOf(words), ...readingsOf(pieces)].map(
+      ({ areas, road }) => ({
+        areas: areas.length > 0 ? areas : namedLast,
+        road,
+      }),
+    ),
   };
 }

@@ -67,3 +67,13 @@ test.each([
 ])('the unknown road of "%s" is not taken for one like it', async address => {
   expect(await find(address, { buildings: [IN_SEOUL] })).toBeNull();
 });
+
+test('a city typed after the number still counts', async () => {
+  expect(await find('중앙로 5, 춘천시', { buildings: [IN_SEOUL] })).toBeNull();
+});
+
+test("a shop's name before the city is passed over", async () => {
+  expect(
+    await find('우리마트 서울 중구 중앙로 5', { buildings: [IN_SEOUL] }),
+  ).toMatchObject({ exact: true });
+});

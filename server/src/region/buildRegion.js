@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { loadValhalla } from '../roads/loadValhalla.js';
 import { buildGraph } from './buildGraph.js';
@@ -67,8 +67,10 @@ export async function buildRegion({
   }
 
   const final = regionPaths(regionDir);
-  await mkdir(final.root, { recursive: true });
-  const scratchDir = await mkdtemp(path.join(final.root, 'unfinished-'));
+  const scratchDir = path.join(final.root, 'unfinished');
+  // An interrupted build leaves its own behind.
+  await rm(scratchDir, { recursive: true, force: true });
+  await mkdir(scratchDir, { recursive: true });
   try {
     const paths = regionPaths(scratchDir);
     const summary = await buildParts({ file, box, paths, scratchDir, step });

@@ -1,4 +1,4 @@
-/* global protomapsL, REGION */
+/* global L, protomapsL, REGION */
 /* exported streetLayer */
 
 const PALETTE = {
@@ -12,6 +12,8 @@ const PALETTE = {
   highway: '#f9d79a',
   label: '#556270',
 };
+
+const BEND_PIXELS = 5;
 
 const tileNames = new Set(REGION.tiles);
 
@@ -74,24 +76,35 @@ const lettering = (size, weight) => ({
   stroke: PALETTE.street,
 });
 
+/** A name needs a straight stretch, so slight bends are overlooked. */
+class RoadNameSymbolizer extends protomapsL.LineLabelSymbolizer {
+  place(layout, lines, feature) {
+    const straightened = lines.map(line =>
+      L.LineUtil.simplify(line, BEND_PIXELS),
+    );
+    return super.place(layout, straightened, feature);
+  }
+}
+
 const roadNames = (minzoom, filter) => ({
   dataLayer: 'roads',
   minzoom,
   filter,
-  symbolizer: new protomapsL.LineLabelSymbolizer({
+  symbolizer: new RoadNameSymbolizer({
     ...lettering(12, 500),
     width: 3,
     repeatDistance: 220,
-    position: protomapsL.LineLabelPlacement.Center,
+    // Beside the road, where a route's line does not hide it.
+    offset: 7,
   }),
 });
 
-const placeNames = (kind, size, maxzoom) => ({
+const placeNames = (kind, { size, weight, maxzoom }) => ({
   dataLayer: 'places',
   maxzoom,
   filter: ofKind(kind),
   symbolizer: new protomapsL.CenteredTextSymbolizer({
-    ...lettering(size, 700),
+    ...lettering(size, weight),
     width: 1.5,
   }),
 });
@@ -115,11 +128,11 @@ function streetLayer() {
       stroke('roads', PALETTE.highway, [1.5, 7, 36], ofKind('highway')),
     ],
     labelRules: [
-      placeNames('city', 15, 12),
-      placeNames('district', 14, 13),
+      placeNames('city', { size: 15, weight: 700, maxzoom: 12 }),
+      placeNames('district', { size: 14, weight: 700, maxzoom: 13 }),
       roadNames(13, ofKind('highway', 'major')),
       roadNames(14, ofKind('medium')),
-      placeNames('quarter', 12, 15),
+      placeNames('quarter', { size: 12, weight: 400, maxzoom: 14 }),
       roadNames(16, ofKind('minor', 'alley')),
     ],
   });

@@ -1,5 +1,6 @@
 import GeoJSONVT from 'geojson-vt';
 import vtpbf from 'vt-pbf';
+import { joinRoads } from './joinRoads.js';
 import { nameOfTile, tilesOver } from './tilesOver.js';
 
 export const MAX_ZOOM = 14;
@@ -19,7 +20,7 @@ function layersOf(features, zoom) {
 /** The vector tiles {name, bytes} of one sheet that have something in them. */
 export function* cutTiles(features, { parent, zooms }, bounds) {
   const index = new GeoJSONVT(
-    { type: 'FeatureCollection', features },
+    { type: 'FeatureCollection', features: joinRoads(features) },
     { maxZoom: MAX_ZOOM, indexMaxZoom: 0, buffer: 128 },
   );
   for (const tile of zooms.flatMap(zoom => tilesOver(bounds, zoom, parent))) {
