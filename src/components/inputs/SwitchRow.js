@@ -1,32 +1,44 @@
-import { StyleSheet, Switch } from 'react-native';
-import { usePress } from '../../hooks/usePress.js';
-import { colors, sizes } from '../../theme/tokens.js';
-import { Row } from '../layout/Row.js';
+import { StyleSheet, Switch, View } from 'react-native';
+import { colors, sizes, space } from '../../theme/tokens.js';
+import { Touchable } from '../buttons/Touchable.js';
 import { Stack } from '../layout/Stack.js';
 import { AppText } from '../text/AppText.js';
 
 const TRACK = { false: colors.outline, true: colors.brand };
 
+/** The whole row is the control, since a switch alone is too small for a thumb. */
 export function SwitchRow({ label, hint, value, onChange, disabled }) {
-  const { press: change } = usePress(onChange);
   return (
-    <Row gap="md" style={styles.row}>
+    <Touchable
+      role="switch"
+      label={label}
+      aria-checked={Boolean(value)}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <Stack gap="none" grow>
         <AppText variant="strong">{label}</AppText>
         {hint ? <AppText variant="secondary">{hint}</AppText> : null}
       </Stack>
-      <Switch
-        aria-label={label}
-        value={Boolean(value)}
-        disabled={disabled}
-        onValueChange={change}
-        trackColor={TRACK}
-        thumbColor={colors.card}
-      />
-    </Row>
+      <View aria-hidden style={styles.untouchable}>
+        <Switch
+          value={Boolean(value)}
+          trackColor={TRACK}
+          thumbColor={colors.card}
+          activeThumbColor={colors.card}
+        />
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touch },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: sizes.touch,
+  },
+  untouchable: { pointerEvents: 'none' },
 });

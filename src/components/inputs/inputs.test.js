@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { renderScreen } from '../../../test/renderScreen.js';
-import { AmountInput, Input, QtyInput, Stepper } from '../index.js';
+import { AmountInput, Input, QtyInput, Stepper, SwitchRow } from '../index.js';
 
 /** Renders an input that holds its own value, and gives a way to read that value. */
 async function renderInput(Control, { start = null, ...props } = {}) {
@@ -72,4 +72,11 @@ test('a stepper never shows more than it will save', async () => {
 
   expect(read()).toBe(5000);
   expect(box()).toHaveDisplayValue('5');
+});
+
+test('a switch is flipped by a tap on its words', async () => {
+  const read = await renderInput(SwitchRow, { start: false });
+  fireEvent.press(screen.getByText('Rice'));
+
+  expect(read()).toBe(true);
 });

@@ -9,6 +9,7 @@ import { LoadFailed } from '../feedback/LoadFailed.js';
 import { Loading } from '../feedback/Loading.js';
 import { Divider } from '../layout/Divider.js';
 import { Stack } from '../layout/Stack.js';
+import { ListCell } from './ListCell.js';
 import { PullToSync } from './PullToSync.js';
 
 // A new row at the top must come into view, not slip in above it.
@@ -71,6 +72,7 @@ export function PagedList({
         renderItem={({ item, index }) => renderRow(item, index)}
         onEndReached={query.loadMore}
         onEndReachedThreshold={1}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={flat ? Divider : Gap}
         ListHeaderComponent={
           header ? <Stack style={styles.header}>{header}</Stack> : null
