@@ -4,6 +4,7 @@ import { clientPriceId } from '../catalog/prices.js';
 import * as field from '../fields.js';
 import { signatureField } from '../paper/signature.js';
 import { OFFICE } from '../roles.js';
+import { replaceSaleOf, stopCorrectedBy } from './corrections.js';
 import { documentFields, postDocument, resultOf } from './documents.js';
 import { closeDraft } from './drafts.js';
 import { flagDriverPrices } from './driverPrices.js';
@@ -45,11 +46,21 @@ export const postSale = {
   roles: OFFICE,
   payload: saleFields.extend({
     draftId: field.optional(field.id),
+    // The voided sale that this is a corrected copy of.
+    correctsId: field.optional(field.rowId),
     // The products whose price on this sale is the client's from now on.
     keepPrices: z.array(field.id).max(field.MAX_LINES).default([]),
   }),
-  async run(context, { draftId, keepPrices, ...sale }) {
-    const document = await recordSale(context, sale);
+  async run(context, { draftId, correctsId, keepPrices, ...sale }) {
+    const stop = await stopCorrectedBy(context.store, { ...sale, correctsId });
+    const document = await recordSale(context, {
+      ...sale,
+      orderId: stop?.orderId,
+      listId: stop?.listId,
+    });
+    if (stop) {
+      await replaceSaleOf(context.store, stop, document.id);
+    }
     await keepAsFinalPrices(context, sale, keepPrices);
     await closeDraft(context, draftId, document);
     return resultOf(document);

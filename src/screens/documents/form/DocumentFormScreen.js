@@ -25,10 +25,11 @@ const SOURCE_TONES = {
   kept: 'done',
 };
 
-function DocumentForm({ kind, draftId, start }) {
+function DocumentForm(props) {
+  const { kind, draftId } = props;
   const { t } = useTranslation();
   const { entry, totals, warnings, save, saveDraft, discardDraft } =
-    useDocumentForm({ kind, draftId, start });
+    useDocumentForm(props);
   const { account, balance, values } = entry;
 
   function saleTagsOf(line) {
@@ -105,7 +106,7 @@ export function DocumentFormScreen({ route }) {
     kind,
   });
   return data ? (
-    <DocumentForm kind={kind} draftId={draftId} start={data} />
+    <DocumentForm {...route.params} start={data} />
   ) : (
     <Screen title={t(`documents.${kind}.new`)} loading error={error} />
   );

@@ -54,7 +54,7 @@ function useSaleWarnings({ kind, values, balance = 0 }, total) {
   };
 }
 
-export function useDocumentForm({ kind, draftId, start }) {
+export function useDocumentForm({ kind, draftId, copyOf, start }) {
   const { t } = useTranslation();
   const perform = usePerform();
   const confirm = useConfirm();
@@ -69,7 +69,12 @@ export function useDocumentForm({ kind, draftId, start }) {
     }
     const kept = values.lines.filter(line => priceSourceOf(line) === 'kept');
     const keepPrices = kept.map(line => line.productId);
-    return post('postSale', { ...fields, draftId, keepPrices });
+    return post('postSale', {
+      ...fields,
+      draftId,
+      correctsId: copyOf,
+      keepPrices,
+    });
   }
 
   async function saveDraft(fields) {
