@@ -1,6 +1,6 @@
 import { formatNumber, formatQty } from '../amounts.js';
 import { METHOD_NAMES } from './describe.js';
-import { centered, line, pair, slipOf } from './slip.js';
+import { centered, line, pair, slipOf, table } from './slip.js';
 
 const heading = (title, { list, driver }) => [
   centered(title, 'large'),
@@ -8,9 +8,7 @@ const heading = (title, { list, driver }) => [
 ];
 
 const goods = rows =>
-  rows.map(({ name, qty, unit }) =>
-    pair(name, `${formatQty(qty)} ${unit ?? ''}`),
-  );
+  table(rows.map(({ name, qty, unit }) => [name, formatQty(qty), unit ?? '']));
 
 /** What goes on the van: the totals, then each stop's goods, last stop first. */
 export const loadingSlip = sheet =>

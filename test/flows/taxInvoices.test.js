@@ -1,5 +1,3 @@
-import { monthToClose } from '@dalguji/core/tax/deadline.js';
-import { dayOf } from '@dalguji/core/days.js';
 import { read } from 'xlsx';
 import { aWorldWithSale } from '../aWorldWithSale.js';
 import { BUYER } from '../papers.js';
@@ -43,8 +41,8 @@ test('with the number entered on the spot, one tap issues a numbered invoice', a
 });
 
 test("month end leads to Hometax's sheet and leaves nothing to file", async () => {
-  const date = `${monthToClose(dayOf(Date.now()))}-01`;
-  const { phone } = await aWorldWithSale({ client: BUYER, sale: { date } });
+  const lastMonth = { date: '2026-12-15' };
+  const { phone } = await aWorldWithSale({ client: BUYER, sale: lastMonth });
   await phone.navigate('TaxInvoices');
 
   await phone.tap('Month end');

@@ -18,9 +18,9 @@ export const statements = [
     filedAt TEXT,
     cancelledAt TEXT
   )`,
-  'CREATE INDEX taxInvoicesByDate ON taxInvoices (date, issuedAt)',
-  'CREATE INDEX taxInvoicesByClient ON taxInvoices (clientId, date)',
-  `CREATE INDEX taxInvoicesToFile ON taxInvoices (date, issuedAt)
+  'CREATE INDEX taxInvoicesByDate ON taxInvoices (date, issuedAt, clientId)',
+  `CREATE INDEX taxInvoicesToFile
+    ON taxInvoices (date, issuedAt, clientId, supplyTotal, vatTotal, state, filedAt)
     WHERE state = 'issued' AND filedAt IS NULL`,
   `CREATE INDEX taxInvoicesByAmended ON taxInvoices (amendsId)
     WHERE amendsId IS NOT NULL`,
