@@ -47,6 +47,7 @@ test("month end leads to Hometax's sheet and leaves nothing to file", async () =
 
   await phone.tap('Month end');
   await phone.tap('Issue 1 invoice');
+  await phone.tap(/^Issue$/);
   await phone.tap('Hometax sheets');
   await phone.tap(/1 tax invoice/);
   await phone.tap('Mark 1 as filed');

@@ -2,6 +2,7 @@ import { html } from '../html.js';
 import { linesIn, pageNumber, paginate } from './page.js';
 
 const LINES_ON_PAGE = 36;
+const LINES_KEPT_TOGETHER = 12;
 const TEXT_WIDTH = 56;
 
 function blockRow(block) {
@@ -18,12 +19,29 @@ function blockRow(block) {
   </div>`;
 }
 
+const linesOfBlock = block => linesIn(block.text, TEXT_WIDTH);
+
+/** The blocks from each rule to the next, so that a stop stays with its goods. */
+function sectionsOf(slip) {
+  const sections = [[]];
+  for (const block of slip) {
+    if (block.type === 'rule') {
+      sections.push([]);
+    }
+    sections[sections.length - 1].push(block);
+  }
+  return sections.flatMap(blocks =>
+    paginate(blocks, { room: LINES_KEPT_TOGETHER, linesOf: linesOfBlock }),
+  );
+}
+
 /** A slip for the business's own use, such as a loading sheet, set on A4. */
 export function slipPages(slip) {
-  const pages = paginate(slip, {
+  const pages = paginate(sectionsOf(slip), {
     room: LINES_ON_PAGE,
-    linesOf: block => linesIn(block.text, TEXT_WIDTH),
-  });
+    linesOf: blocks =>
+      blocks.reduce((sum, block) => sum + linesOfBlock(block), 0),
+  }).map(sections => sections.flat());
   return pages.map(
     (blocks, index) =>
       html`<div

@@ -50,6 +50,7 @@ export const scenes = [
     shows: 'TaxInvoices',
     async act(phone) {
       await phone.tap(/^Issue [1-9]/);
+      await phone.tap(/^Issue$/);
       await phone.see('Hometax sheets');
       await phone.sync();
     },

@@ -14,10 +14,16 @@ import {
   showToast,
   Stack,
   StatStrip,
+  useConfirm,
 } from '../../components/index.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatMonth, formatWonShort } from '../../i18n/format.js';
+import {
+  formatMonth,
+  formatWon,
+  formatWonShort,
+  joinParts,
+} from '../../i18n/format.js';
 import { BuyerDetailsSheet } from './BuyerDetailsSheet.js';
 import { MonthEndRow } from './MonthEndRow.js';
 import { useMonthEnd } from './useMonthEnd.js';
@@ -36,13 +42,21 @@ export function TaxMonthEndScreen({ navigation }) {
   const [month, setMonth] = useState(monthToClose(today));
   const [per, setPer] = useState('client');
   const plan = useMonthEnd({ month, monthly: per === 'client' });
+  const confirm = useConfirm();
   const buyerSheet = useSheet();
   const count = plan.invoiceCount;
 
   async function issue() {
-    await plan.issue();
-    navigation.popTo('TaxInvoices');
-    showToast(t('taxInvoices.monthEnd.done', { count }));
+    const question = {
+      title: t('taxInvoices.monthEnd.confirmTitle', { count }),
+      message: joinParts(formatMonth(month), formatWon(plan.total)),
+      confirmLabel: t('taxInvoices.issue.button'),
+    };
+    if (await confirm(question)) {
+      await plan.issue();
+      navigation.popTo('TaxInvoices');
+      showToast(t('taxInvoices.monthEnd.done', { count }));
+    }
   }
 
   const header = (
