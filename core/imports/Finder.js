@@ -21,20 +21,25 @@ const looseName = name =>
     .replace(/[à-ž]/g, letter => letter.normalize('NFD')[0])
     .replace(/[()[\]'’]/g, '');
 
-/** The keys under which each index lists a record. */
+const fullName = ({ name, spec }) => spec && name + spec;
+
+const CODES = [record => record.code, record => record.barcode];
+const NAMES = [record => record.name, fullName];
+
+/** Which of a record's texts each index lists it under, and how it makes a key of one. */
 const INDEXES = {
-  code: ({ code, barcode }) => [code && keyOf(code), barcode && keyOf(barcode)],
-  name: ({ name, spec }) => [keyOf(name), spec && keyOf(name + spec)],
-  number: ({ code, barcode }) => [numberKey(code), numberKey(barcode)],
-  date: ({ code }) => [dateKey(code)],
-  looseCode: ({ code }) => [code && looseCode(code)],
-  looseName: ({ name, spec }) => [
-    looseName(name),
-    spec && looseName(name + spec),
-  ],
+  code: { texts: CODES, keyFor: keyOf },
+  name: { texts: NAMES, keyFor: keyOf },
+  number: { texts: CODES, keyFor: numberKey },
+  date: { texts: CODES, keyFor: dateKey },
+  looseCode: { texts: CODES, keyFor: looseCode },
+  looseName: { texts: NAMES, keyFor: looseName },
 };
 
-const union = (...lists) => [...new Set(lists.flat())];
+export const union = (first, second) =>
+  second.length === 0
+    ? first
+    : first.concat(second.filter(record => !first.includes(record)));
 
 /**
  * Finds the clients or products that a cell can mean. It undoes only what a
@@ -54,6 +59,13 @@ export class Finder {
     }
     this.byId ??= new Map(this.records.map(record => [record.id, record]));
     return this.byId.get(id);
+  }
+
+  /** Whether some record has just this name or code. */
+  has({ text }) {
+    return ['name', 'code'].some(
+      index => this.lookUp(index, keyOf(text)).length > 0,
+    );
   }
 
   /** For a column of codes. */
@@ -88,11 +100,11 @@ export class Finder {
   mangledCode(cell) {
     const key = keyOf(cell.text);
     const hasLostZeros = /^[1-9]\d*(\.0)?$/.test(key);
-    return union(
+    return [
       this.lookUp('number', hasLostZeros && numberKey(key)),
       this.lookUp('date', monthAndDayOf(cell)?.join('-')),
       this.lookUp('looseCode', looseCode(cell.text)),
-    );
+    ].reduce(union);
   }
 
   /** The first search's finds. One still in use hides its archived namesakes. */
@@ -106,23 +118,26 @@ export class Finder {
     return [];
   }
 
-  /** An index is built when first needed, and a clean sheet needs few. */
   lookUp(indexName, key) {
-    if (!key) {
-      return [];
-    }
-    this.indexes[indexName] ??= this.buildIndex(INDEXES[indexName]);
-    return this.indexes[indexName].get(key) ?? [];
+    return (key && this.index(indexName).get(key)) || [];
   }
 
-  buildIndex(keysOf) {
+  /** An index is built when first needed, and a clean sheet needs few. */
+  index(name) {
+    this.indexes[name] ??= this.buildIndex(INDEXES[name]);
+    return this.indexes[name];
+  }
+
+  buildIndex({ texts, keyFor }) {
     const index = new Map();
-    this.records.forEach(record =>
-      keysOf(record).forEach(key => {
-        const listed = index.get(key);
+    texts.forEach(textOf =>
+      this.records.forEach(record => {
+        const text = textOf(record);
+        const key = text && keyFor(text);
+        const listed = key && index.get(key);
         if (key && !listed) {
           index.set(key, [record]);
-        } else if (key && listed[listed.length - 1] !== record) {
+        } else if (key && !listed.includes(record)) {
           listed.push(record);
         }
       }),

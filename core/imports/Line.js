@@ -88,6 +88,15 @@ export class Line {
       : undefined;
   }
 
+  /** What `read` gave on the sheet's first line with this key. */
+  once(key, read) {
+    const { readings } = this.sheet;
+    if (!readings.has(key)) {
+      readings.set(key, read());
+    }
+    return readings.get(key);
+  }
+
   /** Takes a record for this row, so that no later row of the import can set it again. */
   claim(field, identity) {
     const { seen } = this.sheet;

@@ -6,7 +6,7 @@ const DITTO =
   /^(〃|″|"|”|''|,,|↑|상동|동상|동일|위와 ?(같음|동일)|ditto|same)$/i;
 
 const clientText = cells =>
-  CLIENT_FIELDS.map(field => cells[field]?.text ?? '').join('');
+  (cells.client?.text ?? '') + (cells.clientCode?.text ?? '');
 
 const dateText = cells => cells.date?.text ?? '';
 
@@ -16,13 +16,13 @@ function habitOf(lines, textOf, sameOrderAs) {
   lines.forEach(({ cells }, index) => {
     const above = lines[index - 1]?.cells;
     const text = textOf(cells);
-    const isSpelledOut =
+    const isSpelledOut = () =>
       !DITTO.test(text) && !Object.values(cells).some(cell => cell.isMerged);
     if (!text) {
       habit.blank += 1;
     } else if (!above || text !== textOf(above)) {
       habit.written += 1;
-    } else if (isSpelledOut && sameOrderAs(cells, above)) {
+    } else if (isSpelledOut() && sameOrderAs(cells, above)) {
       habit.repeated += 1;
     }
   });

@@ -29,6 +29,12 @@ function orderOf(key, rows) {
 
 /** Parts one order's rows into those that are new and those that a file only repeats. */
 function partRepeats(rows, existing) {
+  if (
+    existing.length === 0 &&
+    rows.every(row => row.fileIndex === rows[0].fileIndex)
+  ) {
+    return { fresh: rows, repeated: [] };
+  }
   const earlier = existing.map(order => order.lines);
   const isRepeat = lines => earlier.some(other => hasLines(other, lines));
   if (isRepeat(linesOf(rows))) {

@@ -7,7 +7,7 @@ import { MAX_ALIAS_LENGTH } from './memory.js';
 const CLIENT = {
   type: 'client',
   fields: ['clientCode', 'client'],
-  described: ['client'],
+  worded: ['clientCode', 'client'],
   unknown: 'imports.unknownClient',
   ambiguous: 'imports.ambiguousClient',
   conflict: 'imports.clientConflict',
@@ -17,7 +17,7 @@ const CLIENT = {
 const PRODUCT = {
   type: 'product',
   fields: ['productCode', 'product', 'barcode'],
-  described: ['product', 'spec'],
+  worded: ['productCode', 'product', 'barcode', 'spec'],
   unknown: 'imports.unknownProduct',
   ambiguous: 'imports.ambiguousProduct',
   conflict: 'imports.productConflict',
@@ -26,10 +26,8 @@ const PRODUCT = {
 
 export const aliasKey = (clientId, alias) => `product:${clientId}:${alias}`;
 
-const filledCells = (line, { fields, described }) =>
-  [...new Set([...fields, ...described])]
-    .filter(field => line.has(field))
-    .map(field => line.cells[field]);
+const filledCells = (line, { worded }) =>
+  worded.filter(field => line.has(field)).map(field => line.cells[field]);
 
 /** How the line words it, or '' if the same words could mean something else next time. */
 function wordingOf(line, subject) {
@@ -83,7 +81,9 @@ export function clientOf(line) {
   const wording = wordingOf(line, CLIENT);
   const key = wording ? `client:${wording}` : line.ownKey('client');
   const chosen = finder.get(fixes.client ?? fixes[key]);
-  const found = chosen ? { record: chosen } : matchClient(finder, line.cells);
+  const found = chosen
+    ? { record: chosen }
+    : line.once(key, () => matchClient(finder, line.cells));
   if (found.record) {
     return found.record;
   }

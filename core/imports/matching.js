@@ -1,5 +1,6 @@
 // A match is {record}, or {cause, candidates} when a person has to decide.
 import { isErrorCell, keyOf } from '../sheets/cells.js';
+import { union } from './Finder.js';
 
 const SHORTENED = /^\d\.\d{1,9}e\+\d\d$/i;
 
@@ -13,12 +14,13 @@ function match(finder, codeCells, named) {
     hasLostDigits(cell) ? [] : finder.byCode(cell),
   );
   const finds = [...coded, named].filter(found => found.length > 0);
-  const candidates = [...new Set(finds.flat())];
+  const candidates = finds.reduce(union, []);
   const agreed = candidates.filter(record =>
     finds.every(found => found.includes(record)),
   );
 
-  const hasUnknownCode = coded.length > 0 && coded.flat().length === 0;
+  const hasUnknownCode =
+    coded.length > 0 && coded.every(found => found.length === 0);
   if (candidates.length === 0 || hasUnknownCode) {
     return { cause: 'unknown', candidates };
   }
@@ -67,7 +69,7 @@ const sizesIn = text =>
 
 /** Whether the sheet asks for 10kg of what we keep as 20kg. */
 function isOtherSize(record, specCell) {
-  const wanted = sizesIn(specCell?.text);
+  const wanted = specCell ? sizesIn(specCell.text) : [];
   const kept =
     wanted.length > 0 ? [record.name, record.spec].flatMap(sizesIn) : [];
   return kept.length > 0 && !wanted.some(size => kept.includes(size));

@@ -27,6 +27,15 @@ export function prepareCatalog(kind, { clients, products, today, ...rest }) {
   };
 }
 
+/** Builds the indexes that nearly every sheet needs, for while the user is still picking one. */
+export function indexAhead(catalog) {
+  for (const finder of [catalog.clients, catalog.products]) {
+    finder.index('code');
+    finder.index('name');
+  }
+  return catalog;
+}
+
 const tooManyAtOnce = () =>
   new Problem('imports.tooManyAtOnce', { max: formatNumber(MAX_ROWS_AT_ONCE) });
 

@@ -70,7 +70,13 @@ export function readFile(file, kind, known) {
   }
 
   const { date1904, isDelimited } = grid;
-  const sheet = { ...known, fixes: file.fixes ?? {}, date1904, isDelimited };
+  const sheet = {
+    ...known,
+    fixes: file.fixes ?? {},
+    date1904,
+    isDelimited,
+    readings: new Map(),
+  };
   const entries = readLines(grid, layout, kind, sheet);
   if (entries.length === 0 || entries.length > MAX_ROWS) {
     const problem = entries.length

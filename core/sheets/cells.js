@@ -6,6 +6,7 @@
 //   isMerged  true for the copy that stands in the lower rows of a merged cell
 
 const PLAIN = /^[ -~가-힣]*$/;
+const UNSPACED = /^[!-~가-힣]*$/;
 const INVISIBLE = /[\0\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 
@@ -26,7 +27,8 @@ export function plain(text) {
 }
 
 /** Text as codes and names are compared: case, width and spaces make no difference. */
-export const keyOf = text => plain(text).replace(/\s/g, '');
+export const keyOf = text =>
+  UNSPACED.test(text) ? text.toLowerCase() : plain(text).replace(/\s/g, '');
 
 /** Only the letters and digits: '* 수 량 :' is '수량'. */
 export const wordOf = text => plain(text).replace(/[^a-z0-9가-힣]/g, '');

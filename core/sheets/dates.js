@@ -129,14 +129,15 @@ export function readDay(cell, context) {
  * code such as 1-2. Saved as CSV, that date reads '01월 02일' or '2-Jan'.
  */
 export function monthAndDayOf({ text, day }) {
-  const [, month, date] =
-    /-(\d\d)-(\d\d)$/.exec(day) ?? /^(\d\d)월 (\d\d)일$/.exec(text) ?? [];
-  if (month) {
-    return [Number(month), Number(date)];
+  const figures = day
+    ? /-(\d\d)-(\d\d)$/.exec(day)
+    : /^(\d\d)월 (\d\d)일$/.exec(text);
+  if (figures) {
+    return figures.slice(1).map(Number);
   }
-  const [, number, name] = /^(\d\d?)-([A-Z][a-z]{2})$/.exec(text) ?? [];
-  const index = MONTHS.indexOf(name?.toLowerCase());
-  return index < 0 ? null : [index + 1, Number(number)];
+  const named = /^(\d\d?)-([A-Z][a-z]{2})$/.exec(text);
+  const month = named && MONTHS.indexOf(named[2].toLowerCase()) + 1;
+  return month ? [month, Number(named[1])] : null;
 }
 
 /** Whether a cell outside any date column is meant as a day, be it a good one or not. */

@@ -1,10 +1,15 @@
 const LABELLED = /^([^:：]+)[:：] ?(.+)$/;
 
+const labelOf = ({ text }) => text.replace(/[:：].*/, '');
+
 /**
  * The values that a row names outside any table, as [{field, cell, column}]:
  * '납품일: 1월 8일' in one cell, or '거래처' with the name in the next.
  */
 export function labelsIn({ cells }, meaningOf) {
+  if (!cells.some(cell => cell && meaningOf(labelOf(cell)))) {
+    return [];
+  }
   const filled = cells.flatMap((cell, column) =>
     cell ? [{ cell, column }] : [],
   );
@@ -14,7 +19,7 @@ export function labelsIn({ cells }, meaningOf) {
     const source = value
       ? { cell: { text: value }, column }
       : filled[index + 1];
-    const isValue = source && !meaningOf(source.cell.text.split(/[:：]/)[0]);
+    const isValue = source && !meaningOf(labelOf(source.cell));
     return meaning?.field && isValue ? [{ ...meaning, ...source }] : [];
   });
 }

@@ -54,7 +54,7 @@ function filledRows(sheet, opened) {
   const rows = [];
   (sheet['!data'] ?? []).forEach((sources, index) => {
     const number = index + 1;
-    const cells = Array.from(sources.slice(0, MAX_COLUMNS), source =>
+    const cells = [...sources.slice(0, MAX_COLUMNS)].map(source =>
       cellOf(source, number, opened),
     );
     if (cells.some(Boolean)) {

@@ -18,9 +18,9 @@ const isFiller = cell =>
 
 function cellsByField({ cells }, columns) {
   const byField = {};
-  for (const [field, column] of Object.entries(columns)) {
-    if (cells[column]) {
-      byField[field] = cells[column];
+  for (const field in columns) {
+    if (cells[columns[field]]) {
+      byField[field] = cells[columns[field]];
     }
   }
   return byField;
@@ -41,9 +41,7 @@ function tableAt(rows, index, table, { meaningOf, needs, subject }) {
     return table;
   }
   const namesSubject = cell =>
-    cell &&
-    !/\d/.test(cell.text) &&
-    subject.includes(meaningOf(cell.text)?.field);
+    cell && subject.includes(meaningOf(cell.text)?.field);
   if (!row.cells.some(namesSubject)) {
     return null;
   }
@@ -69,16 +67,16 @@ function sortRow(row, table, { meaningOf, subject, stated }, isName) {
     return { type: 'total', row, labels: [] };
   }
 
-  const line = { type: 'line', row, cells, table, labels: [] };
-  if (hasKnownSubject() && !values.every(cell => cell.isMerged)) {
-    return line;
-  }
   const labels = labelsIn(row, meaningOf);
-  const isAside =
+  const looksAside =
     values.every(isFiller) ||
     labels.some(label => stated.includes(label.field)) ||
     (filled.length === 1 && (filled[0].span > 2 || isRemark(filled[0])));
-  return isAside ? { type: 'aside', row, labels } : line;
+  const isAside =
+    looksAside && (values.every(cell => cell.isMerged) || !hasKnownSubject());
+  return isAside
+    ? { type: 'aside', row, labels }
+    : { type: 'line', row, cells, table, labels: [] };
 }
 
 /**

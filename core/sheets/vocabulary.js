@@ -2,6 +2,9 @@ import { plain, wordOf } from './cells.js';
 
 const BRACKETS = /[([]([^)\]]*)[)\]]/;
 
+// Most cells are asked about, and a digit outside brackets rules most of them out.
+const HAS_FIGURE = /\d(?![^([]*[)\]])/;
+
 // A remark that makes a column something else: 수량(최소), 단가(VAT 포함).
 const CHANGES_MEANING = /최소|최대|포함|천원|만원|\b(min|max|incl)/;
 
@@ -40,7 +43,9 @@ export function createVocabulary(fields, lookAlikes = []) {
     );
   }
   return text =>
-    meanings.get(spellingsOf(text).find(word => meanings.has(word)));
+    HAS_FIGURE.test(text)
+      ? meanings.get(text)
+      : meanings.get(spellingsOf(text).find(word => meanings.has(word)));
 }
 
 /** What a header says in brackets, such as the 박스 of '수량(박스)'. */

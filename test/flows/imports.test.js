@@ -110,7 +110,7 @@ test('a sheet with no client or date column asks for them', async () => {
     ['쌀 20kg', 2],
   ]);
 
-  await phone.tap('Whose sheet is this?');
+  await phone.tap('Choose a client');
   await phone.tap('고향집');
   await phone.tap('Pick a date');
   await phone.pick(day);

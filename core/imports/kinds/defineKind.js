@@ -2,7 +2,7 @@ import { createVocabulary } from '../../sheets/vocabulary.js';
 import { BOOKKEEPING_WORDS } from '../words.js';
 
 const isInCatalog = (cell, _cells, { products, clients }) =>
-  products.byCode(cell).length > 0 || clients.byName(cell).length > 0;
+  products.has(cell) || clients.has(cell);
 
 /**
  * A kind of sheet:

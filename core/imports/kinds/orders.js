@@ -36,7 +36,8 @@ function deliveryDayOf(line) {
     return date;
   };
   return (
-    line.sheet.fixes.date ?? line.read('date', { type: 'day', key }, parse)
+    line.sheet.fixes.date ??
+    line.once(key, () => line.read('date', { type: 'day', key }, parse))
   );
 }
 

@@ -1,5 +1,6 @@
 import { kinds } from '@dalguji/core/imports/kinds/index.js';
 import {
+  indexAhead,
   prepareCatalog,
   previewImport,
 } from '@dalguji/core/imports/preview.js';
@@ -48,7 +49,7 @@ export function useImportFiles(kindName) {
     const records = await db.read(reader =>
       importCatalog(reader, { kind: kindName }),
     );
-    return prepareCatalog(kind, { ...records, today });
+    return indexAhead(prepareCatalog(kind, { ...records, today }));
   }
 
   async function pick() {

@@ -25,7 +25,8 @@ function useOrderGroups(preview) {
   const reach = useMemo(() => reachOf(preview), [preview]);
   const { data: existing, loading } = useQuery(ordersAlreadyThere, reach);
   const groups = useMemo(
-    () => groupOrders(preview, { existing, keepRepeats }),
+    () =>
+      groupOrders(existing ? preview : NO_ORDERS, { existing, keepRepeats }),
     [preview, existing, keepRepeats],
   );
   return { ...groups, loading, keepRepeats, setKeepRepeats };
