@@ -1,3 +1,4 @@
+import { dayOf } from '@dalguji/core/days.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../test/renderScreen.js';
 import { aShop } from '../../../../test/shop.js';
@@ -16,7 +17,7 @@ const openDraft = prepare =>
       await prepare?.(shop);
       const { id } = await shop.draft(
         { qty: 2, unitPrice: 1100 },
-        { date: '2025-03-03' },
+        { date: '2025-03-03', at: '2025-03-03T01:00:00.000Z' },
       );
       return { kind: 'sale', draftId: id };
     },
@@ -99,6 +100,12 @@ test('choosing another client brings that client’s prices', async () => {
   fireEvent.press(await screen.findByText('우리마트'));
 
   expect(await screen.findByText('₩800 · 포')).toBeTruthy();
+});
+
+test('an old draft is dated the day it is posted', async () => {
+  const sale = await save(await openDraft());
+
+  expect(sale.date).toBe(dayOf(sale.at));
 });
 
 test('a double tap saves one sale', async () => {

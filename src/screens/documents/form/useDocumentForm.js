@@ -1,5 +1,6 @@
 import { overLimitBy } from '@dalguji/core/books/ledger/aging.js';
 import { priceLines } from '@dalguji/core/books/lines.js';
+import { dayOf } from '@dalguji/core/days.js';
 import { useTranslation } from 'react-i18next';
 import { showToast, useConfirm } from '../../../components/index.js';
 import { newId } from '../../../db/newId.js';
@@ -27,9 +28,12 @@ export async function documentStart(db, { sourceId, kind, clientId = null }) {
     qty,
     unitPrice,
   }));
+  // A draft that was not given a date is dated the day it is posted.
+  const isUndated =
+    source.status === 'draft' && source.date === dayOf(source.at);
   return {
     clientId: source.clientId,
-    date: source.date,
+    ...(!isUndated && { date: source.date }),
     note: source.note,
     lines,
   };

@@ -41,9 +41,9 @@ export function useEntry({ kind, rules, start }) {
   const priceKind = priceKindOf(kind);
   const account = { clientId: values.clientId, direction };
   const pricing = { clientId: values.clientId, priceKind };
-  const balance = useQuery(clientBalance, { clientId: values.clientId }).data?.[
-    direction
-  ];
+  const balances = useQuery(clientBalance, { clientId: values.clientId });
+  const isKnown = values.clientId && !balances.loading;
+  const balance = isKnown ? balances.data?.[direction] : undefined;
 
   const lines = () => form.getValues('lines');
   function set(changes) {
@@ -89,7 +89,7 @@ export function useEntry({ kind, rules, start }) {
     pricing,
     form,
     values,
-    balance: values.clientId ? balance : undefined,
+    balance,
     errors: {
       any: Object.keys(errors).length > 0,
       client: textOf(errors.clientId),
