@@ -62,7 +62,7 @@ test('work left unsent at sign-out is sent after the next sign-in', async () => 
   await phone.navigate('Settings');
   await phone.tap('Sign out');
   await phone.tap('Sign out anyway');
-  await phone.see(/1 entry on this phone/);
+  await phone.see(/not been sent/);
 
   await phone.setOnline(true);
   await proveEmail(phone, world, world.users.clerk.email);

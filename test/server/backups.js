@@ -1,3 +1,5 @@
+import { text } from 'node:stream/consumers';
+import { fileText, pageOf } from '../../server/src/backups/format.js';
 import { rowsOf } from './trade.js';
 
 /** The backup calls of one owner. */
@@ -35,9 +37,11 @@ export function backupsOf(server, owner) {
   };
 }
 
-/** A backup file after `change` has been at its parsed contents. */
-export function edited(file, change) {
-  const contents = JSON.parse(file);
-  change(contents);
-  return JSON.stringify(contents);
+/** The file with other records, and a checksum that vouches for them. */
+export function withRecords(file, change) {
+  const { records, checksum, ...header } = JSON.parse(file);
+  const pages = Object.entries(change(records)).map(([collection, rows]) =>
+    pageOf(collection, rows),
+  );
+  return text(fileText(header, pages));
 }

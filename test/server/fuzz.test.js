@@ -1,13 +1,24 @@
 import fc from 'fast-check';
-import { backupsOf } from './backups.js';
+import { spreadAddresses } from '../../dev/town/addresses.js';
+import { openTownRoads } from '../../dev/town/openTownRoads.js';
+import { backupsOf, withRecords } from './backups.js';
 import { fuzzing, mutationsOf } from './mutations.js';
 import { samplePayloads } from './samplePayloads.js';
-import { aSharedServer, outcomeOf } from './sharedServer.js';
-import { BUSINESS_DETAILS } from './startServer.js';
+import { outcomeOf } from './sharedServer.js';
+import { BUSINESS_DETAILS, startServer } from './startServer.js';
 import { pushAs } from './trade.js';
 import { aWorkingDay } from './workingDay.js';
 
-const server = aSharedServer();
+let server;
+
+beforeAll(async () => {
+  server = await startServer({ roads: await openTownRoads() });
+});
+
+afterAll(async () => {
+  await server.stop();
+  await server.roads.close();
+});
 
 /** Pairs of a name and a spoilt copy of its sample. */
 const spoilt = samples =>
@@ -19,7 +30,17 @@ const spoilt = samples =>
 
 test('no spoilt form gives a server error', async () => {
   const owner = await server.anOwner();
+  const [start, shop] = spreadAddresses(2);
+  const trip = {
+    start,
+    departAt: '2027-01-08T00:00:00.000Z',
+    stops: [{ id: 'a', ...shop, receiveFrom: '09:00', receiveUntil: '12:00' }],
+  };
   const forms = {
+    'POST /route': trip,
+    'POST /plan': { ...trip, drivers: [{ id: 'kim' }] },
+    'POST /geocode': { address: shop.address },
+    'POST /geocode/batch': { addresses: [shop.address] },
     'POST /auth/code': { email: 'kim@example.com', language: 'ko' },
     'POST /auth/verify': { email: 'kim@example.com', code: '123456' },
     'POST /business': { ...BUSINESS_DETAILS, displayName: '한대표' },
@@ -74,14 +95,26 @@ describe('a backup file', () => {
     saved = await backups.saveFile();
   });
 
-  test('with a value spoilt is restored or refused with a reason', () =>
-    fc.assert(
-      fc.asyncProperty(mutationsOf(JSON.parse(saved)), async contents => {
-        const reply = await backups.restoreFile(JSON.stringify(contents) ?? '');
-        expect(outcomeOf(reply)).toMatch(RESTORED_OR_EXPLAINED);
+  test('with a spoilt row and a right checksum is restored or refused with a reason', () => {
+    const firstRows = Object.fromEntries(
+      Object.entries(JSON.parse(saved).records).map(([name, rows]) => [
+        name,
+        rows[0],
+      ]),
+    );
+    return fc.assert(
+      fc.asyncProperty(spoilt(firstRows), async ([name, row = null]) => {
+        const file = await withRecords(saved, records => ({
+          ...records,
+          [name]: [row, ...records[name].slice(1)],
+        }));
+        expect(outcomeOf(await backups.restoreFile(file))).toMatch(
+          RESTORED_OR_EXPLAINED,
+        );
       }),
       fuzzing(60),
-    ));
+    );
+  });
 
   test('with a byte changed is restored or refused with a reason', () =>
     fc.assert(

@@ -3,9 +3,8 @@ import { codeFields, codeRequestFields } from '@dalguji/core/team/signIn.js';
 import { validate } from '@dalguji/core/validate.js';
 import { formBody } from '../http/jsonBody.js';
 import { authenticate } from './authenticate.js';
-import { sendCode } from './codes.js';
-import { endSession } from './sessions.js';
-import { signIn } from './signIn.js';
+import { redeemCode, sendCode } from './codes.js';
+import { endSession, openSession, userWithEmail } from './sessions.js';
 
 const RESEND_AFTER_SECONDS = 30;
 
@@ -19,8 +18,10 @@ export function authRoutes(deps) {
   });
 
   router.post('/auth/verify', formBody, async (req, res) => {
-    const guess = validate(codeFields, req.body);
-    const { token, user } = await signIn(deps, { ...guess, ip: req.ip });
+    const { email, code } = validate(codeFields, req.body);
+    await redeemCode(deps, { email, code, ip: req.ip });
+    const user = await userWithEmail(deps.store, email);
+    const token = await openSession(deps, { email, user });
     res.json({ token, user, deactivated: user?.active === false });
   });
 

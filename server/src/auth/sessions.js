@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { DAY_MS, timeIn, timeNow } from '../durations.js';
+import { DAY_MS, HOUR_MS, timeIn, timeNow } from '../durations.js';
 import { HttpProblem } from '../http/HttpProblem.js';
 
 const IDLE_DAYS = 90;
+const NEWCOMER_MS = 3 * HOUR_MS;
 
 const hashOf = token => createHash('sha256').update(token).digest('hex');
 
@@ -16,7 +17,7 @@ export const saveSession = ({ store, clock }, { token, email, user }) =>
     email,
     businessId: user?.businessId ?? null,
     userId: user?.id ?? null,
-    expiresAt: timeIn(clock, IDLE_DAYS * DAY_MS),
+    expiresAt: timeIn(clock, user ? IDLE_DAYS * DAY_MS : NEWCOMER_MS),
   });
 
 export async function openSession(deps, { email, user }) {
@@ -26,9 +27,14 @@ export async function openSession(deps, { email, user }) {
 }
 
 /** The user that an account or a session names, as the database has them now. */
-export async function userOf(store, { businessId, userId }) {
+async function userOf(store, { businessId, userId }) {
   const user = userId && (await store.findUser(businessId, userId));
   return user ? { ...user, businessId } : null;
+}
+
+export async function userWithEmail(store, email) {
+  const account = await store.accounts.find(email);
+  return account && userOf(store, account);
 }
 
 /** `{token, email, user}` while the token is good, and a 401 after. */
@@ -38,7 +44,8 @@ export async function resumeSession({ store, clock }, token) {
     throw new HttpProblem(401, 'signIn.signedOut');
   }
   // Extending once a day spares every other request a write.
-  if (session.expiresAt < timeIn(clock, (IDLE_DAYS - 1) * DAY_MS)) {
+  const isDue = session.expiresAt < timeIn(clock, (IDLE_DAYS - 1) * DAY_MS);
+  if (session.userId && isDue) {
     const expiresAt = timeIn(clock, IDLE_DAYS * DAY_MS);
     await store.sessions.extend(session.tokenHash, expiresAt);
   }

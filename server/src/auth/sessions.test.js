@@ -1,5 +1,5 @@
 import { onBothStores, outcomeOf } from '../../../test/server/sharedServer.js';
-import { DAY_MS } from '../durations.js';
+import { DAY_MS, HOUR_MS } from '../durations.js';
 
 onBothStores(server => {
   const callAs = async person =>
@@ -28,6 +28,15 @@ onBothStores(server => {
     server.clock.advance(90 * DAY_MS);
 
     expect(await callAs(owner)).toBe('401 signIn.signedOut');
+  });
+
+  test("a newcomer's token ends after three hours without a business", async () => {
+    const newcomer = await server.signIn();
+    await callAs(newcomer);
+
+    server.clock.advance(3 * HOUR_MS);
+
+    expect(await callAs(newcomer)).toBe('401 signIn.signedOut');
   });
 
   test('a phone in use stays signed in', async () => {

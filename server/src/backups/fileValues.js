@@ -4,7 +4,7 @@ import { HttpProblem } from '../http/HttpProblem.js';
 import { MAX_BACKUP_BYTES, MAX_JSON_BYTES, MAX_JSON_DEPTH } from '../limits.js';
 import { headerFields } from './format.js';
 
-const PATHS = [...Object.keys(headerFields.shape), 'records.*.*', 'rowCounts'];
+const PATHS = [...Object.keys(headerFields.shape), 'records.*.*', 'checksum'];
 
 // The largest and deepest row is a refused action, which was once a request.
 const MAX_ROW_BYTES = 1.5 * MAX_JSON_BYTES;

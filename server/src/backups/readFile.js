@@ -1,7 +1,7 @@
-import { isDeepStrictEqual } from 'node:util';
 import { Problem } from '@dalguji/core/Problem.js';
 import { fileValues } from './fileValues.js';
 import {
+  createChecksum,
   FORMAT,
   FORMAT_VERSION,
   headerFields,
@@ -35,47 +35,38 @@ function checkedHeader(header) {
   return checked(headerFields, header);
 }
 
-/** The rows that follow the header, held at the end against the file's own counts. */
-async function* checkedRows(first, values) {
-  const counts = new Map();
-  let statedCounts = null;
-  let current = null;
+/** The rows that follow the header, in pages, held at the end against the checksum. */
+async function* checkedPages(first, values) {
+  const checksum = createChecksum();
+  const collectionsSeen = new Set();
+  let item = first;
 
-  for (let item = first; item; item = (await values.next()).value) {
-    const { name, collection, value, offset } = item;
-    if (name === 'rowCounts') {
-      statedCounts = new Map(Object.entries(value ?? {}));
-    } else if (collection !== current && counts.has(collection)) {
-      throw damaged();
-    } else {
-      const row = checked(rowFields.get(collection), value);
-      counts.set(collection, (counts.get(collection) ?? 0) + 1);
-      current = collection;
-      yield { collection, row, offset };
+  while (item?.name === 'records') {
+    const { collection, offset } = item;
+    const rows = [];
+    while (
+      item?.collection === collection &&
+      item.offset - offset < PAGE_BYTES &&
+      rows.length < PAGE_ROWS
+    ) {
+      checked(rowFields.get(collection), item.value);
+      rows.push(item.value);
+      item = (await values.next()).value;
     }
+    const page = pageOf(collection, rows);
+    checksum.add(page);
+    collectionsSeen.add(collection);
+    yield page;
   }
+
+  const { done } = await values.next();
   if (
-    counts.get('business') !== 1 ||
-    !isDeepStrictEqual(counts, statedCounts)
+    !done ||
+    item?.value !== checksum.result() ||
+    !collectionsSeen.has('business')
   ) {
     throw damaged();
   }
-}
-
-async function* inPages(items) {
-  let page = null;
-  for await (const { collection, row, offset } of items) {
-    const fits =
-      page?.collection === collection &&
-      page.rows.length < PAGE_ROWS &&
-      offset - page.offset < PAGE_BYTES;
-    if (page && !fits) {
-      yield pageOf(page.collection, page.rows);
-    }
-    page = fits ? page : { collection, offset, rows: [] };
-    page.rows.push(row);
-  }
-  yield pageOf(page.collection, page.rows);
 }
 
 /**
@@ -92,6 +83,6 @@ export async function readBackupFile(chunks) {
   }
   return {
     header: checkedHeader(header),
-    pages: inPages(checkedRows(item, values)),
+    pages: checkedPages(item, values),
   };
 }

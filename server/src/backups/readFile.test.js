@@ -1,4 +1,4 @@
-import { backupsOf, edited } from '../../../test/server/backups.js';
+import { backupsOf, withRecords } from '../../../test/server/backups.js';
 import { aSharedServer, outcomeOf } from '../../../test/server/sharedServer.js';
 import { aTradingBusiness, rowsOf } from '../../../test/server/trade.js';
 
@@ -13,17 +13,15 @@ beforeAll(async () => {
   saved = await backups.saveFile();
 });
 
-const editing = change => file => edited(file, change);
+const replacing = (text, other) => file => file.replace(text, other);
 
-function withoutClients({ records, rowCounts }) {
-  delete records.clients;
-  delete rowCounts.clients;
-}
-
-function withClientTwice({ records, rowCounts }) {
-  records.clients.push(records.clients[0]);
-  rowCounts.clients += 1;
-}
+// These faults come with a right checksum, as from a server with a bug.
+const written = change => file => withRecords(file, change);
+const writtenWithClient = fields =>
+  written(records => ({
+    ...records,
+    clients: [{ ...records.clients[0], ...fields }],
+  }));
 
 const FAULTS = [
   ['is empty', 'notABackup', () => ''],
@@ -34,37 +32,42 @@ const FAULTS = [
   [
     'is of a newer format',
     'newerFormat',
-    file => file.replace('"formatVersion":1', '"formatVersion":2'),
+    replacing('Version":1', 'Version":2'),
   ],
-  ['has lost a row', 'damaged', editing(({ records }) => records.moves.pop())],
-  [
-    'has text for a price',
-    'damaged',
-    file => file.replace('"buyPrice":1000', '"buyPrice":"천"'),
-  ],
-  [
-    'has an unknown collection',
-    'damaged',
-    file => file.replaceAll('"moves"', '"__proto__"'),
-  ],
-  [
-    'has a NUL in a name',
-    'damaged',
-    file => file.replace('달빛분식', '\\u0000'),
-  ],
-  ['has one client twice', 'damaged', editing(withClientTwice)],
-  ['has sales to a client that it lacks', 'damaged', editing(withoutClients)],
+  ['has lost a row', 'damaged', replacing(/(?<="moves":\[\n).*\n/, '')],
+  ['has a digit changed', 'damaged', replacing('Price":1000', 'Price":9000')],
   ['is followed by a second copy', 'damaged', file => file + file],
   [
     'nests without end',
     'damaged',
-    file => file.replace('"lines":', `"lines":${'['.repeat(1e6)}`),
+    replacing('"lines":', `"lines":${'['.repeat(1e6)}`),
+  ],
+  ['has a 20 MB name', 'damaged', replacing('달빛분식', 'x'.repeat(2e7))],
+  [
+    'has text for an amount',
+    'damaged',
+    writtenWithClient({ creditLimit: '천' }),
+  ],
+  ['has a NUL in a name', 'damaged', writtenWithClient({ name: '\0' })],
+  [
+    'has an unknown collection',
+    'damaged',
+    written(records => ({ ...records, sessions: [{ id: 'a' }] })),
   ],
   [
-    'has a 20 MB name',
+    'has one client twice',
     'damaged',
-    file => file.replace('달빛분식', 'x'.repeat(2e7)),
+    written(records => ({
+      ...records,
+      clients: [...records.clients, ...records.clients],
+    })),
   ],
+  [
+    'has sales but no clients',
+    'damaged',
+    written(({ clients, ...rest }) => rest),
+  ],
+  ['has no business', 'damaged', written(({ business, ...rest }) => rest)],
 ];
 
 describe.each(FAULTS)('a file that %s', (_fault, reason, spoil) => {
@@ -75,7 +78,7 @@ describe.each(FAULTS)('a file that %s', (_fault, reason, spoil) => {
   });
 
   test(`is refused as ${reason}`, async () => {
-    const reply = await backups.restoreFile(spoil(saved));
+    const reply = await backups.restoreFile(await spoil(saved));
 
     expect(outcomeOf(reply)).toBe(`400 backup.${reason}`);
   });
@@ -83,16 +86,11 @@ describe.each(FAULTS)('a file that %s', (_fault, reason, spoil) => {
   test('changes nothing', async () => {
     const before = await state();
 
-    await backups.restoreFile(spoil(saved));
+    await backups.restoreFile(await spoil(saved));
 
     expect(await state()).toEqual(before);
   });
 });
-
-const sortedKeys = (_key, value) =>
-  value?.constructor === Object
-    ? Object.fromEntries(Object.entries(value).sort())
-    : value;
 
 test.each([
   [
@@ -100,10 +98,6 @@ test.each([
     file => `\ufeff${file.replaceAll('\n', '\r\n')}`,
   ],
   ['indented', file => JSON.stringify(JSON.parse(file), null, 2)],
-  [
-    'with its keys sorted',
-    file => JSON.stringify(JSON.parse(file), sortedKeys),
-  ],
 ])('a file that an editor saved %s still restores', async (_how, resave) => {
   expect(outcomeOf(await backups.restoreFile(resave(saved)))).toBe('200');
 });

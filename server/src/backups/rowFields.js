@@ -26,3 +26,9 @@ function schemaOf(fields) {
 export const rowFields = new Map(
   Object.entries(collections).map(([name, fields]) => [name, schemaOf(fields)]),
 );
+
+// Its name is typed to confirm the restore that would undo this one.
+rowFields.set(
+  'business',
+  rowFields.get('business').extend({ name: field.text(100) }),
+);

@@ -52,6 +52,15 @@ test('naming an e-mail without its code deletes nothing', async () => {
   expect((await server.signIn(driver.email)).user).toEqual(driver.user);
 });
 
+test("the token on a page left open reads none of the business's data", async () => {
+  const owner = await server.anOwner();
+  const { token } = await proveEmail(owner.email);
+
+  const reply = await server.as({ token }).get('/sync/pull');
+
+  expect(reply.status).toBe(403);
+});
+
 test("markup in a business's name stays text", async () => {
   const owner = await server.anOwner({ name: '"><b>한빛' });
 

@@ -7,9 +7,8 @@ import { isLastOwner } from '@dalguji/core/team/employees.js';
 import { codeFields, codeRequestFields } from '@dalguji/core/team/signIn.js';
 import { validate } from '@dalguji/core/validate.js';
 import { deleteAccount, deleteBusiness } from '../accounts/deletion.js';
-import { sendCode } from '../auth/codes.js';
-import { resumeSession } from '../auth/sessions.js';
-import { signIn } from '../auth/signIn.js';
+import { redeemCode, sendCode } from '../auth/codes.js';
+import { openSession, resumeSession, userWithEmail } from '../auth/sessions.js';
 import { MAX_FORM_BYTES } from '../limits.js';
 import * as pages from './pages.js';
 import { WORDING } from './wording.js';
@@ -35,8 +34,11 @@ const STEPS = {
   code: {
     page: pages.codePage,
     async submit(deps, words, { body, ip }) {
-      const guess = validate(codeFields, body);
-      const { token, email, user } = await signIn(deps, { ...guess, ip });
+      const { email, code } = validate(codeFields, body);
+      await redeemCode(deps, { email, code, ip });
+      // The page may be left open, so its token is short-lived and reads no data.
+      const token = await openSession(deps, { email, user: null });
+      const user = await userWithEmail(deps.store, email);
       const business = user && (await ownedAlone(deps.store, user));
       return business
         ? pages.businessPage(words, { token, name: business.name })
@@ -54,7 +56,8 @@ const STEPS = {
   business: {
     page: pages.businessPage,
     async submit(deps, words, { body }) {
-      const { user } = await resumeSession(deps, body.token);
+      const { email } = await resumeSession(deps, body.token);
+      const user = await userWithEmail(deps.store, email);
       await deleteBusiness(deps.store, user, body);
       return pages.donePage(words);
     },
