@@ -1,6 +1,6 @@
 import { dayOf } from '@dalguji/core/days.js';
 import express from 'express';
-import { openSession, userOf } from '../../server/src/auth/sessions.js';
+import { openSession, userWithEmail } from '../../server/src/auth/sessions.js';
 import { sampleOrderSheet } from '../demo/sampleOrderSheet.js';
 import { TEAM } from '../demo/team.js';
 import { printToPdf } from './pdf.js';
@@ -12,7 +12,7 @@ export function devRoutes({ store, clock, inbox, faults }) {
 
   router.post('/logins/:login', async (req, res) => {
     const { email } = TEAM[req.params.login];
-    const user = await userOf(store, await store.accounts.find(email));
+    const user = await userWithEmail(store, email);
     const token = await openSession({ store, clock }, { email, user });
     res.json({ token, user });
   });
