@@ -6,12 +6,12 @@ import { StoreUnavailable } from './StoreUnavailable.js';
 const LASTING = /^(21|22|23|54)\w{3}$/;
 const UNIQUE_VIOLATION = '23505';
 
-/** What a failure of PostgreSQL, or of the way to it, means to the caller. */
-export function explained(error) {
+/** Throws what a failure of PostgreSQL, or of the way to it, means to the caller. */
+function throwExplained(error) {
   if (error.code === UNIQUE_VIOLATION && error.constraint.endsWith('_pkey')) {
-    return new Problem('sync.alreadyRecorded');
+    throw new Problem('sync.alreadyRecorded');
   }
-  return LASTING.test(error.code) ? error : new StoreUnavailable(error);
+  throw LASTING.test(error.code) ? error : new StoreUnavailable(error);
 }
 
 // A named statement is parsed once for each connection instead of every time.
@@ -26,18 +26,23 @@ function statementFor(sql) {
   return statements.get(sql);
 }
 
-// An action is some twenty small statements, so they skip knex's builder.
-async function sendWithPg({ client }, statement) {
-  const connection = await client.acquireConnection();
+/**
+ * Gives `query(sql, values)`, which returns rows. An action is some twenty small
+ * statements, so they go straight to pg and skip knex's builder.
+ */
+export const queryOn = connection => (sql, values) => {
+  const { name, text } = statementFor(sql);
+  return connection
+    .query({ name, text, values })
+    .then(result => result.rows, throwExplained);
+};
+
+/** Lends `work` one of the pool's connections. */
+export async function withConnection({ client }, work) {
+  const connection = await client.acquireConnection().catch(throwExplained);
   try {
-    return (await connection.query(statement)).rows;
+    return await work(connection);
   } finally {
     await client.releaseConnection(connection);
   }
 }
-
-/** Gives `query(sql, values)`, which returns rows, for a pool or a transaction. */
-export const queryOn = knex => (sql, values) =>
-  sendWithPg(knex, { ...statementFor(sql), values }).catch(error => {
-    throw explained(error);
-  });
