@@ -90,7 +90,11 @@ export default [
   {
     // The map page is opened from a file, where a web view refuses modules.
     files: ['server/src/region/page/*.js'],
-    languageOptions: { sourceType: 'script', globals: globals.browser },
+    languageOptions: {
+      parserOptions: { sourceType: 'script' },
+      sourceType: 'script',
+      globals: globals.browser,
+    },
   },
   {
     files: ['src/**/*.js'],

@@ -32,6 +32,7 @@ function Delivered({ listId, sale, hasMore, justNow }) {
 
   const footer = (
     <>
+      <PrinterStatus />
       <ButtonRow>
         <Button
           variant="secondary"
@@ -74,7 +75,6 @@ function Delivered({ listId, sale, hasMore, justNow }) {
         }
       />
       <SlipView slip={paper.slip} />
-      <PrinterStatus />
       {justNow && <AutoPrint paper={paper} />}
     </Screen>
   );
