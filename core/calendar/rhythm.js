@@ -7,6 +7,9 @@ export const RHYTHM_DAYS = 16;
 /** Fewer order days than this are no rhythm yet. */
 export const MIN_RHYTHM_DAYS = 4;
 
+/** Nobody is late until this many of its average intervals have passed. */
+export const PATIENCE = 1.125;
+
 /** A client who is later than this has left, and is no longer listed as late. */
 export const MAX_DAYS_LATE = 60;
 
@@ -35,9 +38,6 @@ function expectedAfter(lastDay, sortedGaps, usualWeekdays) {
 /**
  * How a client orders, from the days of its latest orders: {lastDay, averageDays,
  * usualWeekdays, expectedDay, daysLate}. What too few days cannot tell is null.
- *
- * A client with usual weekdays is late the day after missing one. Any other is
- * allowed a quarter of its average interval.
  */
 export function rhythmOf(orderDays, today) {
   const days = [...orderDays].sort();
@@ -60,10 +60,9 @@ export function rhythmOf(orderDays, today) {
 
   const usualWeekdays = usualWeekdaysOf(days);
   const expectedDay = expectedAfter(lastDay, gaps, usualWeekdays);
-  const allowance = usualWeekdays.length > 0 ? 0 : averageDays / 4;
   const daysOver = daysBetween(expectedDay, today);
   const isLate =
-    daysOver > allowance && daysBetween(lastDay, today) > averageDays;
+    daysOver > 0 && daysBetween(lastDay, today) > PATIENCE * averageDays;
   return {
     lastDay,
     averageDays,

@@ -1,6 +1,7 @@
 // People write a client or a day once and leave the cells under it empty. They
 // also forget cells. A sheet's own habit tells which of the two a blank is.
-import { CLIENT_FIELDS, PRODUCT_FIELDS } from './words.js';
+import { wordOf } from '../sheets/cells.js';
+import { CLIENT_FIELDS, DATE_WORDS, PRODUCT_FIELDS } from './words.js';
 
 const DITTO =
   /^(〃|″|"|”|''|,,|↑|상동|동상|동일|위와 ?(같음|동일)|ditto|same)$/i;
@@ -43,7 +44,9 @@ function habitsOf(lines) {
   const anyDate = habitOf(lines, dateText, () => true);
   return {
     writesClientOnce: client.blank > client.repeated,
-    writesDateOncePerClient: date.blank > date.repeated,
+    writesDateOncePerClient:
+      date.blank > date.repeated &&
+      (client.repeated === 0 || date.blank > anyDate.repeated),
     writesDateOnce: anyDate.repeated === 0 && anyDate.blank > anyDate.written,
   };
 }
@@ -58,19 +61,23 @@ function withoutDittos(cells, above) {
   return filled;
 }
 
-function fillLine(line, { above, runsOn, block, habits }) {
+/** Under a stated 납품일, a column that says only 일자 is the day of ordering. */
+const isBareDateColumn = ({ header, columns }) =>
+  DATE_WORDS.includes(wordOf(header[columns.date]?.text ?? ''));
+
+function fillLine(line, { above, runsOn, statedClient, statedDate, habits }) {
   const cells = withoutDittos(line.cells, above);
   if (!clientText(cells) && runsOn && habits.writesClientOnce) {
     CLIENT_FIELDS.forEach(field => (cells[field] = above[field]));
   }
-  if (!clientText(cells) && block.client) {
-    cells.client = block.client;
+  if (statedClient) {
+    cells.client = statedClient;
   }
-  if (!cells.date) {
+  if (!cells.date || (statedDate && isBareDateColumn(line.table))) {
     const isSameClient = runsOn && clientText(cells) === clientText(above);
     const follows =
       habits.writesDateOnce || (isSameClient && habits.writesDateOncePerClient);
-    cells.date = block.date ?? (follows ? above?.date : undefined);
+    cells.date = statedDate ?? (follows ? above?.date : undefined);
   }
   return { ...line, cells, above };
 }
@@ -88,9 +95,14 @@ export function fillDown(blocks) {
   const filled = [];
   let above;
   for (const block of blocks) {
+    const namesClients = block.lines.some(line => clientText(line.cells));
+    const stated = {
+      statedClient: namesClients ? null : block.client,
+      statedDate: block.date,
+    };
     block.lines.forEach((line, index) => {
       const runsOn = Boolean(above) && (index > 0 || block.isContinued);
-      const complete = fillLine(line, { above, runsOn, block, habits });
+      const complete = fillLine(line, { ...stated, above, runsOn, habits });
       above = complete.cells;
       if (!introduces(line, block.lines[index + 1])) {
         filled.push(complete);

@@ -6,6 +6,8 @@ import { isRemark } from '../sheets/table.js';
 const DECORATION =
   /^[■□●○◆◇▶▷※*<[【-]+ ?|^\d+[.)] |[>\]】]$| ?(발 ?주 ?서|주 ?문 ?서)$/g;
 
+const PAGE_NUMBER = /^- ?\d+ ?-$|^\d+ \/ \d+$|^(page|페이지) ?\d/i;
+
 const undecorated = cell => ({
   ...cell,
   text: cell.text.replace(DECORATION, ''),
@@ -23,7 +25,11 @@ function withHeading(entry, sheet) {
   if (!cell || entry.type === 'header' || cell === entry.cells?.qty) {
     return entry;
   }
+  if (PAGE_NUMBER.test(cell.text)) {
+    return { ...entry, type: 'aside' };
+  }
   const name = undecorated(cell);
+  const mayBeCode = cell !== entry.cells?.date && /^\d+-\d+$/.test(cell.text);
   const topic =
     (entry.type === 'line' &&
       sheet.products.byName(cell).length > 0 &&
@@ -31,7 +37,7 @@ function withHeading(entry, sheet) {
     (sheet.clients.byName(name).length > 0 &&
       /\D/.test(name.text) &&
       'client') ||
-    (looksLikeDay(name) && 'date') ||
+    (looksLikeDay(name) && !mayBeCode && 'date') ||
     (/\D/.test(name.text) && 'other');
   return { ...entry, heading: { topic, cell: name, isRemark: isRemark(cell) } };
 }
@@ -102,12 +108,11 @@ function dateIn(gap, hasDateHeadings) {
  * the whole sheet, even from under the table. Several that start under it hold
  * for nothing, since each could belong to the block above or below.
  */
-function spread(statements) {
+function spread(statements, hasFooter) {
   const made = statements.filter(cell => cell !== undefined);
-  if (
-    statements[0] === undefined &&
-    statements[statements.length - 1] !== undefined
-  ) {
+  const endsInOne =
+    hasFooter && statements[statements.length - 1] !== undefined;
+  if (statements[0] === undefined && endsInOne) {
     return statements.map(() => (made.length === 1 ? made[0] : null));
   }
   let current = null;
@@ -146,7 +151,9 @@ export function readBlocks(sorted, sheet) {
   const dates = blocks.map(({ gap, lines }) =>
     dateIn(gap, hasDateHeadings && lines.length > 0),
   );
-  const [client, date] = [spread(clients), spread(dates)];
+  const hasFooter = blocks[blocks.length - 1].lines.length === 0;
+  const client = spread(clients, hasFooter);
+  const date = spread(dates, hasFooter);
 
   return blocks.map(({ gap, lines }, index) => ({
     lines,

@@ -17,6 +17,14 @@ describe('finding the columns', () => {
   test.each([
     [['거 래 처', '품목 코드', '수  량', '납기일자']],
     [['*납품처명', '품번', '발주수량(EA)', '입고예정일시']],
+    [
+      [
+        'Client name or code',
+        '품목코드/바코드',
+        '수량 (필수)',
+        '납품 희망 일자',
+      ],
+    ],
     [['Customer', 'SKU', "Q'ty", 'Delivery Date']],
     [['상호 Customer', '품목코드\nItem code', '수량 / Qty', '일자(납품)']],
   ])('%j is a header', header => {

@@ -27,6 +27,36 @@ describe('a client or day written once in its column', () => {
     ).toEqual(TWO_LINES);
   });
 
+  test('holds over a page break', () => {
+    const pageBreak = [['- 1 -'], ['발주서'], ORDER_HEADER];
+
+    expect(
+      ordersIn([ORDER_HEADER, first, ...pageBreak, [null, '3-4', 1, DAY]]),
+    ).toEqual(TWO_LINES);
+  });
+
+  test('does not reach the rows above it', () => {
+    const rows = [
+      ORDER_HEADER,
+      [null, '3-4', 1, DAY],
+      ['솔밭식당'],
+      [null, 'PORK', 1, DAY],
+    ];
+
+    expect(problemsOf(rows)).toEqual({ 2: 'imports.blank' });
+  });
+
+  test('does not fill the one empty day of a sheet that dates every row', () => {
+    const rows = [
+      ORDER_HEADER,
+      ['별빛 분식', 'PORK', 1, DAY],
+      first,
+      ['솔밭식당', '3-4', 1],
+    ];
+
+    expect(problemsOf(rows)).toEqual({ 4: 'imports.blank' });
+  });
+
   test('holds for ditto marks', () => {
     expect(ordersIn([ORDER_HEADER, first, ['〃', '3-4', 1, '상동']])).toEqual(
       TWO_LINES,
@@ -121,6 +151,16 @@ describe('a client or day stated outside the columns', () => {
     ]);
 
     expect(files[0].questions).toContainEqual({ field: 'date', value: null });
+  });
+
+  test('outranks a column that says only 일자', () => {
+    const rows = [
+      ['납품일: 1월 8일'],
+      ['일자', '거래처', ...ITEMS],
+      ['1/6', '솔밭식당', '목살', 1],
+    ];
+
+    expect(ordersIn(rows)).toEqual(['A1 2027-01-08']);
   });
 
   test('changes with each form pasted below', () => {

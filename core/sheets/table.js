@@ -71,7 +71,7 @@ function sortRow(row, table, { meaningOf, subject, stated }, isName) {
   const looksAside =
     values.every(isFiller) ||
     labels.some(label => stated.includes(label.field)) ||
-    (filled.length === 1 && (filled[0].span > 2 || isRemark(filled[0])));
+    (values.length === 1 && (values[0].span > 2 || isRemark(values[0])));
   const isAside =
     looksAside && (values.every(cell => cell.isMerged) || !hasKnownSubject());
   return isAside

@@ -24,6 +24,7 @@ function spellingsOf(text) {
   return [
     ...withRemark,
     word,
+    wordOf(main.split(/\/| or |또는/)[0]),
     word.replace(/[a-z]/g, ''),
     /[a-z] [a-z]/.test(main) ? word.replace(/[가-힣]/g, '') : '',
   ];

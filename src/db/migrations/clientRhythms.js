@@ -1,6 +1,6 @@
 // Each client's latest order days, kept by triggers so that the late clients
 // can be found without reading anyone's history. This table is never synced.
-import { RHYTHM_DAYS } from '@dalguji/core/calendar/rhythm.js';
+import { PATIENCE, RHYTHM_DAYS } from '@dalguji/core/calendar/rhythm.js';
 
 // A sale over the counter is an order too. A delivered one is already counted.
 const isCounterSale = (row = '') =>
@@ -12,7 +12,8 @@ const recount = row => `
   SELECT
     ${row}.clientId,
     json_group_array(day),
-    julianday(max(day)) + (julianday(max(day)) - julianday(min(day))) / (count(*) - 1)
+    julianday(max(day))
+      + ${PATIENCE} * (julianday(max(day)) - julianday(min(day))) / (count(*) - 1)
   FROM (
     SELECT deliveryDate AS day FROM orders INDEXED BY ordersByClient
     WHERE clientId = ${row}.clientId AND deleted = 0 AND state <> 'cancelled'
@@ -34,7 +35,7 @@ const triggersOn = (table, dayOf) => [
 ];
 
 export const statements = [
-  // dueAround is the last order day plus the average interval, as a Julian day.
+  // dueAround is the Julian day after which the client may be late.
   `CREATE TABLE clientRhythms (
     clientId TEXT PRIMARY KEY,
     days TEXT,

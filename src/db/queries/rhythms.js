@@ -20,8 +20,7 @@ export async function clientRhythm(db, { clientId, today }) {
   return client && withRhythm(client, today);
 }
 
-// Nobody is late before an average interval has passed, so the index narrows
-// the clients down and their rhythms decide.
+// The index narrows the clients down, and their rhythms decide.
 const mayBeLate = (db, today, offset) =>
   db.all(
     `SELECT c.id, c.name, c.phone, r.days
