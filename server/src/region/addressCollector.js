@@ -28,6 +28,7 @@ function centreOf(points) {
 /** Gathers an extract's numbered buildings and named roads for the address book. */
 export function addressCollector(scratchDir) {
   const areaMap = new AreaMap();
+  let count = 0;
   const buildings = jsonLinesWriter(path.join(scratchDir, 'buildings'));
   const lines = jsonLinesWriter(path.join(scratchDir, 'lines'));
 
@@ -38,6 +39,7 @@ export function addressCollector(scratchDir) {
     const number = parseBuildingNumber(tags['addr:housenumber'] ?? '');
     areaMap.addTagged(areas, [lng, lat]);
     if (number && isRoadName(road)) {
+      count += 1;
       buildings.write({
         road,
         areas,
@@ -71,9 +73,9 @@ export function addressCollector(scratchDir) {
   }
 
   // Boundaries come last in an extract, so areas are filled in afterwards.
-  async function copyWithAreas(draft, file) {
+  async function copyWithAreas(draft, file, onRow = () => {}) {
     const final = jsonLinesWriter(file);
-    let count = 0;
+    let copied = 0;
     draft.flush();
     for await (const row of readJsonLines(draft.file)) {
       const areas = areaMap.complete(
@@ -81,16 +83,20 @@ export function addressCollector(scratchDir) {
         row.points ?? [[row.lng, row.lat]],
       );
       final.write({ ...row, areas });
-      count += 1;
+      copied += 1;
+      onRow(copied);
     }
     final.flush();
-    return count;
   }
 
   /** Writes the region's two address files and gives the number of addresses. */
-  async function write(paths) {
+  async function write(paths, onProgress) {
     await copyWithAreas(lines, paths.lines);
-    return copyWithAreas(buildings, paths.buildings);
+    await copyWithAreas(buildings, paths.buildings, copied =>
+      onProgress(copied / count),
+    );
+    onProgress(1);
+    return count;
   }
 
   return { add, write };

@@ -41,9 +41,7 @@ export async function surveyExtract({
       `${file} has no roads${box === WORLD ? '' : ' inside that box'}.`,
     );
   }
-  const onAddresses = step('Placing addresses');
-  const addressCount = await addresses.write(paths);
-  onAddresses(1);
+  const addressCount = await addresses.write(paths, step('Placing addresses'));
   const tileCount = await tiles.write(
     paths.map,
     bounds,
