@@ -11,7 +11,6 @@ async function capturePng(viewRef, { width }) {
   const view = viewRef.current;
   const blob = await toBlob(view, {
     pixelRatio: width / view.offsetWidth,
-    skipFonts: true,
     style: { position: 'static' },
   });
   return new Uint8Array(await blob.arrayBuffer());
