@@ -34,6 +34,23 @@ test("a driver joins with the code from the owner's message", async () => {
   expect(await owner.text()).toMatch(/오태식\s+Driver/);
 });
 
+test('a driver who is moved to the office gets its Home', async () => {
+  const world = await aWorld();
+  const driver = await world.openPhone({ as: 'driver' });
+  const owner = await world.openPhone({ as: 'owner' });
+  await owner.navigate('Employees');
+
+  await owner.tap(world.users.driver.displayName);
+  await owner.tap('Office');
+  await owner.tap('Change role');
+  await owner.see('Saved');
+  await owner.sync();
+  await driver.sync();
+
+  await driver.see("Today's sales");
+  expect(await driver.text()).toContain('Receivables');
+});
+
 test('a deactivated driver is back at Sign in, and told why', async () => {
   const world = await aWorld();
   const driver = await world.openPhone({ as: 'driver' });

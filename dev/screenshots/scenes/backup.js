@@ -19,4 +19,10 @@ export const scenes = [
     },
   },
   { name: 'list', screen, act: phone => phone.see(/Manual/) },
+  {
+    name: 'offline',
+    screen,
+    params: phone => phone.setOnline(false),
+    act: phone => phone.see('Try again'),
+  },
 ];

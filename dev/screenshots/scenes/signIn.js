@@ -34,6 +34,17 @@ export const scenes = [
   },
   {
     ...signedOut,
+    name: 'deactivated',
+    shows: 'GetStarted',
+    async act(phone, world) {
+      const { id, email } = world.users.driver3;
+      await world.perform('setActive', { id, active: false });
+      await proveEmail(phone, world, email);
+      await phone.see('Delete my account');
+    },
+  },
+  {
+    ...signedOut,
     name: 'create',
     shows: 'CreateBusiness',
     async act(phone, world) {

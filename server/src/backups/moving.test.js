@@ -45,6 +45,16 @@ test('numbering goes on where the old server stopped', async () => {
   expect(sale.number).toBe('20270108-002');
 });
 
+test('PostgreSQL learns how many rows came, so that checking them stays linear', async () => {
+  await aMovedBusiness();
+
+  const { knex } = newServer.database;
+  const [believed] = await knex('pg_class')
+    .where({ relname: 'lots' })
+    .pluck('reltuples');
+  expect(await knex('lots')).toHaveLength(believed);
+});
+
 test('former users come along by name, inactive', async () => {
   const { old, owner } = await aMovedBusiness();
 

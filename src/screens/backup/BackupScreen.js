@@ -26,15 +26,21 @@ const KIND_LOOKS = {
 
 export function BackupScreen() {
   const { t } = useTranslation();
-  const { list, make, restore, remove } = useBackups();
+  const { list, catchUp, make, restore, remove } = useBackups();
   const { transfer, shareFile, pickFile } = useBackupFiles();
   const backupSheet = useSheet();
   const restoreSheet = useSheet();
 
+  // What would be lost is counted on this phone, so it must be up to date.
+  async function askToRestore(backup) {
+    await catchUp();
+    restoreSheet.open(backup);
+  }
+
   async function restoreFromFile() {
     const backup = await pickFile();
     if (backup) {
-      restoreSheet.open(backup);
+      await askToRestore(backup);
     }
   }
 
@@ -77,7 +83,7 @@ export function BackupScreen() {
       <BackupSheet
         {...backupSheet.props}
         backup={backupSheet.subject}
-        actions={{ share: shareFile, restore: restoreSheet.open, remove }}
+        actions={{ share: shareFile, restore: askToRestore, remove }}
       />
       <RestoreSheet
         {...restoreSheet.props}

@@ -24,15 +24,16 @@ export function useBackupFiles() {
     await share.file({ path, type: 'application/json' });
   }
 
-  /** The chosen file as a backup that can be restored, or nothing if none is chosen. */
+  /** The chosen file as a backup that can be restored, or null if none is chosen. */
   async function pickFile() {
     const [file] = await picker.pickFiles({ kind: 'backup' });
-    return (
-      file &&
-      withProgress('uploading', onProgress =>
-        uploadBackup(phone, file.path, onProgress),
-      )
-    );
+    if (!file) {
+      return null;
+    }
+    // The picker hands over a copy, which would otherwise sit in the cache.
+    return withProgress('uploading', onProgress =>
+      uploadBackup(phone, file.path, onProgress),
+    ).finally(() => files.remove(file.path));
   }
 
   return { transfer, shareFile, pickFile };

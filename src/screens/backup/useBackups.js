@@ -19,21 +19,21 @@ export function useBackups() {
   const { syncNow } = useSyncStatus();
 
   // The server makes each backup, so it must first have all that this phone holds.
-  async function sendEverything() {
+  async function catchUp() {
     if (!(await syncNow())) {
       throw new Problem('common.offline');
     }
   }
 
   async function make() {
-    await sendEverything();
+    await catchUp();
     await makeBackup(api);
     await list.reload();
     showToast(t('backup.made'));
   }
 
   async function restore(backup, confirmation) {
-    await sendEverything();
+    await catchUp();
     await restoreBackup(api, backup, confirmation).catch(problem => {
       const wasCutOff =
         problem.code === 'common.offline' || problem.status === 504;
@@ -55,5 +55,5 @@ export function useBackups() {
     }
   }
 
-  return { list, make, restore, remove };
+  return { list, catchUp, make, restore, remove };
 }
