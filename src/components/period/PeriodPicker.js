@@ -10,6 +10,11 @@ const rangeText = ({ from, to }) =>
     ? formatShortDay(from)
     : `${formatShortDay(from)} – ${formatShortDay(to)}`;
 
+// Two dates with their years fit side by side only as digits.
+const NarrowDate = props => (
+  <DateButton grow icon={null} text={props.value} {...props} />
+);
+
 /** A named period such as last month, or any two days. The value is {name, from, to}. */
 export function PeriodPicker({ value, onChange }) {
   const { t } = useTranslation();
@@ -44,18 +49,12 @@ export function PeriodPicker({ value, onChange }) {
       />
       {isCustom && (
         <Row align="flex-start">
-          <DateButton
-            grow
+          <NarrowDate
             label={t('reports.from')}
             value={from}
             onChange={setFrom}
           />
-          <DateButton
-            grow
-            label={t('reports.to')}
-            value={to}
-            onChange={setTo}
-          />
+          <NarrowDate label={t('reports.to')} value={to} onChange={setTo} />
         </Row>
       )}
     </>

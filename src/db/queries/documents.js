@@ -20,7 +20,7 @@ export const documentRows = (db, page, params) =>
      LEFT JOIN clients c ON c.id = d.clientId
      LEFT JOIN ledger l ON l.id = d.id
      WHERE d.id IN (${page})
-     ORDER BY d.date DESC, d.at DESC`,
+     ORDER BY d.date DESC, d.at DESC, d.number DESC`,
     params,
   );
 

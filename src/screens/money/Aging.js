@@ -40,7 +40,9 @@ export function AgingCard({ direction, totals }) {
     <Card>
       <Stack gap="xxs">
         <AppText variant="secondary">
-          {t(`money.${direction}.owed`, { count: totals.clients })}
+          {totals.clients > 0
+            ? t(`money.${direction}.owed`, { count: totals.clients })
+            : t(`money.${direction}.title`)}
         </AppText>
         <AppText variant="display">{formatWon(totals.owed)}</AppText>
       </Stack>
