@@ -1,4 +1,4 @@
-import { hasLines, mergeLines } from '../orders/lines.js';
+import { mergeLines } from '../orders/lines.js';
 import { MAX_NOTE_LENGTH } from '../orders/orders.js';
 
 function groupsOf(items, keyOf) {
@@ -27,32 +27,42 @@ function orderOf(key, rows) {
   return { key, client, date, rows, lines: linesOf(rows), note };
 }
 
+/** The rows whose product one of the `earlier` orders has in just the same quantity. */
+function repeatsOf(rows, earlier) {
+  if (earlier.length === 0) {
+    return [];
+  }
+  const lineKey = ({ productId, qty }) => `${productId} ${qty}`;
+  const ordered = new Set(earlier.flatMap(order => order.lines.map(lineKey)));
+  const productIds = new Set(
+    linesOf(rows)
+      .filter(line => ordered.has(lineKey(line)))
+      .map(line => line.productId),
+  );
+  return rows.filter(row => productIds.has(row.value.product.id));
+}
+
 /** Parts one order's rows into those that are new and those that a file only repeats. */
 function partRepeats(rows, existing) {
-  if (
-    existing.length === 0 &&
-    rows.every(row => row.fileIndex === rows[0].fileIndex)
-  ) {
-    return { fresh: rows, repeated: [] };
-  }
-  const earlier = existing.map(order => order.lines);
-  const isRepeat = lines => earlier.some(other => hasLines(other, lines));
-  if (isRepeat(linesOf(rows))) {
-    return { fresh: [], repeated: rows };
-  }
-  const parts = { fresh: [], repeated: [] };
-  for (const fileRows of groupsOf(rows, row => row.fileIndex).values()) {
-    const lines = linesOf(fileRows);
-    parts[isRepeat(lines) ? 'repeated' : 'fresh'].push(...fileRows);
-    earlier.push(lines);
-  }
-  return parts;
+  const files = [...groupsOf(rows, row => row.fileIndex).values()];
+  const before = index =>
+    files.slice(0, index).map(file => ({ lines: linesOf(file) }));
+  const repeated = new Set([
+    ...repeatsOf(rows, existing),
+    ...files.flatMap((file, index) =>
+      repeatsOf(file, [...existing, ...before(index)]),
+    ),
+  ]);
+  return {
+    fresh: rows.filter(row => !repeated.has(row)),
+    repeated: [...repeated],
+  };
 }
 
 /**
- * Rows of one client and day make one order. A file's order is a repeat when
- * that client and day already have all of its lines, in `existing` or in an
- * earlier file, and is then left out unless `keepRepeats`.
+ * Rows of one client and day make one order. A line that this client and day
+ * already have, in `existing` or in an earlier file, is among the `repeats`
+ * and is left out unless `keepRepeats`.
  *
  * An order `isIncomplete` when a row that may be its own is still to fix, and
  * `isSecond` when its client has another order that day.

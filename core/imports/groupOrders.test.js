@@ -54,6 +54,12 @@ test('an order that was imported before is left out', () => {
   });
 });
 
+test('a sheet that comes again with one more line adds only that line', () => {
+  const { orders } = grouped([[PORK, LEEK]], porkOrdered(2000));
+
+  expect(orders[0].lines).toEqual([{ productId: '3-4', qty: 1000 }]);
+});
+
 test('a repeated order can be imported on purpose', () => {
   expect(
     grouped([[PORK]], { ...porkOrdered(2000), keepRepeats: true }).orders,

@@ -33,6 +33,16 @@ function findTable(file, kind, known) {
   return { grid, layout: file.layout ?? findLayout(grid, kind, known.layouts) };
 }
 
+const hasColumn = ({ fields }, columns) =>
+  fields.some(field => field in columns);
+
+/** An answer for the whole sheet lapses once a column has been pointed out for it. */
+function fixesFor({ fixes = {} }, { columns }, { questions }) {
+  const holds = ([key]) =>
+    !questions[key] || !hasColumn(questions[key], columns);
+  return Object.fromEntries(Object.entries(fixes).filter(holds));
+}
+
 /**
  * What is asked once for the whole sheet because it has no column for it, as
  * [{field, value}]. The value is the user's answer or what the sheet states.
@@ -41,7 +51,7 @@ function questionsFor(lines, { columns }, kind) {
   return Object.entries(kind.questions).flatMap(([field, { fields, read }]) => {
     const textOf = line => fields.map(name => line.cells[name]?.text).join();
     const isAsked =
-      fields.every(name => !(name in columns)) &&
+      !hasColumn({ fields }, columns) &&
       lines.every(line => textOf(line) === textOf(lines[0]));
     return isAsked
       ? [{ field, value: attempt(() => read(lines[0])).value ?? null }]
@@ -72,7 +82,7 @@ export function readFile(file, kind, known) {
   const { date1904, isDelimited } = grid;
   const sheet = {
     ...known,
-    fixes: file.fixes ?? {},
+    fixes: fixesFor(file, layout, kind),
     date1904,
     isDelimited,
     readings: new Map(),

@@ -108,6 +108,12 @@ describe('a sheet with no client or date column', () => {
     ]);
   });
 
+  test('forgets an answer once there is a column for it', () => {
+    expect(linesOf([ORDER_HEADER, RICE], { fixes: { client: 'A2' } })).toEqual([
+      RICE_LINE,
+    ]);
+  });
+
   test('shows its columns first if one has a name we do not know', () => {
     expect(fileOf([['받는곳', ...ORDER_HEADER.slice(1)], RICE]).state).toBe(
       'needsColumns',

@@ -8,6 +8,7 @@ export function PreviewSummary({ preview: { ready, toFix }, plan }) {
   const { t } = useTranslation();
   const { repeats, keepRepeats, setKeepRepeats } = plan;
   const count = repeats.length;
+  const secondCount = plan.orders.filter(order => order.isSecond).length;
   return (
     <>
       <StatStrip
@@ -36,7 +37,7 @@ export function PreviewSummary({ preview: { ready, toFix }, plan }) {
           message={
             keepRepeats
               ? t('imports.preview.repeatsKept')
-              : t('imports.preview.repeatsLeftOut', { count })
+              : t('imports.preview.repeatsLeftOut')
           }
           action={{
             label: t(
@@ -46,6 +47,11 @@ export function PreviewSummary({ preview: { ready, toFix }, plan }) {
             ),
             onPress: () => setKeepRepeats(!keepRepeats),
           }}
+        />
+      )}
+      {secondCount > 0 && !keepRepeats && (
+        <Notice
+          message={t('imports.preview.seconds', { count: secondCount })}
         />
       )}
     </>
