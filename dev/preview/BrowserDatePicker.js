@@ -1,6 +1,13 @@
 import { DatePicker } from '../standIns/views/DatePicker.js';
 
 function BrowserField({ testID, mode, value, onChangeText, onSubmitEditing }) {
+  function submitOnEnter(event) {
+    if (event.key === 'Enter') {
+      event.preventDefault(); // or it presses the button that gets the focus back
+      onSubmitEditing();
+    }
+  }
+
   return (
     <input
       className="picker"
@@ -8,7 +15,7 @@ function BrowserField({ testID, mode, value, onChangeText, onSubmitEditing }) {
       type={mode}
       value={value}
       onChange={event => onChangeText(event.target.value)}
-      onKeyDown={event => event.key === 'Enter' && onSubmitEditing()}
+      onKeyDown={submitOnEnter}
     />
   );
 }
