@@ -1,6 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -11,6 +12,7 @@ import {
 } from '../../components/index.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { formatDayTime, joinParts } from '../../i18n/format.js';
+import { problemText } from '../../i18n/problemText.js';
 import { BackupSheet } from './BackupSheet.js';
 import { BackupStatus } from './BackupStatus.js';
 import { formatSize } from './formatSize.js';
@@ -49,6 +51,13 @@ export function BackupScreen() {
     title: t('backup.empty.title'),
     message: t('backup.automatic'),
   };
+  const unreachable = {
+    icon: WifiOff,
+    tone: 'brand',
+    title: t('backup.unreachable'),
+    message: problemText(list.error),
+    action: { label: t('common.retry'), onPress: list.reload },
+  };
   return (
     <Screen
       title={t('backup.title')}
@@ -64,10 +73,10 @@ export function BackupScreen() {
         </ButtonRow>
       }
     >
-      <BackupStatus list={list} transfer={transfer} />
+      <BackupStatus latest={list.rows[0]} transfer={transfer} />
       <PagedList
         query={{ rows: list.rows, loading: list.loading }}
-        empty={!list.error && empty}
+        empty={list.error ? unreachable : empty}
         renderRow={backup => (
           <MenuCard
             {...KIND_LOOKS[backup.kind]}

@@ -44,7 +44,7 @@ export function GetStartedScreen({ navigation, route }) {
 
   return (
     <EntryPage
-      roomy
+      roomy={!session.deactivated}
       title={t('signIn.start.title')}
       intro={t('signIn.start.intro')}
     >
