@@ -1,4 +1,3 @@
-import { queryOn } from '../query.js';
 import { firstRecord, toColumns } from './records.js';
 
 export const createCodes = knex => ({
@@ -35,15 +34,8 @@ export const createSessions = knex => ({
       .merge();
   },
 
-  // Every request asks this, so it goes as a prepared statement.
   find: tokenHash =>
-    firstRecord(
-      queryOn(knex)(
-        `select token_hash, email, business_id, user_id, expires_at
-         from sessions where token_hash = ?`,
-        [tokenHash],
-      ),
-    ),
+    firstRecord(knex('sessions').where({ token_hash: tokenHash })),
 
   async extend(tokenHash, expiresAt) {
     await knex('sessions')
