@@ -13,6 +13,9 @@ import { openSheet } from './openSheet.js';
 // Room for a heading, a header and a subtotal around every line.
 const MAX_FILLED_ROWS = 4 * MAX_ROWS;
 
+// Longer than any field allows, so nothing that could be imported is cut.
+const MAX_CELL_LENGTH = 600;
+
 // Korean Excel's built-in date formats come with no format string.
 const looksLikeDate = ({ z, w }) =>
   z === undefined ? /^\d+\/\d+\/\d+$/.test(w) : SSF.is_date(z);
@@ -47,7 +50,7 @@ function cellOf(source, rowNumber, { date1904, unescape }) {
     return { text: source.w ?? '#N/A' };
   }
   const text = tidy(unescape(String(source.v), rowNumber));
-  return text ? { text } : undefined;
+  return text ? { text: text.slice(0, MAX_CELL_LENGTH) } : undefined;
 }
 
 function filledRows(sheet, opened) {

@@ -67,6 +67,12 @@ test.each(['xlsx', 'biff8', 'csv'])(
   },
 );
 
+test('a cell of endless text is cut before anything tries to read it', () => {
+  const [[text]] = textsOf(aTextFile('오전'.repeat(50_000)));
+
+  expect(text).toHaveLength(600);
+});
+
 test('a hidden sheet is not the first sheet', () => {
   const bytes = aBookOf([[['목록']], [['발주']]], {
     Sheets: [{ Hidden: 1 }, {}],
