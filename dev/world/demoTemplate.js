@@ -4,7 +4,7 @@ import { sourceHash } from '../sourceHash.js';
 import { WORLD_START } from './worldClock.js';
 
 const PREFIX = 'dalguji_template_';
-const MADE_FROM = ['core/schema', 'dev/demo', 'server/src/migrations'];
+const MADE_FROM = ['core', 'dev/demo', 'dev/town', 'server/src/migrations'];
 
 const clock = { now: () => new Date(WORLD_START) };
 
