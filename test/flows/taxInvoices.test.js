@@ -1,6 +1,10 @@
 import { read } from 'xlsx';
+import { eventually } from '../../dev/world/eventually.js';
 import { aWorldWithSale } from '../aWorldWithSale.js';
 import { BUYER } from '../papers.js';
+
+const sharedFile = phone =>
+  eventually('a file', async () => (await phone.shared())[0]);
 
 test('acceptance 10: a buyer with no registration number blocks the invoice, and is asked for one', async () => {
   const { phone } = await aWorldWithSale();
@@ -54,6 +58,20 @@ test("month end leads to Hometax's sheet and leaves nothing to file", async () =
   await phone.tap('Yes, filed');
 
   await phone.see('Nothing to file');
-  const [{ bytes }] = await phone.shared();
+  const { bytes } = await sharedFile(phone);
   expect(read(bytes).Sheets['엑셀업로드양식'].T7.v).toBe('3000');
+});
+
+test('an invoice is shared as a PDF named after its buyer and number', async () => {
+  const { phone } = await aWorldWithSale({ client: BUYER });
+  await phone.tap('Issue tax invoice');
+  await phone.tap(/^Issue$/);
+  await phone.see('To file');
+  await phone.seeNo('Numbered at next sync');
+
+  await phone.tap('Share PDF');
+
+  expect((await sharedFile(phone)).name).toBe(
+    '세금계산서_달빛분식_20270108-001.pdf',
+  );
 });
