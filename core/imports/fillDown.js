@@ -79,7 +79,7 @@ function fillLine(line, { above, runsOn, statedClient, statedDate, habits }) {
       habits.writesDateOnce || (isSameClient && habits.writesDateOncePerClient);
     cells.date = statedDate ?? (follows ? above?.date : undefined);
   }
-  return { ...line, cells, above };
+  return { row: line.row, table: line.table, cells, above };
 }
 
 /** A row that gives only the client and the day of the lines under it. */
@@ -96,13 +96,16 @@ export function fillDown(blocks) {
   let above;
   for (const block of blocks) {
     const namesClients = block.lines.some(line => clientText(line.cells));
-    const stated = {
-      statedClient: namesClients ? null : block.client,
-      statedDate: block.date,
-    };
+    const statedClient = namesClients ? null : block.client;
     block.lines.forEach((line, index) => {
       const runsOn = Boolean(above) && (index > 0 || block.isContinued);
-      const complete = fillLine(line, { ...stated, above, runsOn, habits });
+      const complete = fillLine(line, {
+        above,
+        runsOn,
+        habits,
+        statedClient,
+        statedDate: block.date,
+      });
       above = complete.cells;
       if (!introduces(line, block.lines[index + 1])) {
         filled.push(complete);

@@ -92,10 +92,10 @@ export function groupOrders(
     if (kept.length > 0) {
       const order = orderOf(key, kept);
       orders.push({
-        ...order,
         isIncomplete:
           skipped.has(key) || skipped.has(orderKey(order.client.id)),
         isSecond: existingByKey.has(key),
+        ...order,
       });
     }
   }

@@ -55,7 +55,7 @@ export function previewImport(kind, files, catalog) {
       : result;
   });
   const rows = read.flatMap((file, fileIndex) =>
-    file.rows.map(row => ({ ...row, fileIndex })),
+    file.rows.map(row => ({ fileIndex, ...row })),
   );
   return {
     files: read,
