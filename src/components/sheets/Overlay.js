@@ -1,6 +1,7 @@
 import { useLayoutEffect } from 'react';
-import { Keyboard, Modal, Platform } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useIsAside } from './overSheets.js';
 
 /** Takes the keyboard from the field underneath, before one in the overlay asks for it. */
 function ReleaseKeyboard() {
@@ -10,29 +11,49 @@ function ReleaseKeyboard() {
   return null;
 }
 
-/**
- * Draws its children over the whole app. iOS drops a modal that opens or closes
- * while another does, as when a scan ends a pick, so there it is a plain layer
- * on the window instead.
- */
-export function Overlay({ onBack, children }) {
-  if (Platform.OS === 'ios') {
-    return (
-      <FullWindowOverlay>
-        <ReleaseKeyboard />
+function WindowLayer({ onBack, children }) {
+  const isAside = useIsAside();
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!isAside}>
+      <View
+        collapsable={false}
+        aria-hidden={isAside}
+        onAccessibilityEscape={onBack}
+        style={[styles.layer, isAside && styles.aside]}
+      >
         {children}
-      </FullWindowOverlay>
-    );
-  }
+      </View>
+    </FullWindowOverlay>
+  );
+}
+
+function ModalLayer({ onBack, children }) {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={() => onBack()}
+      onRequestClose={onBack}
     >
-      <ReleaseKeyboard />
       {children}
     </Modal>
   );
 }
+
+// iOS drops a modal that opens or closes while another does, as when a scan ends a pick.
+const Layer = Platform.OS === 'ios' ? WindowLayer : ModalLayer;
+
+/** Draws its children over the whole app. */
+export function Overlay({ onBack, children }) {
+  return (
+    <Layer onBack={() => onBack()}>
+      <ReleaseKeyboard />
+      {children}
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+  aside: { opacity: 0, pointerEvents: 'none' },
+});
