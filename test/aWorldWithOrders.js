@@ -14,16 +14,14 @@ export async function aWorldWithOrders(
   const world = await aWorld();
   const date = addDays(world.today, inDays);
   const rice = aProduct({ name: 'Rice', sellPrice: 1000 });
-  const clients = world.places
-    .slice(0, count)
-    .map((place, index) =>
-      aClient({
-        ...place,
-        name: `Shop ${index + 1}`,
-        located: 'exact',
-        ...(index === 0 && firstClient),
-      }),
-    );
+  const clients = world.places.slice(0, count).map((place, index) =>
+    aClient({
+      ...place,
+      name: `Shop ${index + 1}`,
+      located: 'exact',
+      ...(index === 0 && firstClient),
+    }),
+  );
   const orders = clients.map(client => ({
     id: anId(),
     clientId: client.id,
