@@ -69,11 +69,11 @@ function Summary({ statement }) {
 function EntryCard({ row, direction }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { docId, paymentId } = row;
+  const { id, docId } = row;
   const open = () =>
     docId
       ? navigation.push('Document', { docId })
-      : navigation.push('Payment', { paymentId });
+      : navigation.push('Payment', { paymentId: id });
   return (
     <ListRow
       title={entryName(row.kind, direction)}
@@ -81,7 +81,7 @@ function EntryCard({ row, direction }) {
       value={formatWon(row.amount)}
       valueTone={row.amount < 0 ? 'done' : undefined}
       valueNote={t('money.statement.balance', { amount: row.balance })}
-      onPress={docId || paymentId ? open : undefined}
+      onPress={open}
     />
   );
 }
