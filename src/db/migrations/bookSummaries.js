@@ -51,6 +51,11 @@ const countDocument = (row, sign) => `
     vat = vat + excluded.vat,
     exempt = exempt + excluded.exempt;`;
 
+const countClient = (row, sign) => `
+  INSERT INTO balances (clientId, creditLimit)
+  VALUES (${row}.id, ${sign === '+' ? `${row}.creditLimit` : 'NULL'})
+  ON CONFLICT DO UPDATE SET creditLimit = excluded.creditLimit;`;
+
 function countEntry(row, sign) {
   const left = `${sign}(${row}.amount - ${row}.paid)`;
   const isUnsettled = `${row}.state IN ('open', 'partial')`;
@@ -89,11 +94,14 @@ export const statements = [
 
   `CREATE TABLE balances (
     clientId TEXT PRIMARY KEY,
-    receivable INTEGER,
-    payable INTEGER
+    receivable INTEGER DEFAULT 0,
+    payable INTEGER DEFAULT 0,
+    creditLimit INTEGER
   )`,
   'CREATE INDEX balancesByReceivable ON balances (receivable, clientId)',
   'CREATE INDEX balancesByPayable ON balances (payable, clientId)',
+  `CREATE INDEX balancesOverLimit ON balances (receivable, clientId, creditLimit)
+    WHERE receivable > creditLimit`,
 
   // Posted documents. `exempt` is the part of `supply` that bears no VAT.
   `CREATE TABLE dayTotals (
@@ -126,5 +134,6 @@ export const statements = [
   ...triggersOn('lots', countLot),
   ...triggersOn('moves', countMove),
   ...triggersOn('documents', countDocument),
+  ...triggersOn('clients', countClient),
   ...triggersOn('ledger', countEntry),
 ];

@@ -1,6 +1,6 @@
 // Collections and payables: the same lists, on one side of the ledger or the other.
 import { AGES } from '@dalguji/core/books/ledger/aging.js';
-import { matching } from './search.js';
+import { clientCondition } from './clientCondition.js';
 
 const BALANCE_COLUMNS = { receivable: 'b.receivable', payable: 'b.payable' };
 
@@ -32,16 +32,16 @@ const UNPAID =
 const TAB_FILTERS = {
   all: 'true',
   overdue: `EXISTS (
-    SELECT 1 FROM ledger l WHERE l.clientId = c.id AND ${UNPAID} AND l.dueDate < ?1
+    SELECT 1 FROM ledger l WHERE l.clientId = b.clientId AND ${UNPAID} AND l.dueDate < ?1
   )`,
-  overLimit: 'b.receivable > c.creditLimit',
+  overLimit: 'b.receivable > b.creditLimit',
 };
 
 /** Clients with a balance, the largest debt first and advances last. */
 export async function accountList(db, args) {
   const { direction, tab, terms, today, limit, offset } = args;
   const balance = BALANCE_COLUMNS[direction];
-  const match = await matching(db, 'clients', terms, 'c');
+  const client = await clientCondition(db, 'b.clientId', terms);
   return db.all(
     `SELECT
        page.*, ${sumsByAge('l.amount - l.paid')},
@@ -53,29 +53,26 @@ export async function accountList(db, args) {
          c.id, c.name, c.phone, ${balance} AS balance,
          ?2 = 'receivable' AND ${TAB_FILTERS.overLimit} AS overLimit
        FROM balances b CROSS JOIN clients c ON c.id = b.clientId
-       WHERE ${balance} <> 0 AND ${TAB_FILTERS[tab]} AND ${match.sql}
+       WHERE ${balance} <> 0 AND ${TAB_FILTERS[tab]} AND ${client.sql}
        ORDER BY ${balance} DESC, b.clientId DESC LIMIT ? OFFSET ?
      ) page
      LEFT JOIN ledger l ON l.clientId = page.id AND ${UNPAID}
      GROUP BY page.id ORDER BY balance DESC, page.id DESC`,
-    [today, direction, ...match.params, limit, offset],
+    [today, direction, ...client.params, limit, offset],
   );
 }
 
 /** Payments, refunds and reversals, newest first. */
 export async function paymentList(db, args) {
   const { direction, from, to, terms, limit, offset } = args;
-  const match = await matching(db, 'clients', terms);
-  const ofClients = terms?.text
-    ? `p.clientId IN (SELECT id FROM clients WHERE ${match.sql})`
-    : 'true';
+  const client = await clientCondition(db, 'p.clientId', terms);
   return db.all(
     `SELECT
        p.*, c.name AS clientName,
        EXISTS (SELECT 1 FROM payments WHERE id = p.id || ':reversal') AS reversed
      FROM payments p CROSS JOIN clients c ON c.id = p.clientId
-     WHERE p.direction = ? AND p.date BETWEEN ? AND ? AND ${ofClients}
+     WHERE p.direction = ? AND p.date BETWEEN ? AND ? AND ${client.sql}
      ORDER BY p.date DESC, p.at DESC LIMIT ? OFFSET ?`,
-    [direction, from, to, ...match.params, limit, offset],
+    [direction, from, to, ...client.params, limit, offset],
   );
 }

@@ -1,10 +1,8 @@
 // The lists of sales and of purchases. Each includes its returns.
 import { RETURN_OF } from '@dalguji/core/books/kinds.js';
 import { searchable } from '@dalguji/core/searchKey.js';
+import { clientCondition } from './clientCondition.js';
 import { documentRows, NEWEST_FIRST } from './documents.js';
-import { matching } from './search.js';
-
-const FEW_CLIENTS = 40;
 
 const inPeriod = (kinds, { from, to }) => ({
   sql: `SELECT id FROM documents
@@ -43,20 +41,14 @@ function byNumber({ kind, terms }) {
   };
 }
 
-// A few clients' documents are quickest found by client, and many clients' by
-// walking back from today. A + keeps SQLite off the other index.
 async function byClient(db, { kind, terms }) {
-  const match = await matching(db, 'clients', terms);
-  const clients = `SELECT id FROM clients WHERE ${match.sql}`;
-  const few = await db.all(`${clients} LIMIT ${FEW_CLIENTS}`, match.params);
-  const where =
-    few.length < FEW_CLIENTS
-      ? `clientId IN (${clients}) AND +kind IN (?, ?)`
-      : `+clientId IN (${clients}) AND kind IN (?, ?)`;
+  const client = await clientCondition(db, 'clientId', terms);
+  const index = client.isFew ? 'documentsByClient' : 'documentsByDate';
   return {
-    sql: `SELECT id FROM documents WHERE ${where} AND deleted = 0
+    sql: `SELECT id FROM documents INDEXED BY ${index}
+      WHERE ${client.sql} AND kind IN (?, ?) AND deleted = 0
       ORDER BY ${NEWEST_FIRST}`,
-    params: [...match.params, kind, RETURN_OF[kind]],
+    params: [...client.params, kind, RETURN_OF[kind]],
   };
 }
 
