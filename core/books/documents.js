@@ -9,6 +9,7 @@ import {
   enterPayment,
   previousBalanceField,
   spotPaymentFields,
+  spotPaymentIdOf,
 } from './payments.js';
 import { moveGoods } from './stock/moveGoods.js';
 
@@ -60,7 +61,7 @@ async function enterInLedger(context, account, { document, client }) {
   const dueDate = dueDateOf(date, client);
   account.add({ ...common, id, kind, at, amount: document.total, dueDate });
 
-  const paymentId = `${id}:payment`;
+  const paymentId = spotPaymentIdOf(id);
   if (document.paidAmount !== 0) {
     await enterPayment(context, account, {
       ...common,

@@ -25,7 +25,10 @@ export const saveDraft = {
   roles: OFFICE,
   payload: draftFields,
   async run({ store, user, at }, draft) {
-    await findDraft(store, draft.id);
+    // Brought back, a draft that another phone has posted would be posted again.
+    if ((await findDraft(store, draft.id))?.deleted) {
+      throw new Problem('documents.draftGone');
+    }
     await requireRow(store, 'clients', draft.clientId);
     const totals = priceLines(await withProductNames(store, draft.lines));
     await saveRows(store, 'documents', [
@@ -33,7 +36,6 @@ export const saveDraft = {
         ...draft,
         ...totals,
         status: 'draft',
-        deleted: false,
         createdBy: user.id,
         at,
       },

@@ -61,6 +61,8 @@ export const recordPayment = {
   },
 };
 
+export const spotPaymentIdOf = docId => `${docId}:payment`;
+
 export const reversalIdOf = paymentId => `${paymentId}:reversal`;
 
 /** A mistake stays in the history, and an opposite payment cancels it. */

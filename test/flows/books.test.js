@@ -135,6 +135,17 @@ test('a one-product sale takes five taps from Home', async () => {
   await phone.see('Sale saved');
 });
 
+test('a half-entered sale survives the app being killed', async () => {
+  const phone = await (await aTrader()).startSale(7);
+
+  await phone.reload();
+  await phone.tap('New sale');
+  await phone.tap('Save sale');
+
+  await phone.see('Sale saved');
+  await phone.see('7 포 × ₩1,100');
+});
+
 test('scanning a product twice makes one line of two', async () => {
   const { open, clientId } = await aTrader();
   const phone = await open('DocumentForm', { kind: 'sale', clientId });

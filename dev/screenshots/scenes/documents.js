@@ -6,10 +6,16 @@ const latestSale = (phone, condition = 'true') =>
      ORDER BY date DESC, at DESC`,
   );
 
-async function saleToRegular(phone) {
-  const { clientId } = await latestSale(phone);
+// Each scene restarts the app, which would bring back the last one's form.
+const forgetHalfEntered = phone => phone.query('DELETE FROM drafts');
+
+async function saleTo(phone, condition) {
+  await forgetHalfEntered(phone);
+  const { clientId } = await latestSale(phone, condition);
   return { kind: 'sale', clientId };
 }
+
+const saleToRegular = phone => saleTo(phone);
 
 async function addUsualProducts(phone, count) {
   for (let added = 0; added < count; added += 1) {
@@ -37,14 +43,12 @@ export const scenes = [
     params: saleToRegular,
     act: phone => addUsualProducts(phone, 2),
   },
+  { name: 'form-resumed', screen: 'DocumentForm', params: { kind: 'sale' } },
   {
     name: 'form-warnings',
     screen: 'DocumentForm',
-    async params(phone) {
-      const hasLimit = 'clientId IN (SELECT id FROM clients WHERE creditLimit)';
-      const { clientId } = await latestSale(phone, hasLimit);
-      return { kind: 'sale', clientId };
-    },
+    params: phone =>
+      saleTo(phone, 'clientId IN (SELECT id FROM clients WHERE creditLimit)'),
     async act(phone) {
       await addUsualProducts(phone, 1);
       await phone.tap(/^Edit /);

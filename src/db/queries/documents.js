@@ -1,6 +1,7 @@
 import { requireRow } from '@dalguji/core/actions/rows.js';
 import { sumOf } from '@dalguji/core/amounts.js';
 import { returnableLines } from '@dalguji/core/books/returnLines.js';
+import { returnsOf } from '@dalguji/core/books/returns.js';
 
 export const NEWEST_FIRST = 'date DESC, at DESC';
 
@@ -68,9 +69,6 @@ export async function returnableDocument({ store }, { originalId }) {
   if (!original) {
     return null;
   }
-  const returns = await store.find('documents', {
-    originalId,
-    status: 'posted',
-  });
+  const returns = await returnsOf(store, originalId);
   return { ...original, lines: returnableLines(original, returns) };
 }

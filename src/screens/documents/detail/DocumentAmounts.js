@@ -58,7 +58,7 @@ export function DocumentTotals({ document }) {
   );
 }
 
-export function OpenBill({ entry }) {
+export function OpenBill({ document, entry }) {
   const { t } = useTranslation();
   if (!UNSETTLED.includes(entry?.state) || entry.amount < 0) {
     return null;
@@ -74,6 +74,9 @@ export function OpenBill({ entry }) {
         label={t('documents.detail.dueDate')}
         value={entry.dueDate && formatDate(entry.dueDate)}
       />
+      {document.previousBalance > 0 && document.paidAmount > entry.paid && (
+        <AppText variant="secondary">{t('documents.detail.paidOlder')}</AppText>
+      )}
     </Card>
   );
 }

@@ -70,7 +70,7 @@ export function DocumentScreen({ route }) {
       </DocumentFacts>
       <DocumentLines lines={document.lines} />
       <DocumentTotals document={document} />
-      <OpenBill entry={data.entry} />
+      <OpenBill {...data} />
       {isOpenToOffice && kind === 'sale' && <SaleMargin {...data} />}
       <DeliveryProof document={document} />
       {related.length > 0 && (

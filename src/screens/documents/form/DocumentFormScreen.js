@@ -12,9 +12,10 @@ import { useQuery } from '../../../hooks/useQuery.js';
 import { AccountSelect } from '../../money/AccountSelect.js';
 import { EntryLines } from './EntryLines.js';
 import { EntryPayment } from './EntryPayment.js';
-import { footerNoteOf } from './footerNote.js';
+import { EntryScreen } from './EntryScreen.js';
 import { priceSourceOf } from './formLines.js';
-import { documentStart, useDocumentForm } from './useDocumentForm.js';
+import { documentStart } from './formStart.js';
+import { useDocumentForm } from './useDocumentForm.js';
 import { UsualProducts } from './UsualProducts.js';
 
 const SOURCE_TONES = {
@@ -25,12 +26,12 @@ const SOURCE_TONES = {
   kept: 'done',
 };
 
-function DocumentForm(props) {
-  const { kind, draftId } = props;
+function DocumentForm({ start }) {
   const { t } = useTranslation();
   const { entry, totals, warnings, save, saveDraft, discardDraft } =
-    useDocumentForm(props);
+    useDocumentForm(start);
   const { account, balance, values } = entry;
+  const { kind, draftId, paidBefore } = values;
 
   function saleTagsOf(line) {
     const source = priceSourceOf(line);
@@ -42,7 +43,9 @@ function DocumentForm(props) {
   }
 
   return (
-    <Screen
+    <EntryScreen
+      entry={entry}
+      totals={totals}
       title={t(`documents.${kind}.new`)}
       action={
         draftId && {
@@ -51,7 +54,6 @@ function DocumentForm(props) {
           onPress: discardDraft,
         }
       }
-      footerNote={footerNoteOf(entry, totals)}
       footer={
         <ButtonRow>
           <Button
@@ -87,26 +89,27 @@ function DocumentForm(props) {
         <Notice message={t('documents.form.shortStock')} />
       )}
       <TotalsCard totals={totals} previousBalance={balance} />
+      {paidBefore > 0 && (
+        <Notice
+          message={t('documents.form.paidBefore', { amount: paidBefore })}
+        />
+      )}
       <EntryPayment
         entry={entry}
         total={totals.total}
         everything={(balance ?? 0) + totals.total}
         amountLabel={t(`money.${account.direction}.paid`)}
       />
-    </Screen>
+    </EntryScreen>
   );
 }
 
 export function DocumentFormScreen({ route }) {
   const { t } = useTranslation();
-  const { kind, clientId, draftId, copyOf } = route.params;
-  const { data, error } = useQuery(documentStart, {
-    sourceId: draftId ?? copyOf,
-    clientId,
-    kind,
-  });
+  const { kind } = route.params;
+  const { data, error } = useQuery(documentStart, route.params);
   return data ? (
-    <DocumentForm {...route.params} start={data} />
+    <DocumentForm start={data} />
   ) : (
     <Screen title={t(`documents.${kind}.new`)} loading error={error} />
   );

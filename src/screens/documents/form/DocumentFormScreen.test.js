@@ -2,6 +2,7 @@ import { dayOf } from '@dalguji/core/days.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../test/renderScreen.js';
 import { aShop } from '../../../../test/shop.js';
+import { halfEntered } from '../../../db/queries/halfEntered.js';
 import { DocumentFormScreen } from './DocumentFormScreen.js';
 
 const tap = async label => fireEvent.press(await screen.findByLabelText(label));
@@ -59,6 +60,17 @@ test('a quantity of zero gets a message, and the rest of the form stays', async 
   });
 });
 
+test('a barcode typed as the quantity gets a message', async () => {
+  await openDraft();
+  await type('쌀 20kg', '8801234567893');
+
+  await tap('Save sale');
+
+  expect(
+    await screen.findByText(/^쌀 20kg · This number is too large/),
+  ).toBeTruthy();
+});
+
 test.each([
   ['0', 'Enter more than 0.'],
   ['-500', 'Enter 0 or more.'],
@@ -106,6 +118,35 @@ test('an old draft is dated the day it is posted', async () => {
   const sale = await save(await openDraft());
 
   expect(sale.date).toBe(dayOf(sale.at));
+});
+
+test('a sale that is saved is no longer half-entered', async () => {
+  const app = await openDraft();
+  await type('쌀 20kg', '7');
+  await waitFor(async () =>
+    expect(await halfEntered(app.db, {})).not.toBeNull(),
+  );
+
+  await save(app);
+
+  expect(await app.db.drafts.all()).toEqual({});
+});
+
+test('the copy of a sale paid on the spot warns against entering that money twice', async () => {
+  await renderScreen(DocumentFormScreen, {
+    language: 'en',
+    async seed(business) {
+      const shop = await aShop(business);
+      const sale = await shop.sell(
+        {},
+        { payment: { method: 'cash', amount: 700 } },
+      );
+      await shop.void(sale);
+      return { kind: 'sale', copyOf: sale.id };
+    },
+  });
+
+  expect(await screen.findByText(/^The ₩700 paid on/)).toBeTruthy();
 });
 
 test('a double tap saves one sale', async () => {

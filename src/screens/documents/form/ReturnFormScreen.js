@@ -5,19 +5,17 @@ import { useQuery } from '../../../hooks/useQuery.js';
 import { AccountSelect } from '../../money/AccountSelect.js';
 import { EntryLines } from './EntryLines.js';
 import { EntryPayment } from './EntryPayment.js';
-import { footerNoteOf } from './footerNote.js';
+import { EntryScreen } from './EntryScreen.js';
+import { returnStart } from './formStart.js';
 import { OriginalLines } from './OriginalLines.js';
 import { OriginalSelect } from './OriginalSelect.js';
-import { returnStart, useReturnForm } from './useReturnForm.js';
+import { useReturnForm } from './useReturnForm.js';
 
-function ReturnForm({ kind, listId, start }) {
+function ReturnForm({ start }) {
   const { t } = useTranslation();
-  const { entry, totals, setClient, setOriginal, save } = useReturnForm({
-    kind,
-    listId,
-    start,
-  });
+  const { entry, totals, setClient, setOriginal, save } = useReturnForm(start);
   const { account, balance, values, errors } = entry;
+  const { kind, listId } = values;
   const Lines = values.originalId ? OriginalLines : EntryLines;
 
   const renderScrapChoice = (line, index) =>
@@ -31,9 +29,10 @@ function ReturnForm({ kind, listId, start }) {
     );
 
   return (
-    <Screen
+    <EntryScreen
+      entry={entry}
+      totals={totals}
       title={t(`documents.kinds.${kind}`)}
-      footerNote={footerNoteOf(entry, totals)}
       footer={<Button label={t('documents.return.save')} onPress={save} />}
     >
       <AccountSelect
@@ -53,16 +52,16 @@ function ReturnForm({ kind, listId, start }) {
         creditLabel={t('documents.return.offBalance')}
         amountLabel={t('documents.return.refund')}
       />
-    </Screen>
+    </EntryScreen>
   );
 }
 
 export function ReturnFormScreen({ route }) {
   const { t } = useTranslation();
-  const { kind, clientId, originalId, listId } = route.params;
-  const { data, error } = useQuery(returnStart, { originalId, clientId });
+  const { kind } = route.params;
+  const { data, error } = useQuery(returnStart, route.params);
   return data ? (
-    <ReturnForm kind={kind} listId={listId} start={data} />
+    <ReturnForm start={data} />
   ) : (
     <Screen title={t(`documents.kinds.${kind}`)} loading error={error} />
   );

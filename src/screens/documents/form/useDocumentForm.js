@@ -1,43 +1,13 @@
 import { overLimitBy } from '@dalguji/core/books/ledger/aging.js';
 import { priceLines } from '@dalguji/core/books/lines.js';
-import { dayOf } from '@dalguji/core/days.js';
 import { useTranslation } from 'react-i18next';
 import { showToast, useConfirm } from '../../../components/index.js';
-import { newId } from '../../../db/newId.js';
 import { stockOnHand } from '../../../db/queries/figures.js';
-import { productsByIds } from '../../../db/queries/products.js';
 import { usePerform } from '../../../hooks/usePerform.js';
 import { useQuery } from '../../../hooks/useQuery.js';
-import { lineOf, priceKindOf, priceSourceOf, shortOf } from './formLines.js';
+import { priceSourceOf, shortOf } from './formLines.js';
 import { amountPaid, documentRules } from './formRules.js';
 import { useEntry } from './useEntry.js';
-
-/** A form's first values: those of a draft or of a voided document, or just a client. */
-export async function documentStart(db, { sourceId, kind, clientId = null }) {
-  const source = sourceId && (await db.store.get('documents', sourceId));
-  if (!source) {
-    return { clientId };
-  }
-  const products = await productsByIds(db, {
-    ids: source.lines.map(line => line.productId),
-    clientId: source.clientId,
-    priceKind: priceKindOf(kind),
-  });
-  const lines = source.lines.map(({ qty, unitPrice }, index) => ({
-    ...lineOf(products[index]),
-    qty,
-    unitPrice,
-  }));
-  // A draft that was not given a date is dated the day it is posted.
-  const isUndated =
-    source.status === 'draft' && source.date === dayOf(source.at);
-  return {
-    clientId: source.clientId,
-    ...(!isUndated && { date: source.date }),
-    note: source.note,
-    lines,
-  };
-}
 
 const saleLimits = async (db, { clientId, productIds }) => ({
   client: await db.store.get('clients', clientId),
@@ -58,12 +28,13 @@ function useSaleWarnings({ kind, values, balance = 0 }, total) {
   };
 }
 
-export function useDocumentForm({ kind, draftId, copyOf, start }) {
+export function useDocumentForm(start) {
   const { t } = useTranslation();
   const perform = usePerform();
   const confirm = useConfirm();
-  const entry = useEntry({ kind, rules: documentRules, start });
+  const entry = useEntry(documentRules, start);
   const { form, values, post, leave } = entry;
+  const { id, kind, draftId, copyOf } = values;
   const totals = priceLines(values.lines);
   const warnings = useSaleWarnings(entry, totals.total);
 
@@ -82,9 +53,9 @@ export function useDocumentForm({ kind, draftId, copyOf, start }) {
   }
 
   async function saveDraft(fields) {
-    await perform('saveDraft', { ...fields, kind, id: draftId ?? newId() });
+    await perform('saveDraft', { ...fields, kind, id: draftId ?? id });
     showToast(t('documents.form.draftSaved'));
-    leave();
+    await leave();
   }
 
   async function discardDraft() {
@@ -93,7 +64,7 @@ export function useDocumentForm({ kind, draftId, copyOf, start }) {
       await confirm({ title, confirmLabel: t('common.delete'), danger: true })
     ) {
       await perform('discardDraft', { id: draftId });
-      leave();
+      await leave();
     }
   }
 

@@ -2,16 +2,16 @@ import { DIRECTION_OF } from '@dalguji/core/books/kinds.js';
 import { Problem } from '@dalguji/core/Problem.js';
 import { useNavigation } from '@react-navigation/native';
 import { clientBalance } from '../../../db/queries/figures.js';
-import { productsByIds, scannedProduct } from '../../../db/queries/products.js';
-import { newId } from '../../../db/newId.js';
+import {
+  productsByIds,
+  scannedProductId,
+} from '../../../db/queries/products.js';
 import { useDb } from '../../../hooks/useDb.js';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard.js';
 import { usePerform } from '../../../hooks/usePerform.js';
 import { useQuery } from '../../../hooks/useQuery.js';
-import { useToday } from '../../../hooks/useToday.js';
-import { useZodForm } from '../../../hooks/useZodForm.js';
-import { problemText } from '../../../i18n/problemText.js';
+import { errorTextsOf } from './formErrors.js';
 import { priceKindOf, repriced, withChange, withProduct } from './formLines.js';
+import { useKeptForm } from './useKeptForm.js';
 
 const BLANK = {
   clientId: null,
@@ -22,21 +22,15 @@ const BLANK = {
   amountTyped: false,
 };
 
-const textOf = error =>
-  error?.message && problemText(error.message, 'common.invalid');
-
 /** What the forms for sales, purchases and returns share: a client, lines and a payment. */
-export function useEntry({ kind, rules, start }) {
+export function useEntry(rules, start) {
   const navigation = useNavigation();
   const db = useDb();
   const perform = usePerform();
-  const form = useZodForm(rules, { ...BLANK, date: useToday(), ...start });
-  const { errors, isDirty, isSubmitted } = form.formState;
-  const values = form.watch();
-  const leave = useLeaveGuard(
-    isDirty && values.lines.some(line => line.qty > 0),
-  );
+  const { form, values, leave } = useKeptForm(rules, { ...BLANK, ...start });
+  const { errors, isSubmitted } = form.formState;
 
+  const { id, kind } = values;
   const direction = DIRECTION_OF[kind];
   const priceKind = priceKindOf(kind);
   const account = { clientId: values.clientId, direction };
@@ -58,11 +52,11 @@ export function useEntry({ kind, rules, start }) {
   const addProduct = product => set({ lines: withProduct(lines(), product) });
 
   async function addScanned(code) {
-    const found = await scannedProduct(db, { code });
-    if (!found || found.archived) {
+    const productId = await scannedProductId(db, { code });
+    if (!productId) {
       throw new Problem('documents.noSuchBarcode', { code });
     }
-    const [product] = await productsByIds(db, { ...pricing, ids: [found.id] });
+    const [product] = await productsByIds(db, { ...pricing, ids: [productId] });
     addProduct(product);
   }
 
@@ -73,14 +67,15 @@ export function useEntry({ kind, rules, start }) {
   }
 
   async function post(op, payload) {
-    const id = newId();
     await perform(op, {
       ...payload,
       id,
       previousBalance: balance,
       provisionalNumber: await db.nextProvisionalNumber(payload.date),
     });
-    leave(() => navigation.replace('Document', { docId: id, saved: true }));
+    await leave(() =>
+      navigation.replace('Document', { docId: id, saved: true }),
+    );
   }
 
   return {
@@ -90,13 +85,7 @@ export function useEntry({ kind, rules, start }) {
     form,
     values,
     balance,
-    errors: {
-      any: Object.keys(errors).length > 0,
-      client: textOf(errors.clientId),
-      lines: textOf(errors.lines?.root ?? errors.lines),
-      line: index => textOf(errors.lines?.[index]?.qty),
-      amount: textOf(errors.payment?.amount),
-    },
+    errors: errorTextsOf(errors, values.lines),
     set,
     setClient,
     addProduct,

@@ -3,8 +3,8 @@ import { documentList } from '../../../db/queries/documentLists.js';
 import { useExcelExport } from '../../../hooks/useExcelExport.js';
 import { chipOf, itemsText } from '../wording.js';
 
-// A voided document keeps its row but has no amounts, so that a column adds up.
-const amountIn = name => row => (row.status === 'voided' ? null : row[name]);
+// A draft or voided document keeps its row but has no amounts, so that a column adds up.
+const amountIn = name => row => (row.status === 'posted' ? row[name] : null);
 
 export function useDocumentsExport() {
   const { t } = useTranslation();

@@ -1,0 +1,26 @@
+export const halfEnteredKey = id => `document:${id}`;
+
+const fits = (values, params) =>
+  Object.keys(params).every(
+    name => !params[name] || params[name] === values[name],
+  );
+
+/**
+ * The values of the latest sale, purchase or return that was being entered when
+ * the app was killed, or null. It has to fit the form's `params`, so a sale that
+ * is opened for one client never turns out to be another's.
+ */
+export async function halfEntered(db, params) {
+  // The app can also be killed between saving a document and forgetting its form.
+  const rows = await db.all(
+    `SELECT value FROM drafts
+     WHERE key GLOB ?
+       AND NOT EXISTS (SELECT 1 FROM documents WHERE id = value ->> 'id')
+     ORDER BY key DESC`,
+    [halfEnteredKey('*')],
+  );
+  const values = rows
+    .map(row => JSON.parse(row.value))
+    .find(each => fits(each, params));
+  return values ? { ...values, resumed: true } : null;
+}

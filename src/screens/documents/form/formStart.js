@@ -1,0 +1,79 @@
+// The first values of the forms, from their routes' params.
+import { reversalIdOf, spotPaymentIdOf } from '@dalguji/core/books/payments.js';
+import { dayOf } from '@dalguji/core/days.js';
+import { returnableDocument } from '../../../db/queries/documents.js';
+import { halfEntered } from '../../../db/queries/halfEntered.js';
+import { productsByIds } from '../../../db/queries/products.js';
+import { numberOf } from '../wording.js';
+import { lineOf, priceKindOf } from './formLines.js';
+
+export const NO_ORIGINAL = {
+  originalId: null,
+  originalNumber: null,
+  lines: [],
+};
+
+async function stillPaidOn({ store }, { id, paidAmount }) {
+  const reversalId = reversalIdOf(spotPaymentIdOf(id));
+  return (await store.get('payments', reversalId)) ? 0 : paidAmount;
+}
+
+async function copiedFrom(db, source) {
+  const products = await productsByIds(db, {
+    ids: source.lines.map(line => line.productId),
+    clientId: source.clientId,
+    priceKind: priceKindOf(source.kind),
+  });
+  const lines = source.lines.map(({ qty, unitPrice }, index) => ({
+    ...lineOf(products[index]),
+    qty,
+    unitPrice,
+  }));
+  // A draft that was not given a date is dated the day it is posted.
+  const isUndated =
+    source.status === 'draft' && source.date === dayOf(source.at);
+  return {
+    clientId: source.clientId,
+    ...(!isUndated && { date: source.date }),
+    note: source.note,
+    lines,
+    paidBefore: await stillPaidOn(db, source),
+  };
+}
+
+/** A sale or purchase starts where it was left, as a copy of a draft or voided document, or blank. */
+export async function documentStart(db, params) {
+  const sourceId = params.draftId ?? params.copyOf;
+  const source = sourceId && (await db.store.get('documents', sourceId));
+  return (
+    (await halfEntered(db, params)) ?? {
+      ...params,
+      ...(source && (await copiedFrom(db, source))),
+    }
+  );
+}
+
+/** An original brings its client and all its lines, at zero. */
+export async function returningFrom(db, originalId) {
+  const original = await returnableDocument(db, { originalId });
+  if (!original) {
+    return NO_ORIGINAL;
+  }
+  return {
+    originalId,
+    originalNumber: numberOf(original),
+    clientId: original.clientId,
+    lines: original.lines.map((left, index) => ({
+      ...left,
+      left,
+      originalLineNo: index + 1,
+      qty: 0,
+    })),
+  };
+}
+
+export const returnStart = async (db, params) =>
+  (await halfEntered(db, params)) ?? {
+    ...params,
+    ...(await returningFrom(db, params.originalId)),
+  };
