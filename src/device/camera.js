@@ -1,4 +1,5 @@
 import { launchCamera } from 'react-native-image-picker';
+import { overSheets } from '../components/sheets/overSheets.js';
 import { toPath } from './fileUrls.js';
 
 // Enough to read a label on a box, and small enough for a weak signal.
@@ -11,7 +12,9 @@ const PHOTO = {
 
 export const camera = {
   async takePhoto() {
-    const { didCancel, errorCode, assets } = await launchCamera(PHOTO);
+    const { didCancel, errorCode, assets } = await overSheets(() =>
+      launchCamera(PHOTO),
+    );
     if (errorCode) {
       throw new Error(`The camera failed: ${errorCode}`);
     }

@@ -42,8 +42,17 @@ function summarise(statusByPermission) {
   return missing.every(status => status === 'denied') ? 'denied' : 'blocked';
 }
 
+const check = async name => summarise(await checkMultiple(NEEDED[name]));
+
+// Only a request tells Android's 'blocked'. On iOS a request calls Bluetooth
+// unavailable whenever it is switched off, so there a check has the last word.
+async function request(name) {
+  const answers = await requestMultiple(NEEDED[name]);
+  return Platform.OS === 'ios' ? check(name) : summarise(answers);
+}
+
 export const permissions = {
-  check: async name => summarise(await checkMultiple(NEEDED[name])),
-  request: async name => summarise(await requestMultiple(NEEDED[name])),
+  check,
+  request,
   openSettings: () => openSettings('application'),
 };

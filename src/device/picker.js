@@ -4,6 +4,7 @@ import {
   pick,
 } from '@react-native-documents/picker';
 import { stat } from '@dr.pogodin/react-native-fs';
+import { overSheets } from '../components/sheets/overSheets.js';
 import { toPath } from './fileUrls.js';
 
 /** The picker lends a file, perhaps from a cloud drive. This makes it ours. */
@@ -31,9 +32,9 @@ export const picker = {
   // Any type may be picked: messengers save sheets under a generic one, and a filter
   // would grey those out. Whoever reads the file says so if it is the wrong kind.
   async pickFiles({ multiple = false }) {
-    const picked = await pick({ allowMultiSelection: multiple }).catch(
-      noneIfCancelled,
-    );
+    const picked = await overSheets(() =>
+      pick({ allowMultiSelection: multiple }),
+    ).catch(noneIfCancelled);
     return Promise.all(picked.map(copyOf));
   },
 };

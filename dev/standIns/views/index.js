@@ -15,4 +15,5 @@ export const views = {
   KeyboardProvider,
   KeyboardAvoidingView: View,
   KeyboardAwareScrollView: ScrollView,
+  KeyboardStickyView: View,
 };
