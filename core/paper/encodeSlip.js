@@ -1,3 +1,4 @@
+import { widthOf } from './columns.js';
 import * as command from './commands.js';
 import { encodeText, isInPrinterFont } from './printerFont.js';
 import { rasterPieces } from './raster.js';
@@ -37,16 +38,21 @@ function runsOf(slip, asPictures) {
 const rowPieces = rows =>
   rows.flatMap(row => [encodeText(row), command.LINE_FEED]);
 
+// Eight double-width syllables fill a narrow roll, so a longer heading is only tall.
+const styleOf = ({ style, text }, columns) =>
+  style === 'large' && widthOf(text) > columns / 2 ? 'tall' : style;
+
 function textPieces(block, columns) {
   if (block.type === 'rule') {
     return rowPieces(['-'.repeat(columns)]);
   }
-  const width = block.style === 'large' ? columns / 2 : columns;
+  const style = styleOf(block, columns);
+  const width = style === 'large' ? columns / 2 : columns;
   const rows = rowPieces(textRows(block, width));
   const styled =
-    block.style === 'plain'
+    style === 'plain'
       ? rows
-      : [command.STYLES[block.style], ...rows, command.STYLES.plain];
+      : [command.STYLES[style], ...rows, command.STYLES.plain];
   return block.centered
     ? [command.ALIGN_CENTER, ...styled, command.ALIGN_LEFT]
     : styled;

@@ -108,6 +108,12 @@ test('the won sign and a name typed on a Mac print as text', async () => {
   expect(printedRows(bytes)).toEqual(['쌀 ￦500']);
 });
 
+test('a phone number pasted with invisible marks prints as text', async () => {
+  const bytes = await encode([line('\u202d02-555-1234\u202c\u200b')]);
+
+  expect(printedRows(bytes)).toEqual(['02-555-1234']);
+});
+
 test('control bytes in a name cannot command the printer', async () => {
   const bytes = await encode([line('쌀\x1dVB\x00\x1bp0\n끝')]);
 

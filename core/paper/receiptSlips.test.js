@@ -28,9 +28,9 @@ test('a receipt shows taxable and exempt goods apart, and the balance before and
     '--------------------------------',
     '달빛분식 귀하   2027-01-08 08:27',
     '--------------------------------',
-    '품목          수량   단가   금액',
-    '식용유 18L       2 42,000 84,000',
-    '*양파          1.5  3,000  4,500',
+    '품목        수량    단가    금액',
+    '식용유 18L     2  42,000  84,000',
+    '*양파        1.5   3,000   4,500',
     '--------------------------------',
     '과세 공급가액             84,000',
     '면세(*)                    4,500',
@@ -44,6 +44,22 @@ test('a receipt shows taxable and exempt goods apart, and the balance before and
     '사업자 116-82-00276 한대표',
     '가람시 중구 시장로 12',
   ]);
+});
+
+test('a long business name is not broken up to keep its size', async () => {
+  const [heading] = await receipt({
+    business: { name: '(주)한빛종합식자재유통' },
+  });
+
+  expect(heading).toBe('(주)한빛종합식자재유통');
+});
+
+test('one huge amount does not scatter the other rows', async () => {
+  const lines = [aLine({ qty: 99_999.999, unitPrice: 999_999 }), aLine()];
+
+  expect(await receipt({ lines })).toEqual(
+    expect.arrayContaining(['품목 수량 단가 금액', '쌀 20kg 1 1,000 1,000']),
+  );
 });
 
 test('a receipt printed offline carries its P number', async () => {

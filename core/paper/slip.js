@@ -8,9 +8,17 @@ import { widthOf } from './columns.js';
 // eslint-disable-next-line no-control-regex
 const CONTROLS = /[\u0000-\u001f\u007f-\u00a0\u2028\u2029]+/g;
 
+// Pasted text carries these, and one would turn its whole line into a picture.
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+
 /** Text that cannot command a printer, with the won sign that printers hold. */
 const clean = text =>
-  text.normalize('NFC').replace(CONTROLS, ' ').replace(/₩/g, '￦').trimEnd();
+  text
+    .normalize('NFC')
+    .replace(CONTROLS, ' ')
+    .replace(INVISIBLE, '')
+    .replace(/₩/g, '￦')
+    .trimEnd();
 
 const block = (text, fields) => ({
   type: 'line',

@@ -1,22 +1,21 @@
 import { padLeft, padRight, widthOf, wrap } from './columns.js';
 
-// Names often end in a number, which must not run into the quantity.
-const TEXT_GAP = 2;
+/** The columns between two parts of a row. With one, "2 42,000" reads as 242,000. */
+export const GAP_COLUMNS = 2;
 
-/** The columns between two figures. */
-export const gapFor = columns => (columns >= 42 ? 2 : 1);
+const GAP = ' '.repeat(GAP_COLUMNS);
 
+/** The figures in their table's columns, unless those are wider than the paper. */
 function figuresText({ figures, widths }, columns) {
-  const gap = ' '.repeat(gapFor(columns));
-  return figures
+  const aligned = figures
     .map((figure, i) => padLeft(figure, widths[i]))
-    .join(gap)
-    .trimStart();
+    .join(GAP);
+  return widthOf(aligned) <= columns ? aligned.trimStart() : figures.join(GAP);
 }
 
 /**
- * A slip's line as rows of at most `columns`. The text wraps; figures never do.
- * They end the text's last row if they fit there, and go below it otherwise.
+ * A slip's line as rows of at most `columns`. The text wraps, and the figures
+ * end its last row if they fit there, or go below it.
  */
 export function textRows(line, columns) {
   const rows = wrap(line.text, columns);
@@ -26,12 +25,8 @@ export function textRows(line, columns) {
   const figures = figuresText(line, columns);
   const room = columns - widthOf(figures);
   const last = rows[rows.length - 1];
-  if (widthOf(last) + TEXT_GAP <= room) {
+  if (widthOf(last) + GAP_COLUMNS <= room) {
     return [...rows.slice(0, -1), padRight(last, room) + figures];
   }
-  const below =
-    room >= 0
-      ? [figures]
-      : line.figures.flatMap(figure => wrap(figure, columns));
-  return [...rows, ...below.map(row => padLeft(row, columns))];
+  return [...rows, ...wrap(figures, columns).map(row => padLeft(row, columns))];
 }

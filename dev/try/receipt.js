@@ -7,7 +7,7 @@ import { encodeSlip, PAPER_COLUMNS } from '@dalguji/core/paper/encodeSlip.js';
 import { documentSlip } from '@dalguji/core/paper/receiptSlips.js';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { drawInChromium } from '../printer/drawInChromium.js';
+import { createChromiumEasel } from '../printer/chromiumEasel.js';
 
 const party = z.looseObject({ name: z.string() });
 
@@ -50,14 +50,17 @@ if (!PAPER_COLUMNS.includes(columns)) {
   process.exit(2);
 }
 
+const easel = createChromiumEasel();
 try {
   const sale = saleFile.parse(JSON.parse(readFileSync(path, 'utf8')));
   process.stdout.write(
-    await encodeSlip(slipOfSale(sale), { columns }, drawInChromium),
+    await encodeSlip(slipOfSale(sale), { columns }, easel.draw),
   );
 } catch (error) {
   const reason =
     error instanceof z.ZodError ? z.prettifyError(error) : error.message;
   console.error(`Cannot print ${path}:\n${reason}`);
   process.exitCode = 1;
+} finally {
+  await easel.close();
 }

@@ -1,5 +1,5 @@
 import { DOTS_PER_COLUMN } from '@dalguji/core/paper/encodeSlip.js';
-import { gapFor } from '@dalguji/core/paper/textRows.js';
+import { GAP_COLUMNS } from '@dalguji/core/paper/textRows.js';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../hooks/useDevice.js';
@@ -15,11 +15,11 @@ const nextFrame = () => new Promise(resolve => requestAnimationFrame(resolve));
 const pointsFor = dots => dots / PixelRatio.get();
 
 // Digits as wide as the printer's own, so drawn lines keep to the printed columns.
-const metricsFor = dots => ({
+const printerMetrics = () => ({
   textSize: pointsFor(24),
   figureSize: pointsFor(20),
   column: pointsFor(DOTS_PER_COLUMN),
-  gap: pointsFor(DOTS_PER_COLUMN * gapFor(dots / DOTS_PER_COLUMN)),
+  gap: pointsFor(DOTS_PER_COLUMN * GAP_COLUMNS),
 });
 
 /**
@@ -64,10 +64,7 @@ export function SlipEasel({ ref }) {
         onLayout={() => drawing.onLayout()}
         style={[styles.sheet, { width: pointsFor(drawing.dots) }]}
       >
-        <SlipBlocks
-          blocks={drawing.blocks}
-          metrics={metricsFor(drawing.dots)}
-        />
+        <SlipBlocks blocks={drawing.blocks} metrics={printerMetrics()} />
       </View>
     </View>
   );
