@@ -30,9 +30,24 @@ async function startScan(onFound) {
   };
 }
 
+const attempts = new Map();
+
+// The library cannot give up an attempt, and refuses another while it lasts. So a
+// retry after a time-out waits on the same one.
+function openSocket(id) {
+  if (!attempts.has(id)) {
+    const attempt = Classic.connectToDevice(id, { connectionType: 'binary' });
+    attempts.set(
+      id,
+      attempt.finally(() => attempts.delete(id)),
+    );
+  }
+  return attempts.get(id);
+}
+
 /** The socket is a secure one, so Android asks for the PIN when it first opens. */
 async function connect(id) {
-  await Classic.connectToDevice(id, { connectionType: 'binary' });
+  await openSocket(id);
   return {
     // About 10 KB a second, the speed of the serial line behind a printer's radio.
     chunkSize: 256,

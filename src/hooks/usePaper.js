@@ -2,7 +2,7 @@ import { Problem } from '@dalguji/core/Problem.js';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/feedback/toast.js';
 import { isReprint, markPrinted } from '../db/queries/printed.js';
-import { readSubject } from '../printing/subjects.js';
+import { readSlip, readSubject } from '../printing/subjects.js';
 import { useDb } from './useDb.js';
 import { usePrinter } from './usePrinter.js';
 import { useQuery } from './useQuery.js';
@@ -23,7 +23,7 @@ export function usePaper({ kind, id }) {
   const db = useDb();
   const userId = useUser().id;
   const subject = { kind, id };
-  const { data } = useQuery(readSubject, subject);
+  const { data: slip } = useQuery(readSlip, subject);
   const { printSlip, state } = usePrinter();
   const share = useSharePdf();
 
@@ -53,13 +53,13 @@ export function usePaper({ kind, id }) {
 
   async function print() {
     const reprint = await isReprint(db, { id, userId });
-    const { slip } = await read({ reprint });
-    await printSlip({ slip, sharePdf: shareReceipt, onPrinted });
+    const marked = await read({ reprint });
+    await printSlip({ slip: marked.slip, sharePdf: shareReceipt, onPrinted });
   }
 
   return {
     id,
-    slip: data?.slip,
+    slip,
     print,
     sharePdf,
     shareReceipt,

@@ -8,7 +8,7 @@ const USUAL_INPUTS = ['2af1', '49535343-8841', 'bef8d6c9', 'ff02', 'ffe1'];
 // receipt to the first of them would rename the printer.
 const STANDARD_SERVICES = ['1800', '1801', '180a', '180f'];
 
-// Android gives UUIDs in lower case and iOS in upper; either may shorten them.
+// A standard UUID comes in its long form or its short one, by phone and printer.
 const shortened = uuid =>
   uuid.toLowerCase().replace(/^0000(.{4})-0000-1000-8000-00805f9b34fb$/, '$1');
 

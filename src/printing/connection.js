@@ -41,21 +41,21 @@ export function createConnection(bluetooth, printer) {
   let wasCutShort = false;
 
   async function disconnect() {
-    clearTimeout(idleTimer);
     link = null;
     // This fails when the link is already gone, which is what was wanted.
     await within(CALL_MS, bluetooth.disconnect(printer)).catch(() => {});
   }
 
   async function close() {
+    clearTimeout(idleTimer);
     if (link) {
       await disconnect();
     }
   }
 
-  function closeWhenIdle() {
-    clearTimeout(idleTimer);
-    idleTimer = setTimeout(close, IDLE_MS);
+  // Even with no link: an attempt that was given up may have got through since.
+  function disconnectWhenIdle() {
+    idleTimer = setTimeout(disconnect, IDLE_MS);
   }
 
   async function reconnect(connectMs) {
@@ -76,27 +76,23 @@ export function createConnection(bluetooth, printer) {
 
   // A link to a sleeping printer can swallow bytes without an error, so an old
   // link is trusted only if the printer answers on it.
-  async function wake(connectMs = CONNECT_MS) {
-    clearTimeout(idleTimer);
-    const onOldLink = link
+  async function wake() {
+    const status = link
       ? await readStatus(link, QUICK_ANSWER_MS).catch(() => 'silent')
       : 'silent';
-    const status =
-      onOldLink === 'silent' ? await reconnect(connectMs) : onOldLink;
-    closeWhenIdle();
-    return status;
+    return status === 'silent' ? reconnect(CONNECT_MS) : status;
   }
 
   async function writeInChunks(bytes) {
     for (let at = 0; at < bytes.length; at += link.chunkSize) {
-      closeWhenIdle();
       await link.write(bytes.subarray(at, at + link.chunkSize));
-      await pause(link.pauseMs);
+      if (link.pauseMs > 0) {
+        await pause(link.pauseMs);
+      }
     }
   }
 
-  /** Sends the bytes once, then asks the printer whether they came out. */
-  async function send(bytes) {
+  async function sendAndCheck(bytes) {
     const before = await wake();
     assertNoFault(before);
     const answers = before !== 'silent';
@@ -107,11 +103,23 @@ export function createConnection(bluetooth, printer) {
       .catch(() => 'lost');
     wasCutShort = after === 'lost' || (answers && after === 'silent');
     if (wasCutShort) {
-      await close();
+      await disconnect();
       throw new Problem('printing.linkLost');
     }
     assertNoFault(after);
   }
 
-  return { wake, send, close };
+  /** Proves that a printer being paired can be reached. */
+  async function open(connectMs) {
+    await reconnect(connectMs);
+    disconnectWhenIdle();
+  }
+
+  /** Sends the bytes once, then asks the printer whether they came out. */
+  function send(bytes) {
+    clearTimeout(idleTimer);
+    return sendAndCheck(bytes).finally(disconnectWhenIdle);
+  }
+
+  return { open, send, close };
 }

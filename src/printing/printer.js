@@ -1,6 +1,6 @@
 import { Problem } from '@dalguji/core/Problem.js';
+import pLimit from 'p-limit';
 import { createConnection } from './connection.js';
-import { createTurns } from './inTurn.js';
 
 // Time to find the PIN and type it into the system's dialog.
 const PAIR_MS = 45_000;
@@ -12,7 +12,7 @@ const PAIR_MS = 45_000;
  */
 export function createPrinter({ bluetooth, permissions, recall, remember }) {
   let connection = null;
-  const inTurn = createTurns();
+  const inTurn = pLimit(1);
 
   // Android 12 ends an app that touches Bluetooth unpermitted, so this comes first.
   async function assertUsable() {
@@ -38,7 +38,7 @@ export function createPrinter({ bluetooth, permissions, recall, remember }) {
     await assertUsable();
     await connection?.close();
     const candidate = createConnection(bluetooth, printer);
-    await candidate.wake(PAIR_MS);
+    await candidate.open(PAIR_MS);
     connection = candidate;
     remember(printer);
   }

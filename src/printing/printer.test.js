@@ -104,6 +104,17 @@ test('an idle printer is let go, so that another phone can use it', async () => 
   expect(fake.connections()).toBe(2);
 });
 
+test('a link that opens after its time-out is not held for ever', async () => {
+  const { fake, print } = aPrinter();
+  fake.set({ fault: 'outOfRange' });
+  await print();
+  const disconnect = jest.spyOn(fake.bluetooth, 'disconnect');
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(disconnect).toHaveBeenCalledWith(SERIAL_PRINTER);
+});
+
 test.each(['asleep', 'linkLost', 'stalled'])(
   'a link found %s between jobs is opened again unasked',
   async fault => {

@@ -30,3 +30,8 @@ export async function readSubject(db, subject) {
   const content = subject.id ? await read(db, subject) : null;
   return content ? { content, slip: slipOf?.(content) } : {};
 }
+
+/** The slip alone, for a screen. What has none is not read until it is shared. */
+export async function readSlip(db, subject) {
+  return SUBJECTS[subject.kind].slipOf && (await readSubject(db, subject)).slip;
+}

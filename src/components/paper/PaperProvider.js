@@ -1,12 +1,12 @@
 import { encodeSlip } from '@dalguji/core/paper/encodeSlip.js';
 import { Problem } from '@dalguji/core/Problem.js';
+import pLimit from 'p-limit';
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 import { useDevice } from '../../hooks/useDevice.js';
 import { PrinterContext } from '../../hooks/usePrinter.js';
 import { usePrinterOptions } from '../../hooks/usePrinterOptions.js';
 import { useSetting } from '../../hooks/useSetting.js';
-import { createTurns } from '../../printing/inTurn.js';
 import { createPrinter } from '../../printing/printer.js';
 import { selectSetting } from '../../store/settings.js';
 import { PrintProblemSheet } from './PrintProblemSheet.js';
@@ -28,7 +28,8 @@ export function PaperProvider({ children }) {
   const [printer] = useState(() =>
     createPrinter({ bluetooth, permissions, recall, remember }),
   );
-  const [inTurn] = useState(createTurns);
+  // There is one easel, so a job waits its turn before it is even drawn.
+  const [inTurn] = useState(() => pLimit(1));
   const [state, setState] = useState('idle');
   const [failure, setFailure] = useState(null);
   const easel = useRef(null);
@@ -41,7 +42,6 @@ export function PaperProvider({ children }) {
   );
 
   async function send(job) {
-    setState('printing');
     const settings = { ...options, ...job.options };
     await printer.print(
       await encodeSlip(job.slip, settings, easel.current.draw),
@@ -60,9 +60,10 @@ export function PaperProvider({ children }) {
     });
   }
 
-  async function printSlip(job) {
+  async function attempt(job) {
+    setState('printing');
     try {
-      await inTurn(() => send(job));
+      await send(job);
     } catch (error) {
       showFailure(job, error);
       return;
@@ -71,6 +72,8 @@ export function PaperProvider({ children }) {
     setFailure(shown => (shown?.job === job ? null : shown));
     await job.onPrinted?.();
   }
+
+  const printSlip = job => inTurn(() => attempt(job));
 
   return (
     <PrinterContext value={{ printer, paired, state, printSlip }}>

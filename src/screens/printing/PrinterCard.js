@@ -12,6 +12,7 @@ import {
   useConfirm,
 } from '../../components/index.js';
 import { usePrinter } from '../../hooks/usePrinter.js';
+import { printerKind } from './printerKind.js';
 
 /** The paired printer, or what kind to pair. */
 export function PrinterCard({ onSearch }) {
@@ -40,11 +41,7 @@ export function PrinterCard({ onSearch }) {
             {paired?.name ?? t('printing.noPrinter')}
           </AppText>
           <AppText variant="secondary">
-            {paired
-              ? t(`printing.transports.${paired.transport}`, {
-                  tag: paired.id.slice(-5),
-                })
-              : t('printing.whichPrinters')}
+            {paired ? printerKind(paired) : t('printing.whichPrinters')}
           </AppText>
         </Stack>
         {paired && <StatusChip label={t('printing.paired')} tone="done" />}

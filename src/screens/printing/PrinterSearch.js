@@ -12,6 +12,7 @@ import {
 } from '../../components/index.js';
 import { usePrinter } from '../../hooks/usePrinter.js';
 import { problemText } from '../../i18n/problemText.js';
+import { printerKind } from './printerKind.js';
 import { usePrinterSearch } from './usePrinterSearch.js';
 
 /** The printers in reach. Tapping one pairs it. */
@@ -53,9 +54,7 @@ export function PrinterSearch({ onPaired }) {
           key={candidate.id}
           leading={<IconBadge icon={Printer} tone="brand" />}
           title={candidate.name}
-          subtitle={t(`printing.transports.${candidate.transport}`, {
-            tag: candidate.id.slice(-5),
-          })}
+          subtitle={printerKind(candidate)}
           onPress={() => pair(candidate)}
         />
       ))}
