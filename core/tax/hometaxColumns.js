@@ -14,6 +14,10 @@ const wholeEmail = email => (email?.length <= MAX_EMAIL_BYTES ? email : '');
 
 const digits = number => String(number ?? '');
 
+// An electronic invoice's quantity has two decimals at most. It is optional, so a
+// weight to the gram is left out rather than rounded to one that is untrue.
+const quantity = qty => (qty && qty % 10 === 0 ? digits(fromQty(qty)) : '');
+
 const partyColumns = (role, party) => [
   [`${role} 등록번호`, party.regNo],
   [`${role} 종사업장번호`, ''],
@@ -28,7 +32,7 @@ const itemColumns = (item, number, { date, ifTaxable }) => [
   [`일자${number}`, item ? date.slice(8) : ''],
   [`품목${number}`, item ? within(100, itemName(item)) : ''],
   [`규격${number}`, within(60, item?.spec)],
-  [`수량${number}`, item?.qty ? digits(fromQty(item.qty)) : ''],
+  [`수량${number}`, quantity(item?.qty)],
   [`단가${number}`, digits(item?.unitPrice)],
   [`공급가액${number}`, digits(item?.supply)],
   ...ifTaxable([`세액${number}`, digits(item?.vat)]),

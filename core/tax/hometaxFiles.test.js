@@ -57,6 +57,12 @@ test('a 계산서 has no VAT columns', () => {
   });
 });
 
+test('a quantity with a third decimal, which Hometax cannot hold, is left out', () => {
+  const quantityOf = qty => cellsOf({ lines: [aLine({ qty })] }).Z;
+
+  expect([quantityOf(12.34), quantityOf(12.345)]).toEqual(['12.34', undefined]);
+});
+
 test('a paid invoice is 영수', () => {
   expect(cellsOf({ paid: true }).BG).toBe('01');
 });

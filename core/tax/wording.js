@@ -3,6 +3,10 @@ import { cutTo, widthOf } from '../paper/columns.js';
 
 export const FORM_NAMES = { taxable: '세금계산서', exempt: '계산서' };
 
+/** What one part of an invoice is called, such as 계산서 or 수정세금계산서. */
+export const formTitle = ({ amendReason }, { taxType }) =>
+  (amendReason ? '수정' : '') + FORM_NAMES[taxType];
+
 const MAX_ITEM_BYTES = 100;
 
 /** An item's name. One that stands for several ends in "외 5건". */

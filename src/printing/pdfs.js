@@ -8,6 +8,8 @@ import { a4Document } from '@dalguji/core/paper/a4/page.js';
 import { slipPages } from '@dalguji/core/paper/a4/slipPages.js';
 import { taxInvoicePages } from '@dalguji/core/paper/a4/taxInvoicePages.js';
 import { Problem } from '@dalguji/core/Problem.js';
+import { partsOf } from '@dalguji/core/tax/invoiceLines.js';
+import { formTitle } from '@dalguji/core/tax/wording.js';
 
 function pdfOf(nameParts, pages) {
   const name = nameParts.filter(Boolean).join('_');
@@ -48,8 +50,11 @@ export const PDFS = {
   listStatements,
 };
 
-export const taxInvoicePdf = invoice =>
-  pdfOf(
-    ['세금계산서', invoice.parties.client.name, invoice.number ?? invoice.date],
+export function taxInvoicePdf(invoice) {
+  const [firstPart] = partsOf(invoice);
+  const { parties, number, date } = invoice;
+  return pdfOf(
+    [formTitle(invoice, firstPart), parties.client.name, number ?? date],
     taxInvoicePages(invoice),
   );
+}

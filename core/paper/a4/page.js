@@ -1,7 +1,7 @@
 // A4 pages are broken here and not by the phone's print engine: iOS neither repeats
 // a table's header nor obeys page margins. Each page is as wide as the paper, which
 // makes iOS scale it as Android does, and leaves slack at its foot.
-import { wrap } from '../columns.js';
+import { widthOf, wrap } from '../columns.js';
 import { css, html } from '../html.js';
 
 const STYLES = css`
@@ -120,8 +120,17 @@ export const a4Document = (title, pages) =>
       </html>`,
   );
 
-/** How many lines the text takes in a cell that holds `width` narrow characters. */
-export const linesIn = (text, width) => wrap(String(text ?? ''), width).length;
+// A capital letter is this much wider than the other narrow characters.
+const CAPITAL_EXTRA = 0.35;
+
+/** How many lines the value takes in a cell that holds `width` narrow characters. */
+export function linesIn(value, width) {
+  const text = String(value ?? '');
+  const capitals = text.replace(/[^A-Z]/g, '').length;
+  const shareOfCapitals = capitals / Math.max(widthOf(text), 1);
+  const room = Math.floor(width / (1 + shareOfCapitals * CAPITAL_EXTRA));
+  return wrap(text, room).length;
+}
 
 /** The rows in pages of at most `room` lines. No rows make one empty page. */
 export function paginate(rows, { room, linesOf }) {

@@ -1,6 +1,6 @@
 import { formatNumber, formatQty } from '../../amounts.js';
 import { MAX_ITEMS, partsOf } from '../../tax/invoiceLines.js';
-import { FORM_NAMES, itemName, remarkOf } from '../../tax/wording.js';
+import { formTitle, itemName, remarkOf } from '../../tax/wording.js';
 import { html } from '../html.js';
 import {
   blankRows,
@@ -44,8 +44,8 @@ const amountsTable = (invoice, part) =>
 function itemsTable({ date }, part) {
   const labels = ['월', '일', '품목', '규격', '수량', '단가', '공급가액'];
   const widths = isTaxable(part)
-    ? [4.5, 4.5, 31, 10, 9, 12, 15.5, 13.5]
-    : [4.5, 4.5, 39, 12, 10, 13, 17];
+    ? [4.5, 4.5, 29, 10, 11, 12, 15.5, 13.5]
+    : [4.5, 4.5, 38, 12, 11, 13, 17];
   const itemRow = item =>
     html`<tr>
       <td class="center">${date.slice(5, 7)}</td>
@@ -80,7 +80,7 @@ const settlementTable = (invoice, part) =>
 
 function form(invoice, part, { copy, parties }) {
   const heading = formHeading({
-    title: (invoice.amendReason ? '수정' : '') + FORM_NAMES[part.taxType],
+    title: formTitle(invoice, part),
     copy,
     left: invoice.state === 'cancelled' && markTags(['취소됨']),
     right: invoice.number && `일련번호 ${invoice.number}`,
@@ -95,7 +95,7 @@ function form(invoice, part, { copy, parties }) {
 const itemsOverflow = ({ items }) =>
   items.reduce(
     (sum, item) =>
-      sum + Math.max(linesIn(itemName(item), 32), linesIn(item.spec, 9)) - 1,
+      sum + Math.max(linesIn(itemName(item), 30), linesIn(item.spec, 9)) - 1,
     0,
   );
 
