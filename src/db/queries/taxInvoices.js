@@ -1,4 +1,3 @@
-import { monthRange } from '@dalguji/core/days.js';
 import { businessOf } from '@dalguji/core/team/business.js';
 import { matching } from './search.js';
 
@@ -113,30 +112,4 @@ export async function saleToInvoice(db, { docId }) {
       client: await db.store.get('clients', sale.clientId),
     },
   };
-}
-
-/**
- * The month's uninvoiced sales, and returns of no known sale, by client. `total`
- * is after the returns of those sales, which follow them onto the invoices.
- */
-export async function uninvoicedByClient(db, { month }) {
-  const { from, to } = monthRange(month);
-  const clients = await db.all(
-    `SELECT c.id, c.name, c.regNo, due.docIds, due.total
-     FROM (
-       SELECT d.clientId, json_group_array(d.id) AS docIds,
-         sum(d.total + (SELECT total(r.total) FROM documents r
-                        WHERE r.originalId = d.id AND r.status = 'posted')) AS total
-       FROM documents d INDEXED BY documentsByDate
-       WHERE d.kind IN ('sale', 'saleReturn') AND d.date BETWEEN ? AND ?
-         AND d.status = 'posted' AND d.taxInvoiceId IS NULL AND d.originalId IS NULL
-       GROUP BY d.clientId
-     ) due JOIN clients c ON c.id = due.clientId
-     ORDER BY c.regNo IS NULL, c.name`,
-    [from, to],
-  );
-  return clients.map(client => ({
-    ...client,
-    docIds: JSON.parse(client.docIds),
-  }));
 }

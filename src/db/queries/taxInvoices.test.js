@@ -4,30 +4,11 @@ import {
   invoicesForHometax,
   invoicesToFile,
   taxInvoiceList,
-  uninvoicedByClient,
 } from './taxInvoices.js';
 
 let shop;
 beforeEach(async () => {
   shop = await anInvoicingBusiness(aPhoneBusiness);
-});
-
-const uninvoiced = () => uninvoicedByClient(shop.db, { month: '2027-01' });
-
-test("month end lists only that month's live sales that have no invoice", async () => {
-  const due = await shop.sell(1);
-  await shop.sell(2, { date: '2026-12-31' });
-  await shop.issue(await shop.sell(3));
-  await shop.voidDocument(await shop.sell(4));
-
-  expect(await uninvoiced()).toMatchObject([{ docIds: [due], total: 1100 }]);
-});
-
-test("month end shows a client's total after its returns", async () => {
-  await shop.takeBack(2, { originalId: await shop.sell(10) });
-  await shop.takeBack(1);
-
-  expect(await uninvoiced()).toMatchObject([{ total: 7700 }]);
 });
 
 test('filed and cancelled invoices are no longer to be filed', async () => {

@@ -61,6 +61,13 @@ function Steps({ selection, onFiled }) {
           }}
         />
       ))}
+      {upload.filedCount > 0 && (
+        <Notice
+          message={t('taxInvoices.hometax.alreadyFiled', {
+            count: upload.filedCount,
+          })}
+        />
+      )}
       <Step number={1} text={t('taxInvoices.hometax.send')} />
       {upload.files.map(file => (
         <ListRow

@@ -8,7 +8,7 @@ export function MonthEndRow({ client, chosen, onToggle, onEnterRegNo }) {
   const row = {
     title: client.name,
     subtitle: t('taxInvoices.monthEnd.saleCount', {
-      count: client.docIds.length,
+      count: client.saleCount,
     }),
     value: formatWon(client.total),
   };

@@ -1,4 +1,3 @@
-import { formatNumber } from '@dalguji/core/amounts.js';
 import { addMonths, monthOf } from '@dalguji/core/days.js';
 import { monthToClose } from '@dalguji/core/tax/deadline.js';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -7,25 +6,21 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Choice,
-  Notice,
   PagedList,
   Screen,
   Select,
   showToast,
   Stack,
-  StatStrip,
   useConfirm,
 } from '../../components/index.js';
+import { clientsToInvoice } from '../../db/queries/monthEnd.js';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { useToday } from '../../hooks/useToday.js';
-import {
-  formatMonth,
-  formatWon,
-  formatWonShort,
-  joinParts,
-} from '../../i18n/format.js';
+import { formatMonth, formatWon, joinParts } from '../../i18n/format.js';
 import { BuyerDetailsSheet } from './BuyerDetailsSheet.js';
 import { MonthEndRow } from './MonthEndRow.js';
+import { MonthEndSummary } from './MonthEndSummary.js';
 import { useMonthEnd } from './useMonthEnd.js';
 
 const MONTHS_OFFERED = 12;
@@ -42,6 +37,9 @@ export function TaxMonthEndScreen({ navigation }) {
   const [month, setMonth] = useState(monthToClose(today));
   const [per, setPer] = useState('client');
   const plan = useMonthEnd({ month, monthly: per === 'client' });
+  const [filtering, setFiltering] = useState(false);
+  const onlyWithoutRegNo = filtering && plan.withoutRegNo > 0;
+  const clients = usePagedQuery(clientsToInvoice, { month, onlyWithoutRegNo });
   const confirm = useConfirm();
   const buyerSheet = useSheet();
   const count = plan.invoiceCount;
@@ -79,26 +77,11 @@ export function TaxMonthEndScreen({ navigation }) {
         value={per}
         onChange={setPer}
       />
-      <StatStrip
-        stats={[
-          {
-            label: t('taxInvoices.monthEnd.clients'),
-            value: formatNumber(plan.clientCount),
-          },
-          {
-            label: t('taxInvoices.monthEnd.sales'),
-            value: formatNumber(plan.saleCount),
-          },
-          { label: t('common.total'), value: formatWonShort(plan.total) },
-        ]}
+      <MonthEndSummary
+        plan={plan}
+        onlyWithoutRegNo={onlyWithoutRegNo}
+        onFilter={setFiltering}
       />
-      {plan.withoutRegNo > 0 && (
-        <Notice
-          message={t('taxInvoices.monthEnd.withoutRegNo', {
-            count: plan.withoutRegNo,
-          })}
-        />
-      )}
     </Stack>
   );
 
@@ -109,19 +92,19 @@ export function TaxMonthEndScreen({ navigation }) {
       footer={
         <Button
           label={t('taxInvoices.monthEnd.issue', { count })}
-          disabled={count === 0}
+          disabled={count === 0 || plan.loading}
           onPress={issue}
         />
       }
     >
       <PagedList
-        query={plan.query}
+        query={clients}
         header={header}
         renderRow={client => (
           <MonthEndRow
             client={client}
-            chosen={plan.isChosen(client)}
-            onToggle={() => plan.toggle(client.id)}
+            chosen={!plan.leftOut.has(client.id)}
+            onToggle={() => plan.leftOut.toggle(client.id)}
             onEnterRegNo={() => buyerSheet.open(client)}
           />
         )}
