@@ -1,4 +1,5 @@
 import { Problem } from '@dalguji/core/Problem.js';
+import pLimit from 'p-limit';
 import { createMemoryBusiness } from './business.js';
 import { createFakeParts } from './parts.js';
 
@@ -6,13 +7,7 @@ import { createFakeParts } from './parts.js';
 export function createFakeStore() {
   const businesses = new Map();
   const parts = createFakeParts();
-  let lastWriter = Promise.resolve();
-
-  function inTurn(work) {
-    const result = lastWriter.then(work);
-    lastWriter = result.catch(() => {});
-    return result;
-  }
+  const inTurn = pLimit(1);
 
   function findBusiness(id) {
     if (!businesses.has(id)) {

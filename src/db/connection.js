@@ -1,4 +1,5 @@
 import { Problem } from '@dalguji/core/Problem.js';
+import pLimit from 'p-limit';
 
 const bindable = value =>
   typeof value === 'boolean' ? Number(value) : (value ?? null);
@@ -8,7 +9,7 @@ const bindable = value =>
  * sees the middle of a transaction. The work gets `execute(sql, params)`.
  */
 export function shareConnection(handle) {
-  let lastInLine = Promise.resolve();
+  const oneAtATime = pLimit(1);
   let isOpen = true;
 
   // Work that outlives its session, such as an upload, ends here.
@@ -24,11 +25,7 @@ export function shareConnection(handle) {
     return handle.close();
   }
 
-  function inTurn(work) {
-    const result = lastInLine.then(() => work(execute));
-    lastInLine = result.catch(() => {});
-    return result;
-  }
+  const inTurn = work => oneAtATime(() => work(execute));
 
   async function atomically(work) {
     await execute('BEGIN IMMEDIATE');
