@@ -6,14 +6,14 @@ import { TEAM } from '../demo/team.js';
 import { printToPdf } from './pdf.js';
 
 /** What the preview's panel and the browser tests ask of the server. */
-export function devRoutes({ store, clock, inbox, faults }) {
+export function devRoutes({ store, clock, secret, inbox, faults }) {
   const router = express.Router();
   router.use(express.json({ limit: '50mb' }));
 
   router.post('/logins/:login', async (req, res) => {
     const { email } = TEAM[req.params.login];
     const user = await userWithEmail(store, email);
-    const token = await openSession({ store, clock }, { email, user });
+    const token = await openSession({ store, clock, secret }, { email, user });
     res.json({ token, user });
   });
 

@@ -1,5 +1,4 @@
 import express from 'express';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createApp } from '../../server/src/app.js';
 import { RATES } from '../../server/src/limits.js';
@@ -9,6 +8,9 @@ import { devRoutes } from './devRoutes.js';
 import { createFaults } from './faults.js';
 import { startInbox } from './inbox.js';
 import { previewRoutes } from './previewRoutes.js';
+
+// Always the same, so that a restart signs nobody out.
+const secret = 'a secret that only development ever uses';
 
 // Developers sign in far more often than users do.
 const OFTEN = { points: 1000, duration: 60 };
@@ -45,13 +47,13 @@ export async function startDevServer(options) {
       from: 'Dalguji <no-reply@dalguji.test>',
     }),
     logger: createLogger('error'),
-    secret: randomBytes(32).toString('hex'),
+    secret,
     rates: DEV_RATES,
   });
 
   const listener = express()
     .use(['/api', '/phones/:phone/api'], faults.middleware, api)
-    .use('/dev', devRoutes({ store, clock, inbox, faults }))
+    .use('/dev', devRoutes({ store, clock, secret, inbox, faults }))
     .use(previewRoutes({ regionDir, readBundle }))
     .listen(port, '127.0.0.1');
   await once(listener, 'listening');
