@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 const PAUSE_MS = 300;
 
@@ -12,7 +12,8 @@ export function useSearch(initialText = '') {
   const text = typed.trim();
 
   useEffect(() => {
-    const timer = setTimeout(() => setPausedAt(text), PAUSE_MS);
+    const pause = () => startTransition(() => setPausedAt(text));
+    const timer = setTimeout(pause, PAUSE_MS);
     return () => clearTimeout(timer);
   }, [text]);
 

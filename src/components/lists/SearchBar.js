@@ -1,6 +1,7 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { startTransition, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSheet } from '../../hooks/useSheet.js';
 import { IconButton } from '../buttons/IconButton.js';
@@ -18,6 +19,15 @@ export function SearchBar({
   const { t } = useTranslation();
   const scanner = useSheet();
   const label = placeholder ?? t('common.search');
+  const [shown, show] = useOptimistic(value);
+
+  // The box shows a key press at once; the screen around it follows when there is time.
+  const type = text =>
+    startTransition(() => {
+      show(text);
+      onChange(text);
+    });
+
   return (
     <>
       <Input
@@ -25,19 +35,19 @@ export function SearchBar({
         label={label}
         hideLabel
         icon={Search}
-        value={value}
-        onChange={onChange}
+        value={shown}
+        onChange={type}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         trailing={
           <>
-            {value ? (
+            {shown ? (
               <IconButton
                 icon={X}
                 tone="neutral"
                 label={t('common.clear')}
-                onPress={() => onChange('')}
+                onPress={() => type('')}
               />
             ) : null}
             {onScan && (

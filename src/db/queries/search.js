@@ -1,47 +1,56 @@
 // The one search for products and clients. Each has a search key (core/searchKey.js)
 // that holds its name, the name's initial consonants, and its codes.
 import { searchable } from '@dalguji/core/searchKey.js';
-import {
-  canBeChoseong,
-  disassemble,
-  getChoseong,
-  removeLastCharacter,
-} from 'es-hangul';
+import { disassemble, getChoseong, hasBatchim } from 'es-hangul';
 import Fuse from 'fuse.js';
+import {
+  mixesInitials,
+  patternOf,
+  unfinishedPatternOf,
+  wordsOf,
+} from './searchPatterns.js';
 
-const MAX_TEXT = 60;
 export const TYPO_CANDIDATES = 150;
 const TYPO_RESULTS = 20;
 const TYPO_LETTERS = 10;
 
-const ENDS_IN_HANGUL = /[ㄱ-ㅣ가-힣]$/;
 const HAS_LETTERS = /[a-z가-힣]/;
 
-const wordsOf = text => text.split(/\s+/).map(searchable).filter(Boolean);
+const EVERYTHING = { sql: '1', params: [] };
 
-/** Every word is somewhere in the key, in any order. */
-const holdsWords = (alias, words) => ({
-  sql: `(${words.map(() => `instr(${alias}.searchKey, ?)`).join(' AND ') || '1'})`,
-  params: words,
+const fits = (alias, pattern) => ({
+  sql: `${alias}.searchKey GLOB ?`,
+  params: [`*${pattern}*`],
+});
+
+// The key spells its initials out, so only a mixed word needs the slower pattern.
+const holds = (alias, word) =>
+  mixesInitials(word)
+    ? fits(alias, patternOf(word))
+    : { sql: `instr(${alias}.searchKey, ?)`, params: [word] };
+
+/** The ways to read the word that is being typed, strictest first. */
+function readingsOf(alias, word) {
+  const unfinished = unfinishedPatternOf(word);
+  if (!unfinished) {
+    return [holds(alias, word)];
+  }
+  // Some name nearly always has 다 in it, which must not hide 달빛 for a key press.
+  const isBarelyBegun = word.length === 1 && !hasBatchim(word);
+  return isBarelyBegun
+    ? [fits(alias, unfinished)]
+    : [holds(alias, word), fits(alias, unfinished)];
+}
+
+const allOf = conditions => ({
+  sql: `(${conditions.map(({ sql }) => sql).join(' AND ')})`,
+  params: conditions.flatMap(({ params }) => params),
 });
 
 const hasId = (alias, ids) => ({
   sql: `${alias}.id IN (SELECT value FROM json_each(?))`,
   params: [JSON.stringify(ids)],
 });
-
-/**
- * The text without the syllable that is still being composed. On the way to
- * 달빛 the box holds 닯 and 달비, and the list should not go blank meanwhile.
- */
-function finishedPart(text) {
-  if (!ENDS_IN_HANGUL.test(text)) {
-    return text;
-  }
-  const shorter = removeLastCharacter(text);
-  const endsInConsonant = shorter.length > 1 && canBeChoseong(shorter.at(-1));
-  return endsInConsonant ? shorter.slice(0, -1) : shorter || text;
-}
 
 /** The ids of the names closest to what was typed, compared key by key (ㄷㅏㄹ) as slips are made. */
 export function nearestByName(candidates, typed) {
@@ -56,8 +65,7 @@ export function nearestByName(candidates, typed) {
  * whole catalogue on a phone, so SQL first picks the names that share most of
  * the text's letters.
  */
-async function idsOfNearNames(db, table, text) {
-  const typed = searchable(text);
+async function idsOfNearNames(db, table, typed) {
   if (typed.length < 2 || !HAS_LETTERS.test(typed)) {
     return [];
   }
@@ -79,26 +87,27 @@ async function idsOfNearNames(db, table, text) {
 
 /**
  * A WHERE condition, as {sql, params}, for the rows of 'products' or 'clients'
- * that a search finds. `terms` is its text, or {text, typos} from useSearch.
+ * that `terms` ({text, typos} from useSearch) finds. It takes the strictest
+ * reading that finds anything: as typed, as still being typed, or as mistyped.
  */
 export async function matching(db, table, terms, alias = table) {
-  const text = (terms?.text ?? terms ?? '')
-    .slice(0, MAX_TEXT)
-    .normalize('NFC')
-    .trim();
-  const plain = holdsWords(alias, wordsOf(text));
-  const isFound =
-    text === '' ||
-    (await db.first(
-      `SELECT 1 FROM ${table} ${alias} WHERE ${alias}.deleted = 0 AND ${plain.sql} LIMIT 1`,
-      plain.params,
-    ));
-  if (isFound) {
-    return plain;
+  const words = wordsOf(terms?.text ?? terms ?? '');
+  if (words.length === 0) {
+    return EVERYTHING;
   }
-  if (terms.typos) {
-    return hasId(alias, await idsOfNearNames(db, table, text));
+  const finished = words.slice(0, -1).map(word => holds(alias, word));
+  for (const ending of readingsOf(alias, words.at(-1))) {
+    const condition = allOf([...finished, ending]);
+    const isFound = await db.first(
+      `SELECT 1 FROM ${table} ${alias} WHERE ${alias}.deleted = 0 AND ${condition.sql} LIMIT 1`,
+      condition.params,
+    );
+    if (isFound) {
+      return condition;
+    }
   }
-  const isStillTyping = terms.typos === false;
-  return isStillTyping ? holdsWords(alias, wordsOf(finishedPart(text))) : plain;
+  const nearIds = terms.typos
+    ? await idsOfNearNames(db, table, words.join(''))
+    : [];
+  return hasId(alias, nearIds);
 }

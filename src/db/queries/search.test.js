@@ -22,6 +22,7 @@ beforeAll(async () => {
     clients: [
       aClient({ name: '달빛분식', type: 'customer', phone: '010-2345-6789' }),
       aClient({ name: '소나무식당', type: 'both' }),
+      aClient({ name: '바다횟집', type: 'customer' }),
       aClient({ name: '가람유통', type: 'supplier' }),
     ],
   });
@@ -35,6 +36,10 @@ const productsFor = async (text, typos = false) =>
 test.each([
   ['part of its name', '빛분'],
   ['its initial consonants', 'ㄷㅂㅂㅅ'],
+  ['a syllable and then initials', '달ㅂㅂㅅ'],
+  ['initials and then syllables', 'ㄷㅂ분식'],
+  ['initials that the keyboard has joined', 'ㄷㅂㅄ'],
+  ['a vowel half made on a 천지인 keypad', '달빛ㅂㆍ'],
   ['its words in another order', '분식 달빛'],
   ['the end of its phone number', '6789'],
   ['its phone number without hyphens', '01023456789'],
@@ -50,24 +55,26 @@ test.each([
   expect(await productsFor(text)).toEqual(['식용유 18L']);
 });
 
-test('a client stays in the list at every key press of its name', async () => {
-  for (const text of [
-    'ㄷ',
-    '다',
-    '달',
-    '닯',
-    '달비',
-    '달빛',
-    '달빛ㅂ',
-    '달빛부',
-    '달빛분',
-    '달빛분시',
-  ]) {
-    expect([text, await clientsFor(text)]).toEqual([
-      text,
-      expect.arrayContaining(['달빛분식']),
-    ]);
-  }
+const KEY_PRESSES = 'ㄷ 다 달 닯 달ㅂ 달비 달빛 달빛ㅂ 달빛부 달빛분시'.split(
+  ' ',
+);
+
+test.each(KEY_PRESSES)(
+  '달빛분식 stays listed at the key press %s',
+  async text => {
+    expect(await clientsFor(text)).toContain('달빛분식');
+  },
+);
+
+test.each(KEY_PRESSES)(
+  '달빛분식 stays listed for a slow typist at %s',
+  async text => {
+    expect(await clientsFor(text, true)).toContain('달빛분식');
+  },
+);
+
+test('a syllable that is in no name finds nothing', async () => {
+  expect(await clientsFor('둘', true)).toEqual([]);
 });
 
 test.each(['달빚분식', '달빛븐식', '딜빛분식'])(
@@ -91,6 +98,14 @@ test('a name that is like no other finds nothing', async () => {
 
 test('a percent sign is looked for like any letter', async () => {
   expect(await productsFor('%')).toEqual(['Orange juice 100%']);
+});
+
+test.each(['*', '?', '[', '[a-z]'])('%s is no wildcard', async text => {
+  expect(await productsFor(text)).toEqual([]);
+});
+
+test('names that begin with an initial come first', async () => {
+  expect(await clientsFor('ㅅ')).toEqual(['소나무식당', '달빛분식']);
 });
 
 test('names that begin with the text come first', async () => {

@@ -1,5 +1,5 @@
-import { searchable } from '@dalguji/core/searchKey.js';
 import { matching } from './search.js';
+import { patternOf, wordsOf } from './searchPatterns.js';
 
 /**
  * The ids on one page of the products or clients that `terms` finds and `where`
@@ -21,17 +21,17 @@ export async function searchPage(
   };
 
   const end = offset + limit;
-  const text = searchable(terms?.text ?? '');
+  const text = wordsOf(terms?.text ?? '').join('');
   const favoured = new Set(
     await idsWhere('AND id IN (SELECT value FROM json_each(?))', [
       JSON.stringify(firstIds),
     ]),
   );
   const others = text
-    ? await idsWhere('ORDER BY instr(searchKey, ?) <> 1, name, id LIMIT ?', [
-        text,
-        end,
-      ])
+    ? await idsWhere(
+        'ORDER BY searchKey NOT GLOB ?, instr(searchKey, ?) = 0, name, id LIMIT ?',
+        [`${patternOf(text)}*`, text, end],
+      )
     : await idsWhere('ORDER BY name, id LIMIT ?', [end]);
 
   const leading = firstIds.filter(id => favoured.has(id));
