@@ -1,7 +1,19 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { hasNamesake } from '../../db/queries/clients.js';
+import { useQuery } from '../../hooks/useQuery.js';
+import { Notice } from '../feedback/Notice.js';
 import { ChoiceField, TextField } from '../inputs/fields.js';
 
 const TYPES = ['customer', 'supplier', 'both'];
+
+/** Two shops may share a name, but entering one twice splits its balance. */
+function NamesakeNotice({ control }) {
+  const { t } = useTranslation();
+  const [id, name] = useWatch({ control, name: ['id', 'name'] });
+  const { data: isTaken } = useQuery(hasNamesake, { id, name });
+  return isTaken ? <Notice message={t('clients.namesake')} /> : null;
+}
 
 /** All that is needed to trade with a client and deliver to it. */
 export function ClientBasicFields({ form: { control }, types = TYPES }) {
@@ -13,6 +25,7 @@ export function ClientBasicFields({ form: { control }, types = TYPES }) {
         name="name"
         label={t('clients.fields.name')}
       />
+      <NamesakeNotice control={control} />
       <ChoiceField
         control={control}
         name="type"

@@ -9,6 +9,7 @@ import { fieldsInUse } from '../../db/queries/duplicates.js';
 import { useDb } from '../../hooks/useDb.js';
 import { usePerform } from '../../hooks/usePerform.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
+import { showProblem } from '../feedback/toast.js';
 
 const blankAsZero = field => z.preprocess(value => value ?? 0, field);
 
@@ -29,14 +30,28 @@ const CLIENT = {
   whenInUse: { code: 'clients.codeInUse' },
 };
 
+// A change from another phone reaches the fields that were not touched here,
+// so that saving a new name does not put an old price back.
+const KEEP_WHAT_WAS_TYPED = {
+  keepDirty: true,
+  keepDirtyValues: true,
+  keepErrors: true,
+  keepIsSubmitted: true,
+};
+
+// The field at fault may be scrolled out of sight.
+const askToCheck = () => showProblem('common.invalid');
+
 /** A form and `submit(onSaved)`, the handler that checks and saves it. */
 function useCatalogForm({ collection, op, schema, whenInUse }, start) {
   const db = useDb();
   const perform = usePerform();
-  const [defaults] = useState(() =>
-    completeRow(collection, { id: newId(), ...start }),
-  );
-  const form = useZodForm(schema, defaults);
+  const [id] = useState(newId);
+  const values = completeRow(collection, { id, ...start });
+  const form = useZodForm(schema, values, {
+    values,
+    resetOptions: KEEP_WHAT_WAS_TYPED,
+  });
 
   const submit = onSaved =>
     form.handleSubmit(async record => {
@@ -56,7 +71,7 @@ function useCatalogForm({ collection, op, schema, whenInUse }, start) {
         await perform(op, { [collection]: [record] });
         await onSaved(record);
       }
-    });
+    }, askToCheck);
 
   return { form, submit };
 }

@@ -35,3 +35,11 @@ export const clientById = (db, { clientId }) =>
 /** What a client's form starts from: the client, or nothing for a new one. */
 export const clientToEdit = (db, { clientId }) =>
   clientId ? requireRow(db.store, 'clients', clientId) : {};
+
+export async function hasNamesake(db, { id, name }) {
+  const namesake = await db.first(
+    'SELECT 1 FROM clients WHERE deleted = 0 AND name = ? AND id <> ? LIMIT 1',
+    [name?.trim() ?? '', id],
+  );
+  return Boolean(namesake);
+}

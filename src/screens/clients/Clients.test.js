@@ -123,3 +123,10 @@ test('a final price is set from the price list', async () => {
     { clientId: shop.id, productId: rice.id, finalUnitPrice: 900 },
   ]);
 });
+
+test('a name that another client has is pointed out', async () => {
+  await renderScreen(ClientFormScreen, { seed });
+  await fill('Client name', supplier.name);
+
+  expect(await screen.findByText(/Another client has this name/)).toBeVisible();
+});

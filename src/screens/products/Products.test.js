@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aProduct, TODAY } from '../../../test/builders.js';
 import { renderScreen } from '../../../test/renderScreen.js';
 import { ProductFormScreen } from './ProductFormScreen.js';
@@ -114,5 +114,38 @@ test('a product with stock is archived instead of deleted', async () => {
   expect(await db.store.get('products', rice.id)).toMatchObject({
     archived: true,
     deleted: false,
+  });
+});
+
+describe('when a price changes elsewhere while the name is being edited', () => {
+  async function editMeanwhile() {
+    const { db } = await edit(rice);
+    await fill('Product name', '햅쌀 20kg');
+    await act(() =>
+      db.perform('saveProducts', {
+        products: [{ ...rice, sellPrice: 41_000 }],
+      }),
+    );
+    await screen.findByDisplayValue('41,000');
+    return db;
+  }
+
+  test('saving keeps both changes', async () => {
+    const db = await editMeanwhile();
+    await tap('Save');
+
+    await waitFor(async () =>
+      expect(await db.store.get('products', rice.id)).toMatchObject({
+        name: '햅쌀 20kg',
+        sellPrice: 41_000,
+      }),
+    );
+  });
+
+  test('leaving still asks first', async () => {
+    await editMeanwhile();
+    await tap('Back');
+
+    expect(await screen.findByText('Leave without saving?')).toBeVisible();
   });
 });
