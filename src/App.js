@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'react-native';
 import { AppProviders } from './AppProviders.js';
+import { TapShield } from './components/layout/TapShield.js';
 import { navigationRef } from './navigation/navigationRef.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 import { colors } from './theme/tokens.js';
@@ -19,6 +20,7 @@ export function App({ device, children }) {
         <RootNavigator />
         {children}
       </NavigationContainer>
+      <TapShield />
     </AppProviders>
   );
 }

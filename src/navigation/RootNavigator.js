@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Splash } from '../components/header/Splash.js';
+import { raiseTapShields } from '../components/layout/TapShield.js';
 import { useSession } from '../hooks/useSession.js';
 import { screens } from '../screens/index.js';
 import { signedOutScreens } from '../screens/signIn/index.js';
@@ -12,7 +13,11 @@ const SCREEN_OPTIONS = { headerShown: false };
 
 function ScreenStack({ routes, first }) {
   return (
-    <Navigator initialRouteName={first} screenOptions={SCREEN_OPTIONS}>
+    <Navigator
+      initialRouteName={first}
+      screenOptions={SCREEN_OPTIONS}
+      screenListeners={{ focus: raiseTapShields }}
+    >
       {routes.map(({ name, component, options }) => (
         <Screen
           key={name}

@@ -88,3 +88,18 @@ test('leaving a changed form by the menu asks first', async () => {
   await phone.see('No clients yet');
   expect((await phone.route()).name).toBe('Clients');
 });
+
+test('a double tap on Save does not press the button that shows next', async () => {
+  const world = await aWorld();
+  const phone = await world.openPhone();
+  await phone.tap('Clients');
+  await phone.tap('Add client');
+  await phone.fill('Client name', '달빛분식');
+
+  await phone.page
+    .getByRole('button', { name: 'Save' })
+    .dblclick({ delay: 60 });
+  await phone.settle();
+
+  expect((await phone.route()).name).toBe('Clients');
+});

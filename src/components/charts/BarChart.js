@@ -1,8 +1,11 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { colors } from '../../theme/tokens.js';
-import { Touchable } from '../buttons/Touchable.js';
+import { colors, space } from '../../theme/tokens.js';
+import { IconButton } from '../buttons/IconButton.js';
 import { Row } from '../layout/Row.js';
 import { Stack } from '../layout/Stack.js';
 import { AppText } from '../text/AppText.js';
@@ -19,13 +22,39 @@ function scalesOf(bars, width, height) {
   const barWidth = Math.min(step * 0.68, WIDEST_BAR);
   return {
     barWidth,
+    indexAt: left => Math.max(0, Math.floor(left / step)),
     x: index => step * (index + 0.5) - barWidth / 2,
     y: value =>
       MARGIN + ((high - value) / (high - low)) * (height - 2 * MARGIN),
   };
 }
 
-/** Bars under the figure of the one that was tapped, which at first is the last. */
+/** The chosen bar's figure. A bar can be thinner than a finger, so arrows step between them. */
+function Readout({ bars, chosen, onChoose, formatValue }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="none" style={styles.readout}>
+      <IconButton
+        icon={ChevronLeft}
+        label={t('common.previous')}
+        disabled={chosen === 0}
+        onPress={() => onChoose(chosen - 1)}
+      />
+      <Row grow wrap justify="center" accessible aria-live="polite">
+        <AppText variant="secondary">{bars[chosen].label}</AppText>
+        <AppText variant="strong">{formatValue(bars[chosen].value)}</AppText>
+      </Row>
+      <IconButton
+        icon={ChevronRight}
+        label={t('common.next')}
+        disabled={chosen === bars.length - 1}
+        onPress={() => onChoose(chosen + 1)}
+      />
+    </Row>
+  );
+}
+
+/** Bars under the figure of the one that was touched, which at first is the last. */
 export function BarChart({ bars, formatValue = String, label, height = 110 }) {
   const [width, setWidth] = useState(0);
   const [tapped, setTapped] = useState(Infinity);
@@ -33,16 +62,22 @@ export function BarChart({ bars, formatValue = String, label, height = 110 }) {
     return null;
   }
   const chosen = Math.min(tapped, bars.length - 1);
-  const { x, y, barWidth } = scalesOf(bars, width, height);
+  const { x, y, barWidth, indexAt } = scalesOf(bars, width, height);
+  const follow = ({ nativeEvent }) => setTapped(indexAt(nativeEvent.locationX));
 
   return (
     <Stack gap="xxs" role="group" aria-label={label}>
-      <Row spread>
-        <AppText variant="secondary">{bars[chosen].label}</AppText>
-        <AppText variant="strong">{formatValue(bars[chosen].value)}</AppText>
-      </Row>
+      <Readout
+        bars={bars}
+        chosen={chosen}
+        onChoose={setTapped}
+        formatValue={formatValue}
+      />
       <View
-        style={{ height }}
+        style={[styles.plot, { height }]}
+        onStartShouldSetResponder={() => true}
+        onResponderStart={follow}
+        onResponderMove={follow}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
       >
         <Svg width="100%" height={height} aria-hidden>
@@ -59,16 +94,6 @@ export function BarChart({ bars, formatValue = String, label, height = 110 }) {
             />
           ))}
         </Svg>
-        <Row gap="none" align="stretch" style={StyleSheet.absoluteFill}>
-          {bars.map((bar, index) => (
-            <Touchable
-              key={index}
-              label={`${bar.label} ${formatValue(bar.value)}`}
-              onPress={() => setTapped(index)}
-              style={styles.column}
-            />
-          ))}
-        </Row>
       </View>
       <Row spread aria-hidden>
         <AppText variant="caption">{bars[0].label}</AppText>
@@ -79,5 +104,7 @@ export function BarChart({ bars, formatValue = String, label, height = 110 }) {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
+  readout: { marginHorizontal: -space.sm, marginTop: -space.sm },
+  // The plot takes every touch itself, so that its place is measured from the plot's edge.
+  plot: { pointerEvents: 'box-only' },
 });

@@ -3,7 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSheet } from '../../hooks/useSheet.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDate, formatDay, formatWeekday } from '../../i18n/format.js';
@@ -18,6 +18,8 @@ import { Icon } from '../text/Icon.js';
 import { DateDialog } from './dateButtons.js';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+const WEEK_WIDTH = WEEKDAYS.length * sizes.touch;
 
 const weekOf = day =>
   WEEKDAYS.map(weekday => addDays(day, weekday - weekdayOf(day)));
@@ -49,8 +51,9 @@ export function DayStrip({ value, onChange, counts }) {
   const { t } = useTranslation();
   const today = useToday();
   const calendar = useSheet();
+  const isCramped = useWindowDimensions().width < WEEK_WIDTH + 2 * space.xl;
   return (
-    <Card gap="none" style={styles.card}>
+    <Card gap="none" style={[styles.card, isCramped && styles.widened]}>
       <Row gap="none">
         <Touchable
           label={t('common.week.pick')}
@@ -96,6 +99,8 @@ export function DayStrip({ value, onChange, counts }) {
 
 const styles = StyleSheet.create({
   card: { padding: space.xs, paddingTop: 0 },
+  // On a small phone the card takes from the margins, to keep each day as wide as a thumb.
+  widened: { marginHorizontal: -space.md, paddingHorizontal: 1 },
   date: {
     flex: 1,
     flexDirection: 'row',

@@ -18,7 +18,7 @@ export function Stepper({ label, value, onChange, min = 0, max = MAX_QTY }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const accept = qty => Math.min(Math.max(qty ?? 0, min), max);
-  const { text, type, finish } = useNumberText(QUANTITY, {
+  const { text, selectTextOnFocus, type, finish } = useNumberText(QUANTITY, {
     value,
     onChange,
     accept,
@@ -38,7 +38,7 @@ export function Stepper({ label, value, onChange, min = 0, max = MAX_QTY }) {
         figures
         aria-label={label}
         inputMode="decimal"
-        selectTextOnFocus
+        selectTextOnFocus={selectTextOnFocus}
         value={text}
         onChangeText={type}
         onBlur={finish}

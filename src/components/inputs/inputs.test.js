@@ -59,6 +59,14 @@ test('a stepper adds a whole unit to a typed fraction', async () => {
   expect(box()).toHaveDisplayValue('2.5');
 });
 
+test('a number that is being typed is not selected again', async () => {
+  await renderInput(Stepper, { start: 1000 });
+  expect(box()).toHaveProp('selectTextOnFocus', true);
+  fireEvent.changeText(box(), '12.5');
+
+  expect(box()).toHaveProp('selectTextOnFocus', false);
+});
+
 test('a stepper stops at zero', async () => {
   const read = await renderInput(Stepper, { start: 500 });
   fireEvent.press(screen.getByLabelText('Less: Rice'));

@@ -4,7 +4,10 @@ import { QUANTITY, WHOLE_NUMBER } from './typedNumbers.js';
 import { useNumberText } from './useNumberText.js';
 
 function FigureInput({ kind, value, onChange, onBlur, ...input }) {
-  const { text, type, finish } = useNumberText(kind, { value, onChange });
+  const { text, selectTextOnFocus, type, finish } = useNumberText(kind, {
+    value,
+    onChange,
+  });
 
   function leave() {
     finish();
@@ -14,7 +17,7 @@ function FigureInput({ kind, value, onChange, onBlur, ...input }) {
   return (
     <Input
       figures
-      selectTextOnFocus
+      selectTextOnFocus={selectTextOnFocus}
       value={text}
       onChange={type}
       onBlur={leave}

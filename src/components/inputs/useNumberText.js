@@ -23,6 +23,9 @@ export function useNumberText(
 
   return {
     text: typed?.number === value ? typed.text : ownText,
+    // Android selects everything again when the box next moves or grows, and the
+    // following digit would replace the number. So this is off once typing starts.
+    selectTextOnFocus: typed === null,
     type,
     finish: () => setTyped(null),
   };

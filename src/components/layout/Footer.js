@@ -1,18 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { useBottomInset } from '../../hooks/useBottomInset.js';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, space } from '../../theme/tokens.js';
 import { AppText } from '../text/AppText.js';
 import { Stack } from './Stack.js';
 
-/** Holds a screen's main buttons above the home bar or the keyboard. */
-export function Footer({ note, onLayout, children }) {
-  const paddingBottom = useBottomInset() + space.md;
+/** Holds a screen's main buttons above the home bar. */
+export function Footer({ note, children }) {
+  const paddingBottom = useSafeAreaInsets().bottom + space.md;
   return (
-    <Stack
-      gap="sm"
-      onLayout={onLayout}
-      style={[styles.footer, { paddingBottom }]}
-    >
+    <Stack gap="sm" style={[styles.footer, { paddingBottom }]}>
       {note ? (
         <AppText variant="secondary" align="center">
           {note}

@@ -1,10 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../../theme/tokens.js';
 import { Touchable } from '../buttons/Touchable.js';
 import { Stack } from '../layout/Stack.js';
@@ -12,10 +7,7 @@ import { AppText } from '../text/AppText.js';
 import { StatusChip } from '../text/StatusChip.js';
 import { TabPages } from './TabPages.js';
 
-const SMALL_PHONE = 360;
-
 function TabBar({ tabs, value, onChange }) {
-  const gap = useWindowDimensions().width < SMALL_PHONE ? space.md : space.lg;
   const strip = useRef(null);
   const [starts, setStarts] = useState({});
   const chosenStart = starts[value] ?? 0;
@@ -36,7 +28,7 @@ function TabBar({ tabs, value, onChange }) {
         role="tablist"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap }}
+        contentContainerStyle={styles.strip}
       >
         {tabs.map(tab => (
           <Touchable
@@ -82,6 +74,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
   },
 
+  strip: { gap: space.lg },
   tab: {
     flexDirection: 'row',
     gap: space.xs,

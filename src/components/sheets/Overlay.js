@@ -1,6 +1,7 @@
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { raiseTapShields, TapShield } from '../layout/TapShield.js';
 import { useIsAside } from './overSheets.js';
 
 /** Takes the keyboard from the field underneath, before one in the overlay asks for it. */
@@ -45,10 +46,14 @@ const Layer = Platform.OS === 'ios' ? WindowLayer : ModalLayer;
 
 /** Draws its children over the whole app. */
 export function Overlay({ onBack, children }) {
+  // The clean-up: closing uncovers other buttons.
+  useEffect(() => raiseTapShields, []);
+
   return (
     <Layer onBack={() => onBack()}>
       <ReleaseKeyboard />
       {children}
+      <TapShield />
     </Layer>
   );
 }

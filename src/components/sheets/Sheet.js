@@ -1,30 +1,24 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomInset } from '../../hooks/useBottomInset.js';
-import { useDevice } from '../../hooks/useDevice.js';
 import { useEntrance } from '../../hooks/useEntrance.js';
 import { colors, radius, space } from '../../theme/tokens.js';
 import { IconButton } from '../buttons/IconButton.js';
 import { Toasts } from '../feedback/Toasts.js';
+import { AboveKeyboard } from '../layout/AboveKeyboard.js';
 import { Row } from '../layout/Row.js';
 import { Stack } from '../layout/Stack.js';
 import { AppText } from '../text/AppText.js';
 import { Overlay } from './Overlay.js';
+import { SheetScroll } from './SheetScroll.js';
 
 function Panel({ title, onClose, footer, scroll = true, tall, children }) {
   const { t } = useTranslation();
   const translateY = useEntrance({ from: 80, to: 0 });
   const place = {
-    paddingBottom: useBottomInset(),
+    paddingBottom: useSafeAreaInsets().bottom,
     transform: [{ translateY }],
   };
   return (
@@ -36,12 +30,7 @@ function Panel({ title, onClose, footer, scroll = true, tall, children }) {
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </Row>
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
-          {children}
-        </ScrollView>
+        <SheetScroll style={styles.body}>{children}</SheetScroll>
       ) : (
         <View style={[styles.body, tall && styles.fill]}>{children}</View>
       )}
@@ -56,7 +45,6 @@ function Panel({ title, onClose, footer, scroll = true, tall, children }) {
 
 /** A panel from the bottom of the screen. `tall` gives it the whole height, for a list. */
 export function Sheet({ visible, ...panel }) {
-  const { KeyboardAvoidingView } = useDevice().views;
   const { top } = useSafeAreaInsets();
   if (!visible) {
     return null;
@@ -65,7 +53,7 @@ export function Sheet({ visible, ...panel }) {
   return (
     <Overlay onBack={panel.onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <AboveKeyboard>
           <Pressable
             aria-hidden
             tabIndex={-1}
@@ -73,7 +61,7 @@ export function Sheet({ visible, ...panel }) {
             style={[!panel.tall && styles.fill, { minHeight: top + space.xl }]}
           />
           <Panel {...panel} />
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
 
         <Toasts />
       </GestureHandlerRootView>
