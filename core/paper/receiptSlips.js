@@ -1,4 +1,5 @@
 import { formatNumber, formatQty } from '../amounts.js';
+import { nameWithSize } from '../nameWithSize.js';
 import { formatRegNo } from '../regNo.js';
 import {
   centered,
@@ -26,7 +27,7 @@ const items = ({ lines }) =>
   table([
     ['품목', '수량', '단가', '금액'],
     ...lines.map(item => [
-      item.taxType === 'exempt' ? `*${item.name}` : item.name,
+      (item.taxType === 'exempt' ? '*' : '') + nameWithSize(item),
       formatQty(item.qty),
       formatNumber(item.unitPrice),
       formatNumber(item.supply),

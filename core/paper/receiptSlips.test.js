@@ -62,6 +62,12 @@ test('one huge amount does not scatter the other rows', async () => {
   );
 });
 
+test('a size that is kept in 규격 is printed with the name', async () => {
+  const lines = [aLine({ name: '식용유', spec: '18L' })];
+
+  expect(await receipt({ lines })).toContain('식용유 18L 1 1,000 1,000');
+});
+
 test('a receipt printed offline carries its P number', async () => {
   expect(
     await receipt({ number: null, provisionalNumber: 'P270108-K7Q2-01' }),

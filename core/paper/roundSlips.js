@@ -1,4 +1,5 @@
 import { formatNumber, formatQty } from '../amounts.js';
+import { nameWithSize } from '../nameWithSize.js';
 import { METHOD_NAMES } from './describe.js';
 import { centered, line, pair, slipOf, table } from './slip.js';
 
@@ -8,7 +9,9 @@ const heading = (title, { list, driver }) => [
 ];
 
 const goods = rows =>
-  table(rows.map(({ name, qty, unit }) => [name, formatQty(qty), unit ?? '']));
+  table(
+    rows.map(row => [nameWithSize(row), formatQty(row.qty), row.unit ?? '']),
+  );
 
 /** What goes on the van: the totals, then each stop's goods, last stop first. */
 export const loadingSlip = sheet =>

@@ -121,7 +121,7 @@ export const a4Document = (title, pages) =>
   );
 
 // A capital letter is this much wider than the other narrow characters.
-const CAPITAL_EXTRA = 0.35;
+const CAPITAL_EXTRA = 0.2;
 
 /** How many lines the value takes in a cell that holds `width` narrow characters. */
 export function linesIn(value, width) {
