@@ -1,3 +1,4 @@
+import { MAX_QTY } from '@dalguji/core/fields.js';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,13 +23,14 @@ export function LineRow({
   detail,
   tags = [],
   qty,
-  max,
   onChangeQty,
   onPress,
   error,
   children,
 }) {
   const { t } = useTranslation();
+  // Cut down to the limit, a barcode typed as the quantity would be saved.
+  const problem = qty > MAX_QTY ? t('common.problems.tooLarge') : error;
   const words = (
     <>
       <Row gap="xs">
@@ -57,9 +59,14 @@ export function LineRow({
         ) : (
           <Stack style={styles.words}>{words}</Stack>
         )}
-        <Stepper label={name} value={qty} max={max} onChange={onChangeQty} />
+        <Stepper
+          label={name}
+          value={qty}
+          max={Infinity}
+          onChange={onChangeQty}
+        />
       </Row>
-      {error ? <ErrorText message={error} /> : null}
+      {problem ? <ErrorText message={problem} /> : null}
       {children}
     </Stack>
   );

@@ -51,8 +51,6 @@ export function EntryLines({ entry, tagsOf = () => [], renderExtra }) {
             detail={priceDetail(line)}
             tags={[line.unitPrice === 0 && free, ...tagsOf(line)]}
             qty={line.qty}
-            // An absurd quantity must get its message, not be cut down and saved.
-            max={Infinity}
             error={errors.line(index)}
             onChangeQty={qty => entry.changeLine(index, { qty })}
             onPress={() => editor.open(index)}
