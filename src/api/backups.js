@@ -63,7 +63,7 @@ function replyIn({ status, body }) {
 /** Has the server check a saved file, and gives it as a backup that can be restored. */
 export async function uploadBackup(phone, path, onProgress) {
   const reply = await phone.files
-    .upload({ ...requestTo(phone, '/backups/upload'), path, onProgress })
+    .upload({ ...requestTo(phone, '/backups'), path, onProgress })
     .catch(unreachable);
   const { error, ...backup } = replyIn(reply);
   if (error) {

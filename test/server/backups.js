@@ -10,7 +10,7 @@ export function backupsOf(server, owner) {
     (await api().get(backup.fileRef).expect(200)).text;
   const upload = file =>
     api()
-      .post('/backups/upload')
+      .post('/backups')
       .type('application/octet-stream')
       .send(Buffer.from(file));
 

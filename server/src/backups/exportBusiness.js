@@ -25,11 +25,11 @@ async function* pagesOf(store) {
 
 /** The business as a header and pages, which must be read before its transaction ends. */
 export async function exportBusiness(business, clock) {
-  const { id, name } = await businessOf(business.store);
+  const { id, name, createdAt } = await businessOf(business.store);
   const header = {
     format: FORMAT,
     formatVersion: FORMAT_VERSION,
-    business: { id, name },
+    business: { id, name, createdAt },
     exportedAt: timeNow(clock),
     counters: await business.counters(),
   };

@@ -1,7 +1,7 @@
 // A backup file is one JSON object:
 //
-//   {format, formatVersion, business: {id, name}, exportedAt, counters,
-//    records: {clients: [row, …], …}, checksum}
+//   {format, formatVersion, business: {id, name, createdAt}, exportedAt,
+//    counters, records: {clients: [row, …], …}, checksum}
 //
 // No backup is ever whole in memory. It moves as its header, which is all that
 // comes before `records`, and as pages of `{collection, count, text}`, where the
@@ -19,7 +19,11 @@ const BETWEEN_ROWS = ',\n';
 export const headerFields = z.object({
   format: z.literal(FORMAT),
   formatVersion: z.literal(FORMAT_VERSION),
-  business: z.object({ id: field.id.toLowerCase(), name: field.text(100) }),
+  business: z.object({
+    id: field.id.toLowerCase(),
+    name: field.text(100),
+    createdAt: field.time,
+  }),
   exportedAt: field.time,
   counters: z
     .array(

@@ -80,6 +80,15 @@ test('a former driver who is invited again takes up his old place', async () => 
   expect(body.user.id).toBe(userId);
 });
 
+test('after a trial move, a later file from the old server still goes in', async () => {
+  const { old, owner } = await aMovedBusiness();
+  const file = await backupsOf(oldServer, old.owner).saveFile();
+
+  const reply = await backupsOf(newServer, owner).restoreFile(file);
+
+  expect(outcomeOf(reply)).toBe('200');
+});
+
 test("a business with records of its own refuses another's file", async () => {
   const { file } = await aSavedFile();
   const { owner } = await aTradingBusiness(newServer);

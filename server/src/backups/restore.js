@@ -1,5 +1,6 @@
 import { Problem } from '@dalguji/core/Problem.js';
 import { collections } from '@dalguji/core/schema/index.js';
+import { businessOf } from '@dalguji/core/team/business.js';
 import { rowsOf } from './format.js';
 
 const FROM_SIGNING_UP = ['business', 'users'];
@@ -27,33 +28,34 @@ export async function assertMayRestore(business, parts, header) {
   if (origin.id === business.id) {
     return;
   }
-  if (
-    (await parts.accounts.anyIn(origin.id)) ||
-    !(await isEmpty(business.store))
-  ) {
+  // A business that has moved here has a new id, but the same founding time.
+  const { createdAt } = await businessOf(business.store);
+  const isItsNewHome =
+    createdAt === origin.createdAt || (await isEmpty(business.store));
+  if (!isItsNewHome || (await parts.accounts.anyIn(origin.id))) {
     throw new Problem('backup.otherBusiness', { name: origin.name });
   }
 }
 
-/** Users are not rewound. Those known only to the backup are added, inactive. */
-async function addFormerUsers(store, users) {
+async function insertMissing(store, collection, rows) {
   const known = await store.getMany(
-    'users',
-    users.map(user => user.id),
+    collection,
+    rows.map(row => row.id),
   );
   await store.insert(
-    'users',
-    users
-      .filter(user => !known.has(user.id))
-      .map(user => ({ ...user, email: null, active: false })),
+    collection,
+    rows.filter(row => !known.has(row.id)),
   );
 }
+
+// Users are not rewound. Those known only to the backup are added, inactive.
+const asFormerUser = user => ({ ...user, email: null, active: false });
 
 function insertPage({ store, id }, page) {
   const rows = rowsOf(page);
   switch (page.collection) {
     case 'users':
-      return addFormerUsers(store, rows);
+      return insertMissing(store, 'users', rows.map(asFormerUser));
     case 'business':
       return store.insert('business', [{ ...rows[0], id }]);
     default:
@@ -62,13 +64,27 @@ function insertPage({ store, id }, page) {
 }
 
 /**
+ * What phones handed in to Needs attention has no other copy, so it outlives a
+ * restore. An entry that was applied waits again, since its effect is undone.
+ */
+async function parkedWork(store) {
+  const entries = await store.find('attention', {
+    kind: 'refused',
+    state: ['open', 'applied'],
+  });
+  return entries.map(entry => ({ ...entry, state: 'open', resolvedBy: null }));
+}
+
+/**
  * Puts the backup's rows in place of the business's. The new epoch makes every
  * phone reload, and counters only rise, so no document number is given twice.
  */
 export async function replaceRecords(business, header, pages) {
+  const parked = await parkedWork(business.store);
   await business.startEpoch();
   await business.raiseCounters(header.counters);
   for await (const page of pages) {
     await insertPage(business, page);
   }
+  await insertMissing(business.store, 'attention', parked);
 }

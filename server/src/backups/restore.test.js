@@ -5,6 +5,7 @@ import {
   aTradingBusiness,
   deactivate,
   perform,
+  pushAs,
   rowsOf,
 } from '../../../test/server/trade.js';
 
@@ -15,6 +16,15 @@ onBothStores(server => {
     const business = await aTradingBusiness(server);
     const backups = backupsOf(server, business.owner);
     return { ...business, backups, backup: await backups.make() };
+  }
+
+  async function parkSomeWork(owner) {
+    const clerk = await server.anEmployee(owner, 'office');
+    await deactivate(server, owner, clerk);
+    const { body } = await pushAs(server, clerk, 'saveClients', {
+      clients: [aClient()],
+    });
+    return body.results[0];
   }
 
   test('a backup restored and exported again holds the same data', async () => {
@@ -60,6 +70,29 @@ onBothStores(server => {
     await backups.restore(body.undo);
 
     expect(await rowsOf(server, owner, 'documents')).toEqual(before);
+  });
+
+  test('work that waits for the owner is still waiting after a restore', async () => {
+    const { owner, backups, backup } = await aBackedUpBusiness();
+    await parkSomeWork(owner);
+
+    await backups.restore(backup);
+
+    expect(await rowsOf(server, owner, 'attention')).toMatchObject([
+      { op: 'saveClients', state: 'open' },
+    ]);
+  });
+
+  test('work that the owner applied waits again when a restore undoes it', async () => {
+    const { owner, backups, backup } = await aBackedUpBusiness();
+    const { id } = await parkSomeWork(owner);
+    await perform(server, owner, 'applyAttention', { id });
+
+    await backups.restore(backup);
+
+    expect(await rowsOf(server, owner, 'attention')).toMatchObject([
+      { id, state: 'open' },
+    ]);
   });
 
   test('after a restore a phone is told to load everything afresh', async () => {

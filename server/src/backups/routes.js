@@ -23,6 +23,24 @@ const shown = ({ id, kind, createdAt, sizeBytes, byUserId }) => ({
 
 const idIn = req => validate(field.rowId, req.params.id);
 
+const statedBytes = req => Number(req.get('Content-Length'));
+
+/** A file comes as raw bytes, even an empty one, or as JSON with something in it. */
+const carriesFile = req =>
+  req.get('Content-Type') === 'application/octet-stream' ||
+  req.get('Transfer-Encoding') ||
+  statedBytes(req) > '{}'.length;
+
+function receiveFile(deps, req) {
+  if (statedBytes(req) > MAX_BACKUP_BYTES) {
+    throw backupTooLarge();
+  }
+  // A phone reads no reply until it has sent its whole file, so the rest of a
+  // refused one is drained instead of cut off.
+  const chunks = req.iterator({ destroyOnReturn: false });
+  return uploadBackup(deps, req.user, chunks).finally(() => req.resume());
+}
+
 export function backupRoutes(deps) {
   const { store, spend } = deps;
   const router = Router();
@@ -41,19 +59,9 @@ export function backupRoutes(deps) {
   });
 
   router.post('/backups', rationed, async (req, res) => {
-    res.status(201).json(shown(await makeBackup(deps, req.user)));
-  });
-
-  router.post('/backups/upload', rationed, async (req, res) => {
-    if (Number(req.get('Content-Length')) > MAX_BACKUP_BYTES) {
-      throw backupTooLarge();
-    }
-    // A phone reads no reply until it has sent its whole file, so the rest of a
-    // refused one is drained instead of cut off.
-    const chunks = req.iterator({ destroyOnReturn: false });
-    const backup = await uploadBackup(deps, req.user, chunks).finally(() =>
-      req.resume(),
-    );
+    const backup = carriesFile(req)
+      ? await receiveFile(deps, req)
+      : await makeBackup(deps, req.user);
     const { exportedAt, business } = backup.header;
     res.status(201).json({ ...shown(backup), exportedAt, business });
   });

@@ -20,7 +20,11 @@ export function enteredSince(db, { time }) {
           AND date >= ? AND at > ?) AS documents,
        (SELECT count(*) FROM payments WHERE date >= ? AND at > ?) AS payments,
        (SELECT count(*) FROM orders
-        WHERE deliveryDate >= ? AND createdAt > ? AND NOT deleted) AS orders`,
-    [...since, ...since, ...since],
+        WHERE deliveryDate >= ? AND createdAt > ? AND NOT deleted) AS orders,
+       (SELECT count(*) FROM taxInvoices
+        WHERE date >= ? AND issuedAt > ?) AS taxInvoices,
+       (SELECT count(*) FROM taxInvoices
+        WHERE date >= ? AND filedAt > ?) AS filings`,
+    [...since, ...since, ...since, ...since, ...since],
   );
 }

@@ -36,3 +36,16 @@ test('a restore would lose a back-dated sale that was entered after the backup',
 
   expect(documents).toBe(1);
 });
+
+test('a restore would forget the filing of an invoice that was issued before the backup', async () => {
+  const { db, add } = await aPhoneBusiness();
+  await add('taxInvoices', {
+    date: TODAY,
+    issuedAt: timeAt(TODAY, '08:00'),
+    filedAt: timeAt(TODAY, '10:00'),
+  });
+
+  const lost = await enteredSince(db, { time: timeAt(TODAY, '09:00') });
+
+  expect(lost).toMatchObject({ taxInvoices: 0, filings: 1 });
+});

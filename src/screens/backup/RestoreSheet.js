@@ -9,7 +9,7 @@ import { TypedConfirmation } from '../settings/TypedConfirmation.js';
 
 function WhatIsLost({ time }) {
   const { t } = useTranslation();
-  const { data: counts = {} } = useQuery(enteredSince, { time });
+  const { filings, ...counts } = useQuery(enteredSince, { time }).data ?? {};
   const losses = Object.entries(counts)
     .filter(([, count]) => count > 0)
     .map(([kind, count]) => t(`backup.restore.${kind}`, { count }));
@@ -23,6 +23,9 @@ function WhatIsLost({ time }) {
         title={t('backup.restore.lost')}
         message={joinParts(...losses)}
       />
+      {filings > 0 && (
+        <Notice message={t('backup.restore.filings', { count: filings })} />
+      )}
       <AppText variant="secondary">{t('backup.restore.undo')}</AppText>
     </>
   );
