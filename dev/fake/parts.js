@@ -38,14 +38,16 @@ const createCodes = table => ({
 });
 
 const createSessions = table => ({
-  async save(session) {
-    table.remove({ tokenHash: session.tokenHash });
-    table.add(session);
-  },
+  add: async session => table.add(session),
   find: async tokenHash => table.first({ tokenHash }),
   extend: async (tokenHash, expiresAt) =>
     table.update({ tokenHash }, { expiresAt }),
   removeWhere: async fields => table.remove(fields),
+  removeOthers: async (email, tokenHash) =>
+    table
+      .all({ email })
+      .filter(session => session.tokenHash !== tokenHash)
+      .forEach(table.remove),
 });
 
 const createAccounts = table => ({
@@ -53,6 +55,11 @@ const createAccounts = table => ({
   anyIn: async businessId => Boolean(table.first({ businessId })),
   addOnce: async account => table.addOnce({ email: account.email }, account),
   remove: async email => table.remove({ email }),
+});
+
+const createDeletions = table => ({
+  add: async id => table.addOnce({ id }, { id }),
+  has: async id => Boolean(table.first({ id })),
 });
 
 const createInvites = table => ({
@@ -99,6 +106,7 @@ export function createFakeParts() {
     codes: createCodes(codes),
     sessions: createSessions(sessions),
     accounts: createAccounts(accounts),
+    deletions: createDeletions(createTable()),
     invites: createInvites(invites),
     files: createFiles(files),
     backups: createBackups(backups, pages),

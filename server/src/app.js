@@ -24,7 +24,7 @@ function forbidCaching(_req, res, next) {
 
 /**
  * The HTTP API. Whatever reaches outside the process is handed in: `store`,
- * `mailer`, `roads`, `clock` and `logger`. `secret` keys the hash of sign-in codes.
+ * `mailer`, `roads`, `clock` and `logger`. `secret` signs tokens and sign-in codes.
  */
 export function createApp({ trustProxy = 0, rates = RATES, ...given }) {
   const deps = { ...given, spend: createRateLimits(given.store, rates) };

@@ -12,8 +12,12 @@ const MINUTE = 60;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
-/** How many `points` may be used in `duration` seconds, by all processes together. */
+/**
+ * How many `points` may be used in `duration` seconds, by all processes together.
+ * A `perProcess` rate is counted in memory, which spares each request a write.
+ */
 export const RATES = {
+  requestsPerUser: { points: 3000, duration: MINUTE, perProcess: true },
   codesPerEmail: { points: 5, duration: 10 * MINUTE },
   dailyCodesPerEmail: { points: 20, duration: DAY },
   codesPerIp: { points: 100, duration: HOUR },

@@ -12,6 +12,10 @@ export async function withdrawInvite(api, invite) {
   await api.delete(`/invites/${invite.id}`);
 }
 
+export async function signOutOtherPhones(api) {
+  await api.post('/auth/sign-out-others', {});
+}
+
 export async function deleteAccount(api) {
   await api.delete('/account');
 }

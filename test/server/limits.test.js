@@ -50,6 +50,31 @@ describe('a body', () => {
   });
 });
 
+describe('a phone that calls too often', () => {
+  const rates = {
+    requestsPerUser: { points: 2, duration: 600, perProcess: true },
+  };
+  const server = aSharedServer({ store: createFakeStore(), rates });
+  const pull = async person =>
+    outcomeOf(await server.as(person).get('/sync/pull'));
+
+  test('is told to wait', async () => {
+    const owner = await server.anOwner();
+    await pull(owner);
+    await pull(owner);
+
+    expect(await pull(owner)).toBe('429 signIn.tooOften');
+  });
+
+  test('does not hold up a colleague', async () => {
+    const { clerk, driver } = await server.aTeam();
+    await pull(driver);
+    await pull(driver);
+
+    expect(await pull(clerk)).toBe('200');
+  });
+});
+
 describe('a deactivated user', () => {
   const rates = { pushesPerDeactivatedUser: { points: 1, duration: 600 } };
   const server = aSharedServer({ store: createFakeStore(), rates });

@@ -1,7 +1,6 @@
 export const scenes = [
   { name: 'owner', screen: 'Settings' },
   { name: 'driver', screen: 'Settings', as: 'driver' },
-  { name: 'sign-out', screen: 'Settings', act: phone => phone.tap('Sign out') },
   { name: 'business', screen: 'BusinessDetails' },
   { name: 'about', screen: 'About' },
   { name: 'delete-account', screen: 'DeleteAccount' },

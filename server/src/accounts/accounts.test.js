@@ -78,6 +78,26 @@ onBothStores(server => {
     expect(outcomeOf(reply)).toBe('400 settings.wrongConfirmation');
   });
 
+  test("an employee's phone hears that the business was deleted", async () => {
+    const { owner, driver } = await server.aTeam();
+
+    await server.as(owner).delete('/business').send(CONFIRMED);
+
+    expect(outcomeOf(await server.as(driver).get('/sync/pull'))).toBe(
+      '401 signIn.businessDeleted',
+    );
+  });
+
+  test('a business that the database has lost is not said to be deleted', async () => {
+    const owner = await server.anOwner();
+
+    await server.store.deleteBusiness(owner.user.businessId);
+
+    expect(outcomeOf(await server.as(owner).get('/sync/pull'))).toBe(
+      '401 signIn.signedOut',
+    );
+  });
+
   test('the employees of a deleted business are newcomers again', async () => {
     const { owner, driver } = await server.aTeam();
 

@@ -26,4 +26,5 @@ export async function deleteBusiness(store, user, typed) {
   );
   validate(confirmationFields(details), typed);
   await store.deleteBusiness(user.businessId);
+  await store.deletions.add(user.businessId);
 }

@@ -3,7 +3,7 @@ import { OWNER } from '@dalguji/core/roles.js';
 import { joinFields, newBusinessFields } from '@dalguji/core/team/signIn.js';
 import { validate } from '@dalguji/core/validate.js';
 import { requireMember } from '../auth/authenticate.js';
-import { saveSession } from '../auth/sessions.js';
+import { openSession } from '../auth/sessions.js';
 import { allow } from '../http/allow.js';
 import { formBody } from '../http/jsonBody.js';
 import { acceptInvite } from '../invites/invites.js';
@@ -14,15 +14,15 @@ import { foundBusiness } from './founding.js';
 export function accountRoutes(deps) {
   const router = Router();
 
-  async function welcome(req, res, user) {
-    await saveSession(deps, { ...req.session, user });
-    res.status(201).json({ token: req.session.token, user });
+  async function welcome(res, user) {
+    const token = await openSession(deps, { email: user.email, user });
+    res.status(201).json({ token, user });
   }
 
   router.post('/business', formBody, async (req, res) => {
     const fields = validate(newBusinessFields, req.body);
     const { email } = req.session;
-    await welcome(req, res, await foundBusiness(deps, { ...fields, email }));
+    await welcome(res, await foundBusiness(deps, { ...fields, email }));
   });
 
   router.post('/join', formBody, async (req, res) => {
@@ -30,7 +30,7 @@ export function accountRoutes(deps) {
     const { email } = req.session;
     await deps.spend('joinsPerIp', req.ip);
     await deps.spend('joinsPerEmail', email);
-    await welcome(req, res, await acceptInvite(deps, { ...fields, email }));
+    await welcome(res, await acceptInvite(deps, { ...fields, email }));
   });
 
   router.delete('/account', async (req, res) => {

@@ -22,6 +22,7 @@ export const requireMember =
     if (!req.user) {
       throw new HttpProblem(403, 'signIn.noBusiness');
     }
+    await spend('requestsPerUser', req.user.id);
     if (!req.user.active) {
       if (req.path !== '/sync/push') {
         throw new HttpProblem(403, 'signIn.deactivated');

@@ -4,7 +4,12 @@ import { validate } from '@dalguji/core/validate.js';
 import { formBody } from '../http/jsonBody.js';
 import { authenticate } from './authenticate.js';
 import { redeemCode, sendCode } from './codes.js';
-import { endSession, openSession, userWithEmail } from './sessions.js';
+import {
+  endOtherSessions,
+  endSession,
+  openSession,
+  userWithEmail,
+} from './sessions.js';
 
 const RESEND_AFTER_SECONDS = 30;
 
@@ -27,6 +32,11 @@ export function authRoutes(deps) {
 
   router.post('/auth/sign-out', authenticate(deps), async (req, res) => {
     await endSession(deps.store, req.session.token);
+    res.status(204).end();
+  });
+
+  router.post('/auth/sign-out-others', authenticate(deps), async (req, res) => {
+    await endOtherSessions(deps.store, req.session);
     res.status(204).end();
   });
 

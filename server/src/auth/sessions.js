@@ -1,6 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { DAY_MS, HOUR_MS, timeIn, timeNow } from '../durations.js';
 import { HttpProblem } from '../http/HttpProblem.js';
+import { claimsIn, signToken } from './tokens.js';
 
 const IDLE_DAYS = 90;
 const NEWCOMER_MS = 3 * HOUR_MS;
@@ -8,25 +9,23 @@ const NEWCOMER_MS = 3 * HOUR_MS;
 const hashOf = token => createHash('sha256').update(token).digest('hex');
 
 /**
- * Makes a token stand for one user of one business or, when `user` is null, for
- * a newcomer who has proved an e-mail and has yet to create or join a business.
+ * Gives a token for one user of one business or, when `user` is null, for a
+ * newcomer who has proved an e-mail and has yet to create or join a business.
+ * It works for as long as its session is stored, so it can be ended at once.
  */
-export const saveSession = ({ store, clock }, { token, email, user }) =>
-  store.sessions.save({
+export async function openSession({ store, clock, secret }, { email, user }) {
+  const token = signToken(secret, user);
+  await store.sessions.add({
     tokenHash: hashOf(token),
     email,
     businessId: user?.businessId ?? null,
     userId: user?.id ?? null,
     expiresAt: timeIn(clock, user ? IDLE_DAYS * DAY_MS : NEWCOMER_MS),
   });
-
-export async function openSession(deps, { email, user }) {
-  const token = randomBytes(32).toString('base64url');
-  await saveSession(deps, { token, email, user });
   return token;
 }
 
-/** The user that an account or a session names, as the database has them now. */
+/** The user that an account or a token names, with the role that they have now. */
 async function userOf(store, { businessId, userId }) {
   const user = userId && (await store.findUser(businessId, userId));
   return user ? { ...user, businessId } : null;
@@ -37,11 +36,23 @@ export async function userWithEmail(store, email) {
   return account && userOf(store, account);
 }
 
+// A phone erases its copy on hearing that the business was deleted. So that is
+// said only of a recorded deletion, never because a database turns out empty.
+async function refusalOf(store, claims) {
+  const wasDeleted =
+    claims?.businessId && (await store.deletions.has(claims.businessId));
+  return new HttpProblem(
+    401,
+    wasDeleted ? 'signIn.businessDeleted' : 'signIn.signedOut',
+  );
+}
+
 /** `{token, email, user}` while the token is good, and a 401 after. */
-export async function resumeSession({ store, clock }, token) {
-  const session = token && (await store.sessions.find(hashOf(token)));
+export async function resumeSession({ store, clock, secret }, token) {
+  const claims = claimsIn(secret, token);
+  const session = claims && (await store.sessions.find(hashOf(token)));
   if (!session || session.expiresAt <= timeNow(clock)) {
-    throw new HttpProblem(401, 'signIn.signedOut');
+    throw await refusalOf(store, claims);
   }
   // Extending once a day spares every other request a write.
   const isDue = session.expiresAt < timeIn(clock, (IDLE_DAYS - 1) * DAY_MS);
@@ -49,8 +60,11 @@ export async function resumeSession({ store, clock }, token) {
     const expiresAt = timeIn(clock, IDLE_DAYS * DAY_MS);
     await store.sessions.extend(session.tokenHash, expiresAt);
   }
-  return { token, email: session.email, user: await userOf(store, session) };
+  return { token, email: session.email, user: await userOf(store, claims) };
 }
 
 export const endSession = (store, token) =>
   store.sessions.removeWhere({ tokenHash: hashOf(token) });
+
+export const endOtherSessions = (store, { email, token }) =>
+  store.sessions.removeOthers(email, hashOf(token));

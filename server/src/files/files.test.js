@@ -28,6 +28,14 @@ onBothStores(server => {
     expect(outcomeOf(await upload(owner, id))).toBe('201');
   });
 
+  test('an upload with no id is given one', async () => {
+    const owner = await server.anOwner();
+
+    const { body } = await upload(owner);
+
+    expect((await download(owner, body.id)).body).toEqual(PDF);
+  });
+
   test('a file cannot be replaced', async () => {
     const { owner, driver } = await server.aTeam();
     const id = anId();

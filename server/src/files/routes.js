@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import express from 'express';
 import { z } from 'zod';
 import * as field from '@dalguji/core/fields.js';
@@ -10,7 +11,7 @@ const FILE_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
 
 // The phone names the file, so an upload whose reply was lost can be repeated.
 const uploadFields = z.object({
-  id: field.id,
+  id: field.id.default(() => randomUUID()),
   docId: field.optional(field.rowId),
 });
 

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { HttpProblem } from './HttpProblem.js';
 
 /**
@@ -7,9 +8,11 @@ import { HttpProblem } from './HttpProblem.js';
  */
 export function createRateLimits(store, rates) {
   const limiters = new Map(
-    Object.entries(rates).map(([name, rate]) => [
+    Object.entries(rates).map(([name, { perProcess, ...rate }]) => [
       name,
-      store.createRateLimiter({ ...rate, keyPrefix: name }),
+      perProcess
+        ? new RateLimiterMemory(rate)
+        : store.createRateLimiter({ ...rate, keyPrefix: name }),
     ]),
   );
 

@@ -25,6 +25,8 @@ export const up = knex =>
     create index on sessions (email);
     create index on sessions (business_id);
 
+    create table deleted_businesses (id uuid primary key);
+
     create table invites (
       business_id uuid not null references businesses on delete cascade,
       id uuid not null,

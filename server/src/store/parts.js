@@ -2,7 +2,12 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { createBackups } from './parts/backups.js';
 import { createFiles } from './parts/files.js';
 import { createInvites } from './parts/invites.js';
-import { createAccounts, createCodes, createSessions } from './parts/signIn.js';
+import {
+  createAccounts,
+  createCodes,
+  createDeletions,
+  createSessions,
+} from './parts/signIn.js';
 import { tables } from './tables.js';
 
 const EXPIRING_TABLES = ['sign_in_codes', 'sessions', 'invites', 'backups'];
@@ -12,6 +17,7 @@ export const createParts = knex => ({
   codes: createCodes(knex),
   sessions: createSessions(knex),
   accounts: createAccounts(knex),
+  deletions: createDeletions(knex),
   invites: createInvites(knex),
   files: createFiles(knex),
   backups: createBackups(knex),

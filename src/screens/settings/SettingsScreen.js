@@ -1,8 +1,6 @@
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Info from 'lucide-react-native/icons/info';
-import LogOut from 'lucide-react-native/icons/log-out';
 import Store from 'lucide-react-native/icons/store';
-import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { MenuCard, Screen, SectionTitle } from '../../components/index.js';
@@ -10,15 +8,14 @@ import { useBusiness } from '../../hooks/useBusiness.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { useUser } from '../../hooks/useUser.js';
 import { EmployeeRow } from '../employees/EmployeeRow.js';
+import { AccountSettings } from './AccountSettings.js';
 import { PhoneSettings } from './PhoneSettings.js';
-import { useSignOut } from './useSignOut.js';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
   const business = useBusiness();
   const { version } = useDevice().config;
-  const signOut = useSignOut();
   const open = route => () => navigation.navigate(route);
 
   return (
@@ -54,19 +51,7 @@ export function SettingsScreen({ navigation }) {
         subtitle={t('settings.about.version', { version })}
         onPress={open('About')}
       />
-      <SectionTitle title={t('settings.groups.account')} />
-      <MenuCard
-        icon={LogOut}
-        tone="brand"
-        title={t('settings.signOut.title')}
-        onPress={signOut}
-      />
-      <MenuCard
-        icon={UserX}
-        tone="error"
-        title={t('settings.deletion.title')}
-        onPress={open('DeleteAccount')}
-      />
+      <AccountSettings />
     </Screen>
   );
 }

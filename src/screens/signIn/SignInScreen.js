@@ -15,9 +15,15 @@ import { useApi } from '../../hooks/useApi.js';
 import { useLanguage } from '../../hooks/useLanguage.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
+import { problemText } from '../../i18n/problemText.js';
 import { EntryPage } from './EntryPage.js';
 import { Refusal } from './Refusal.js';
 import { useAttempt } from './useAttempt.js';
+
+const WORTH_TELLING = ['signIn.deactivated', 'signIn.businessDeleted'];
+
+const whyEnded = ({ code }) =>
+  problemText(WORTH_TELLING.includes(code) ? code : 'signIn.signedOut');
 
 function OtherLanguage() {
   const { language } = useTranslation().i18n;
@@ -50,19 +56,9 @@ export function SignInScreen({ navigation }) {
     }),
   );
 
-  const wasDeactivated = ended?.code === 'signIn.deactivated';
   return (
     <EntryPage first roomy title={t('signIn.title')} intro={t('signIn.intro')}>
-      {ended && (
-        <Notice
-          icon={LogOut}
-          message={
-            wasDeactivated
-              ? t('signIn.problems.deactivated')
-              : t('signIn.problems.signedOut')
-          }
-        />
-      )}
+      {ended && <Notice icon={LogOut} message={whyEnded(ended)} />}
       {unsent > 0 && (
         <Notice
           tone="active"

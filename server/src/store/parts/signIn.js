@@ -27,11 +27,8 @@ export const createCodes = knex => ({
 });
 
 export const createSessions = knex => ({
-  async save(session) {
-    await knex('sessions')
-      .insert(toColumns(session))
-      .onConflict('token_hash')
-      .merge();
+  async add(session) {
+    await knex('sessions').insert(toColumns(session));
   },
 
   find: tokenHash =>
@@ -45,6 +42,13 @@ export const createSessions = knex => ({
 
   async removeWhere(fields) {
     await knex('sessions').where(toColumns(fields)).delete();
+  },
+
+  async removeOthers(email, tokenHash) {
+    await knex('sessions')
+      .where({ email })
+      .whereNot({ token_hash: tokenHash })
+      .delete();
   },
 });
 
@@ -67,4 +71,14 @@ export const createAccounts = knex => ({
   async remove(email) {
     await knex('accounts').where({ email }).delete();
   },
+});
+
+/** The ids of deleted businesses, whose phones may have yet to hear of it. */
+export const createDeletions = knex => ({
+  async add(id) {
+    await knex('deleted_businesses').insert({ id }).onConflict().ignore();
+  },
+
+  has: async id =>
+    Boolean(await knex('deleted_businesses').where({ id }).first()),
 });
