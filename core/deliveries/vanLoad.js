@@ -1,5 +1,6 @@
 import { sumOf } from '../amounts.js';
 import { METHODS } from '../books/payments.js';
+import { nameWithSize } from '../nameWithSize.js';
 
 /** Lines added up by product, in the order of their names. */
 export function totalsByProduct(lines) {
@@ -15,7 +16,7 @@ export function totalsByProduct(lines) {
 export function leftInVan(loadedLines, documents) {
   const handedOver = documents
     .flatMap(document => document.lines)
-    .map(line => ({ ...line, qty: -line.qty }));
+    .map(line => ({ ...line, name: nameWithSize(line), qty: -line.qty }));
   return totalsByProduct([...loadedLines, ...handedOver]).filter(
     total => total.qty > 0,
   );

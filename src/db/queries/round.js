@@ -5,6 +5,7 @@ import {
   takingsOf,
   totalsByProduct,
 } from '@dalguji/core/deliveries/vanLoad.js';
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { listWithStops, stopById } from './deliveries.js';
 
 /** Each of a list's stops with the lines that were ordered for it. */
@@ -21,8 +22,13 @@ async function withOrderedLines(db, stops) {
     seq: stop.number,
     clientName: stop.name,
     lines: orders.get(stop.orderId).lines.map(({ productId, qty }) => {
-      const { name, unit } = products.get(productId);
-      return { productId, name, unit, qty };
+      const product = products.get(productId);
+      return {
+        productId,
+        name: nameWithSize(product),
+        unit: product.unit,
+        qty,
+      };
     }),
   }));
 }
@@ -82,11 +88,11 @@ export async function stopAtDoor(db, { stopId, addedIds }) {
     .filter(id => products.has(id))
     .map(productId => {
       const product = products.get(productId);
-      const { name, unit, taxType } = product;
+      const { unit, taxType } = product;
       const { unitPrice } = priceFor(prices.get(priceIdOf(productId)), product);
       return {
         productId,
-        name,
+        name: nameWithSize(product),
         unit,
         taxType,
         unitPrice,

@@ -1,0 +1,49 @@
+import { aDeliveryDay } from '../../../test/deliveryDay.js';
+import { aPhoneBusiness } from '../../../test/phone.js';
+import { loadingSheet, stopAtDoor } from './round.js';
+
+let day;
+beforeEach(async () => {
+  day = await aDeliveryDay(await aPhoneBusiness());
+});
+
+test('the loading sheet tells two sizes of one product apart', async () => {
+  const lines = [];
+  for (const spec of ['1.8L', '18L']) {
+    const oil = await day.add('products', { name: '식용유', spec });
+    lines.push({ productId: oil.id, qty: 1000 });
+  }
+  const list = await day.assign([await day.addOrder({ lines })]);
+
+  const { totals } = await loadingSheet(day.db, { listId: list.id });
+
+  expect(totals.map(total => total.name)).toEqual([
+    '식용유 1.8L',
+    '식용유 18L',
+  ]);
+});
+
+test('the last stop is loaded first', async () => {
+  const list = await day.assign([await day.addOrder(), await day.addOrder()]);
+
+  const { stops } = await loadingSheet(day.db, { listId: list.id });
+
+  expect(stops.map(stop => stop.seq)).toEqual([2, 1]);
+});
+
+test("at the door a line has the client's own price", async () => {
+  const price = {
+    clientId: day.client.id,
+    productId: day.rice.id,
+    finalUnitPrice: 900,
+  };
+  await day.perform('setClientPrices', { prices: [price] });
+  const list = await day.assign([await day.addOrder()]);
+
+  const { lines } = await stopAtDoor(day.db, {
+    stopId: list.stops[0].id,
+    addedIds: [],
+  });
+
+  expect(lines).toMatchObject([{ unitPrice: 900 }]);
+});
