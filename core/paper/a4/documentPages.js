@@ -1,3 +1,4 @@
+import { sumOf } from '../../amounts.js';
 import { html } from '../html.js';
 import {
   closing,
@@ -23,12 +24,16 @@ const LINES_ON_PAGE = 30;
 function sheetsOf(paper, { title, copy, lines }) {
   const room =
     lines - partiesOverflow(partiesOf(paper)) - closingOverflow(paper);
-  const numbered = paper.lines.map((item, i) => ({ ...item, lineNo: i + 1 }));
-  const pages = paginate(numbered, { room, linesOf: linesOfItem });
+  const numbered = paper.lines.map((item, i) => ({
+    ...item,
+    lineNo: i + 1,
+    height: linesOfItem(item),
+  }));
+  const pages = paginate(numbered, { room, linesOf: item => item.height });
 
   return pages.map((items, index) => {
     const isLast = index === pages.length - 1;
-    const blanks = items.reduce((left, item) => left - linesOfItem(item), room);
+    const blanks = room - sumOf(items, 'height');
     const markup = html`<div class="${copy.ink}">
       ${headingAndParties(paper, { title, copy })}
       ${totalInWords('합계금액', paper.total)}

@@ -128,7 +128,7 @@ export function linesIn(value, width) {
   const text = String(value ?? '');
   const capitals = text.replace(/[^A-Z]/g, '').length;
   const shareOfCapitals = capitals / Math.max(widthOf(text), 1);
-  const room = Math.floor(width / (1 + shareOfCapitals * CAPITAL_EXTRA));
+  const room = Math.round(width / (1 + shareOfCapitals * CAPITAL_EXTRA));
   return wrap(text, room).length;
 }
 
