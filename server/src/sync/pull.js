@@ -25,11 +25,18 @@ async function changedViews(store, driverId, { day, held = '' }) {
   return { views, day, held: digests.join('.') };
 }
 
+// A caller that gives only a version is taken to be of this epoch and role.
+function canGoOnFrom(cursor, now) {
+  const { since, epoch = now.epoch, role = now.role } = cursor;
+  return (
+    since > 0 && since <= now.latest && epoch === now.epoch && role === now.role
+  );
+}
+
 async function readPage(business, userId, from, { today, pageRows }) {
   const { store, epoch, version: latest } = business;
   const user = await store.get('users', userId);
-  const fresh =
-    from.epoch !== epoch || from.role !== user.role || from.since > latest;
+  const fresh = !canGoOnFrom(from, { epoch, role: user.role, latest });
 
   const found = await business.changesSince(fresh ? 0 : from.since, {
     collections: followedBy(user),

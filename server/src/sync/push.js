@@ -46,7 +46,7 @@ async function run(business, userId, row) {
 const answerOnce = (store, user, row, decide) =>
   store.writeBusiness(user.businessId, async business => {
     // Before the id, since a restore may have undone what the log calls done.
-    if (row.epoch !== business.epoch) {
+    if ((row.epoch ?? business.epoch) !== business.epoch) {
       return park(business, user.id, row, new Problem('sync.beforeRestore'));
     }
     const known = await business.outcomeOf(row.id);

@@ -13,15 +13,15 @@ const outboxRow = z.object({
   id: field.id.lowercase(),
   op: z.string().regex(/^\w{1,60}$/),
   payload: z.unknown(),
-  at: field.time.refine(time => time >= '1000'),
-  epoch: z.int32(),
+  at: field.time.refine(time => time >= '1000').optional(),
+  epoch: z.int32().optional(),
 });
 
 const pushBody = z.object({ rows: field.listOf(outboxRow, MAX_PUSH_ROWS) });
 
 const count = z
   .string()
-  .regex(/^\d{1,15}$/)
+  .regex(/^\d{0,15}$/)
   .transform(Number);
 
 const cursor = z.object({
@@ -37,7 +37,9 @@ export function syncRoutes(deps) {
 
   router.post('/sync/push', async (req, res) => {
     const { rows } = validate(pushBody, req.body);
-    res.json({ results: await push(deps, req.user, rows) });
+    const now = deps.clock.now().toISOString();
+    const timed = rows.map(row => ({ ...row, at: row.at ?? now }));
+    res.json({ results: await push(deps, req.user, timed) });
   });
 
   // Rows repeat themselves so much that the quickest level is enough.
