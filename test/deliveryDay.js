@@ -41,7 +41,13 @@ export async function aDeliveryDay(business) {
       },
     ];
     const sale = { id: anId(), date: TODAY, lines, payment };
-    return shop.perform('completeStop', { stopId: stop.id, sale }, { as });
+    const payload = {
+      stopId: stop.id,
+      clientId: client.id,
+      orderId: stop.orderId,
+      sale,
+    };
+    return shop.perform('completeStop', payload, { as });
   }
 
   const fail = (stop, reason = '문 닫음') =>

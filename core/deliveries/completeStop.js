@@ -22,6 +22,34 @@ function surpriseIn(stop, order) {
     : null;
 }
 
+async function markDelivered(context, order, saleDocId) {
+  await removeStopsOf(context, [order.id]);
+  await markOrders(context, [order.id], 'delivered');
+  await context.store.update('orders', [
+    { id: order.id, saleDocId: order.saleDocId ?? saleDocId, deleted: false },
+  ]);
+}
+
+/**
+ * A restore can take a stop, and its order too, from under a delivery that was
+ * not yet sent. When the owner applies that delivery, its sale is still made.
+ */
+async function sellWithoutStop(context, { clientId, orderId, sale }) {
+  const order = orderId && (await context.store.get('orders', orderId));
+  if (order?.state === 'delivered') {
+    throw new Problem('round.alreadyDelivered');
+  }
+  const document = await recordSale(context, {
+    ...sale,
+    clientId,
+    orderId: order?.id,
+  });
+  if (order) {
+    await markDelivered(context, order, document.id);
+  }
+  return resultOf(document);
+}
+
 /**
  * Turns a stop's order into a sale, with its payment. The goods have left the
  * van, so the delivery wins over whatever the office did to the order meanwhile.
@@ -32,10 +60,21 @@ export const completeStop = {
   roles: EVERYONE,
   payload: z.object({
     stopId: field.id,
+    clientId: field.optional(field.id),
+    orderId: field.optional(field.rowId),
     sale: saleFields.omit({ clientId: true }),
   }),
-  async run(context, { stopId, sale }) {
-    const { store, at, flag } = context;
+  async run(context, payload) {
+    const { store, user, at, flag } = context;
+    const { stopId, sale } = payload;
+    if (
+      user.role === 'owner' &&
+      payload.clientId &&
+      !(await store.get('stops', stopId))
+    ) {
+      return sellWithoutStop(context, payload);
+    }
+
     const stop = await ownStop(context, stopId);
     // One stop never makes two sales. The refusal keeps the second report,
     // with its payment, where the office can compare it with the first.
@@ -63,11 +102,7 @@ export const completeStop = {
       },
     ]);
     await markUnderWay(context, listId);
-    await removeStopsOf(context, [orderId]);
-    await markOrders(context, [orderId], 'delivered');
-    await store.update('orders', [
-      { id: orderId, saleDocId: order.saleDocId ?? saleDocId, deleted: false },
-    ]);
+    await markDelivered(context, order, saleDocId);
 
     const surprise = surpriseIn(stop, order);
     if (surprise) {

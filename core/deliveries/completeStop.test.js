@@ -1,3 +1,4 @@
+import { anId } from '../../test/builders.js';
 import { aDeliveryDay } from '../../test/deliveryDay.js';
 
 let day, order, list, stop;
@@ -100,4 +101,39 @@ test('a failed stop can be delivered on a second try, with no flag', async () =>
 
   expect((await day.stored('stops', stop)).result).toBe('done');
   expect(await day.flags()).toEqual([]);
+});
+
+describe('a delivery whose stop a restore has taken', () => {
+  test('still delivers its order when the owner applies it', async () => {
+    const unassigned = await day.addOrder();
+
+    const sale = await day.deliver(day.stopFor(unassigned), { as: day.owner });
+
+    expect(await day.stored('orders', unassigned)).toMatchObject({
+      state: 'delivered',
+      saleDocId: sale.id,
+    });
+  });
+
+  test('is still a sale if its order has gone too', async () => {
+    await day.deliver(day.stopFor({ id: anId() }), { as: day.owner });
+
+    expect(await sales()).toMatchObject([
+      { clientId: day.client.id, total: 3300 },
+    ]);
+  });
+
+  test('is not sold again once it has been entered on a new list', async () => {
+    await day.deliver(stop);
+
+    await expect(
+      day.deliver(day.stopFor(order), { as: day.owner }),
+    ).rejects.toThrow('round.alreadyDelivered');
+  });
+
+  test('gives a driver no way to sell off his lists', async () => {
+    await expect(day.deliver(day.stopFor(order))).rejects.toThrow(
+      'common.notFound',
+    );
+  });
 });

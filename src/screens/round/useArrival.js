@@ -62,6 +62,8 @@ export function useArrival(stopId, kept) {
     const date = dayOf(Date.now());
     await db.perform('completeStop', {
       stopId,
+      clientId: stop.clientId,
+      orderId: stop.orderId,
       sale: {
         id: entered.saleId,
         date,
