@@ -5,8 +5,6 @@ import * as field from '../fields.js';
 import { Problem } from '../Problem.js';
 import { EVERYONE } from '../roles.js';
 
-const DAY_MINUTES = 24 * 60;
-
 export const workLogFields = z.object({
   id: field.id,
   date: field.day,
@@ -15,41 +13,6 @@ export const workLogFields = z.object({
   text: field.optional(field.text(2000)),
   deliveryListId: field.optional(field.rowId),
 });
-
-function minutesOf(clock) {
-  const [hours, minutes] = clock.split(':').map(Number);
-  return hours * 60 + minutes;
-}
-
-/** An end before the start is on the next day: market shifts cross midnight. */
-export function minutesWorked({ startTime, endTime }) {
-  if (!endTime) {
-    return 0;
-  }
-  return (
-    (minutesOf(endTime) - minutesOf(startTime) + DAY_MINUTES) % DAY_MINUTES
-  );
-}
-
-/** Each person's `{userId, displayName, days, minutes}`, the longest hours first. */
-export function hoursByPerson(entries) {
-  const people = new Map();
-  for (const entry of entries) {
-    const { userId, displayName } = entry;
-    const person = people.get(userId) ?? {
-      userId,
-      displayName,
-      dates: new Set(),
-      minutes: 0,
-    };
-    person.dates.add(entry.date);
-    person.minutes += minutesWorked(entry);
-    people.set(userId, person);
-  }
-  return [...people.values()]
-    .map(({ dates, ...person }) => ({ ...person, days: dates.size }))
-    .sort((a, b) => b.minutes - a.minutes);
-}
 
 function assertWroteIt({ user }, entry) {
   if (entry && entry.userId !== user.id) {

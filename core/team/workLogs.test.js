@@ -1,5 +1,4 @@
 import { aBusiness, anId, TODAY } from '../../test/builders.js';
-import { minutesWorked } from './workLogs.js';
 
 const anEntry = fields => ({
   id: anId(),
@@ -37,16 +36,4 @@ test("a driver cannot link his entry to another driver's list", async () => {
       as: driver,
     }),
   ).rejects.toThrow('common.notAllowed');
-});
-
-test('a day from 07:30 to 16:10 is 520 minutes', () => {
-  expect(minutesWorked({ startTime: '07:30', endTime: '16:10' })).toBe(520);
-});
-
-test('a night from 22:00 to 06:00 is eight hours', () => {
-  expect(minutesWorked({ startTime: '22:00', endTime: '06:00' })).toBe(480);
-});
-
-test('a shift that has not ended counts for nothing yet', () => {
-  expect(minutesWorked({ startTime: '07:30', endTime: null })).toBe(0);
 });

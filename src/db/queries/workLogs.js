@@ -1,5 +1,5 @@
 import { clockOf, monthRange } from '@dalguji/core/days.js';
-import { hoursByPerson } from '@dalguji/core/team/workLogs.js';
+import { hoursByPerson } from '@dalguji/core/team/hours.js';
 
 const countOfStops = results => `(
   SELECT count(*) FROM stops
@@ -82,8 +82,9 @@ async function entryFromRound(db, list) {
 }
 
 /**
- * What the form opens with: the entry named, the one already written for the
- * round, a new one made from the round, or else nothing.
+ * What the form opens with: the entry named, or else one for the round. That is
+ * the one already written for it, the one begun that morning and not yet ended,
+ * or a new one.
  */
 export async function workLogToOpen(db, { workLogId, listId, userId }) {
   if (workLogId) {
@@ -94,9 +95,14 @@ export async function workLogToOpen(db, { workLogId, listId, userId }) {
     return null;
   }
   const written = await db.first(
-    `${ENTRIES} WHERE log.userId = ? AND log.date = ?
-       AND log.deliveryListId = ? AND NOT log.deleted`,
+    `SELECT * FROM workLogs WHERE userId = ? AND date = ? AND NOT deleted
+       AND (deliveryListId = ? OR (deliveryListId IS NULL AND endTime IS NULL))
+     ORDER BY deliveryListId IS NULL`,
     [userId, list.date, listId],
   );
-  return written ?? entryFromRound(db, list);
+  if (written?.endTime) {
+    return written;
+  }
+  const { startTime, ...fromRound } = await entryFromRound(db, list);
+  return { startTime, ...written, ...fromRound };
 }

@@ -45,6 +45,23 @@ test('a round that has an entry opens it, instead of a second one', async () => 
   expect((await open()).id).toBe(entry.id);
 });
 
+test('a round ends the entry that its driver began that morning', async () => {
+  const { driver, list, add, open } = await aClosedRound();
+
+  const { id } = await add('workLogs', {
+    userId: driver.id,
+    date: TODAY,
+    startTime: '06:30',
+  });
+
+  expect(await open()).toMatchObject({
+    id,
+    startTime: '06:30',
+    endTime: '14:20',
+    deliveryListId: list.id,
+  });
+});
+
 test("a month's hours count a split shift as one day, and no other month", async () => {
   const { db, driver, add } = await aPhoneBusiness();
   const work = (date, startTime, endTime) =>

@@ -1,4 +1,4 @@
-import { minutesWorked } from '@dalguji/core/team/workLogs.js';
+import { minutesWorked } from '@dalguji/core/team/hours.js';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { AppText, Icon, ListRow, Row } from '../../components/index.js';

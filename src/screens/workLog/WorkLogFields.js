@@ -1,4 +1,4 @@
-import { minutesWorked } from '@dalguji/core/team/workLogs.js';
+import { minutesWorked } from '@dalguji/core/team/hours.js';
 import Truck from 'lucide-react-native/icons/truck';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -11,12 +11,13 @@ import { useZodForm } from '../../hooks/useZodForm.js';
 function startingValues(entry, t) {
   const now = Date.now();
   const names = entry.missedClients?.join(', ');
+  const missed = names && t('workLog.couldNotDeliver', { names });
   return {
     id: entry.id ?? newId(),
     date: entry.date ?? dayOf(now),
     startTime: entry.startTime ?? clockOf(now),
     endTime: entry.endTime ?? null,
-    text: names ? t('workLog.couldNotDeliver', { names }) : (entry.text ?? ''),
+    text: [entry.text, missed].filter(Boolean).join('\n'),
     deliveryListId: entry.deliveryListId ?? null,
   };
 }
