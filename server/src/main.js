@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createPostgresAddressBook } from './addresses/postgresAddressBook.js';
 import { createApp } from './app.js';
 import { startHousekeeping } from './housekeeping.js';
@@ -41,10 +40,10 @@ async function serve(settings) {
   };
   const listener = await listen(createApp(deps), settings);
   const stopHousekeeping = startHousekeeping(deps);
-  const stopSignal = Promise.race([
-    once(process, 'SIGTERM'),
-    once(process, 'SIGINT'),
-  ]);
+  // The listeners stay on: under npm a signal can arrive twice, once passed along.
+  const stopSignal = new Promise(resolve =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
   logger.info({ port: listener.port, roads: roads.status }, 'listening');
 
   await stopSignal;

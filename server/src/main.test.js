@@ -114,6 +114,17 @@ test('the code that arrives over SMTP signs its reader in', async () => {
   expect(reply.status).toBe(200);
 });
 
+test('a signal that arrives twice does not cut the stop short', async () => {
+  const { api, child, logged } = await start();
+  const { finish } = await askForCode(api);
+  child.kill('SIGINT');
+  await logged('stopping');
+
+  child.kill('SIGINT');
+
+  expect((await finish()).status).toBe(200);
+});
+
 test('told to stop, the server answers the request under way and then exits', async () => {
   const { api, child, exited, logged } = await start();
   const { finish } = await askForCode(api);
