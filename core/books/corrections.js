@@ -1,10 +1,15 @@
+async function findVoided(store, id) {
+  const document = id && (await store.get('documents', id));
+  return document?.status === 'voided' ? document : null;
+}
+
 /**
  * The stop whose voided sale this one replaces, if it is for the same client and
  * no other copy has taken the stop over.
  */
 export async function stopCorrectedBy(store, { correctsId, clientId }) {
-  const voided = correctsId && (await store.get('documents', correctsId));
-  if (voided?.status !== 'voided' || !voided.orderId) {
+  const voided = await findVoided(store, correctsId);
+  if (!voided?.orderId) {
     return null;
   }
   const where = { orderId: voided.orderId, saleDocId: correctsId, clientId };
@@ -19,4 +24,25 @@ export async function replaceSaleOf(store, stop, saleDocId) {
   if (order.saleDocId === stop.saleDocId) {
     await store.update('orders', [{ id: order.id, saleDocId }]);
   }
+}
+
+/**
+ * Links a voided document to its copy. If an earlier copy still stands, two
+ * phones may have corrected the same mistake, so someone is asked to look.
+ */
+export async function markCorrected({ store, flag }, correctsId, copy) {
+  const voided = await findVoided(store, correctsId);
+  if (!voided) {
+    return;
+  }
+  const { correctionId } = voided;
+  const earlier = correctionId && (await store.get('documents', correctionId));
+  if (earlier?.status === 'posted') {
+    flag('documents.correctedTwice', {
+      collection: 'documents',
+      id: copy.id,
+      details: { client: copy.parties.client.name },
+    });
+  }
+  await store.update('documents', [{ id: correctsId, correctionId: copy.id }]);
 }

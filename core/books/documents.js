@@ -25,6 +25,13 @@ export const documentFields = z.object({
   note: field.optional(field.text(500)),
 });
 
+/** What a sale or purchase entered in the office may have started from. */
+export const sourceFields = {
+  draftId: field.optional(field.id),
+  // The voided document that it is a corrected copy of.
+  correctsId: field.optional(field.rowId),
+};
+
 /** A business or a client as a document names it. */
 export const partyOf = party => ({
   name: party.name,

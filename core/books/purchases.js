@@ -1,6 +1,11 @@
-import * as field from '../fields.js';
 import { OFFICE } from '../roles.js';
-import { documentFields, postDocument, resultOf } from './documents.js';
+import { markCorrected } from './corrections.js';
+import {
+  documentFields,
+  postDocument,
+  resultOf,
+  sourceFields,
+} from './documents.js';
 import { closeDraft } from './drafts.js';
 import { priceLine } from './lines.js';
 
@@ -8,14 +13,15 @@ export const postPurchase = {
   op: 'postPurchase',
   collection: 'documents',
   roles: OFFICE,
-  payload: documentFields.extend({ draftId: field.optional(field.id) }),
-  async run(context, { draftId, ...purchase }) {
+  payload: documentFields.extend(sourceFields),
+  async run(context, { draftId, correctsId, ...purchase }) {
     const document = await postDocument(context, {
       ...purchase,
       kind: 'purchase',
       lines: purchase.lines.map(priceLine),
     });
     await closeDraft(context, draftId, document);
+    await markCorrected(context, correctsId, document);
     return resultOf(document);
   },
 };

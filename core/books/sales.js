@@ -4,8 +4,17 @@ import { clientPriceId } from '../catalog/prices.js';
 import * as field from '../fields.js';
 import { signatureField } from '../paper/signature.js';
 import { OFFICE } from '../roles.js';
-import { replaceSaleOf, stopCorrectedBy } from './corrections.js';
-import { documentFields, postDocument, resultOf } from './documents.js';
+import {
+  markCorrected,
+  replaceSaleOf,
+  stopCorrectedBy,
+} from './corrections.js';
+import {
+  documentFields,
+  postDocument,
+  resultOf,
+  sourceFields,
+} from './documents.js';
 import { closeDraft } from './drafts.js';
 import { flagDriverPrices } from './driverPrices.js';
 import { priceLine } from './lines.js';
@@ -45,9 +54,7 @@ export const postSale = {
   collection: 'documents',
   roles: OFFICE,
   payload: saleFields.extend({
-    draftId: field.optional(field.id),
-    // The voided sale that this is a corrected copy of.
-    correctsId: field.optional(field.rowId),
+    ...sourceFields,
     // The products whose price on this sale is the client's from now on.
     keepPrices: z.array(field.id).max(field.MAX_LINES).default([]),
   }),
@@ -63,6 +70,7 @@ export const postSale = {
     }
     await keepAsFinalPrices(context, sale, keepPrices);
     await closeDraft(context, draftId, document);
+    await markCorrected(context, correctsId, document);
     return resultOf(document);
   },
 };

@@ -95,3 +95,16 @@ test('a driver cannot void', async () => {
     'common.notAllowed',
   );
 });
+
+test.each([
+  ['sale', 'sell'],
+  ['purchase', 'buy'],
+])('a %s corrected on two phones is flagged', async (_, post) => {
+  const mistake = await shop[post]({ qty: 30 });
+  await shop.void(mistake);
+
+  await shop[post]({ qty: 3 }, { correctsId: mistake.id });
+  await shop[post]({ qty: 3 }, { correctsId: mistake.id });
+
+  expect(await shop.flags()).toEqual(['documents.correctedTwice']);
+});

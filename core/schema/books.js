@@ -47,6 +47,7 @@ export const bookCollections = {
     note: 'text',
     createdBy: 'text',
     voidedAt: 'time',
+    correctionId: 'text', // the latest copy made of a voided document
     deleted: 'bool', // a discarded draft
   },
   // One entry for each document, payment and opening balance, under the same id.

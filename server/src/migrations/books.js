@@ -72,6 +72,7 @@ export async function up(knex) {
       note plain_text,
       created_by plain_text,
       voided_at timestamptz,
+      correction_id plain_text,
       deleted boolean not null,
       primary key (business_id, id),
       foreign key (business_id, client_id) references clients

@@ -57,6 +57,7 @@ export const statements = [
     note TEXT,
     createdBy TEXT,
     voidedAt TEXT,
+    correctionId TEXT,
     deleted INTEGER NOT NULL DEFAULT 0
   )`,
   'CREATE INDEX documentsByDate ON documents (kind, date, at)',

@@ -57,8 +57,8 @@ export async function documentDetail(db, { docId }) {
     cost: await costOf(db, docId),
     related: await documentRows(
       db,
-      'SELECT id FROM documents WHERE originalId = ? UNION ALL SELECT ?',
-      [docId, document.originalId],
+      'SELECT id FROM documents WHERE originalId = ? UNION ALL VALUES (?), (?)',
+      [docId, document.originalId, document.correctionId],
     ),
   };
 }

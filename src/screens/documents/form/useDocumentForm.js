@@ -39,17 +39,13 @@ export function useDocumentForm(start) {
   const warnings = useSaleWarnings(entry, totals.total);
 
   function save(fields) {
+    const payload = { ...fields, draftId, correctsId: copyOf };
     if (kind === 'purchase') {
-      return post('postPurchase', { ...fields, draftId });
+      return post('postPurchase', payload);
     }
     const kept = values.lines.filter(line => priceSourceOf(line) === 'kept');
     const keepPrices = kept.map(line => line.productId);
-    return post('postSale', {
-      ...fields,
-      draftId,
-      correctsId: copyOf,
-      keepPrices,
-    });
+    return post('postSale', { ...payload, keepPrices });
   }
 
   async function saveDraft(fields) {
