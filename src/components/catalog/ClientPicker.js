@@ -1,9 +1,6 @@
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { clientsByIds, findClients } from '../../db/queries/clients.js';
-import { useDb } from '../../hooks/useDb.js';
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { useSearch } from '../../hooks/useSearch.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { joinParts } from '../../i18n/format.js';
 import { ListRow } from '../lists/ListRow.js';
@@ -12,7 +9,13 @@ import { Sheet } from '../sheets/Sheet.js';
 import { ClientBasicFields } from './ClientBasicFields.js';
 import { PickerList } from './PickerList.js';
 import { useClientForm } from './useCatalogForm.js';
-import { useRecent } from './useRecent.js';
+import { useChoices } from './useChoices.js';
+
+const CLIENTS = {
+  find: findClients,
+  byIds: clientsByIds,
+  recentKey: 'recentClients',
+};
 
 function NewClientSheet({ name, type, onSaved, onClose }) {
   const { t } = useTranslation();
@@ -29,33 +32,11 @@ function NewClientSheet({ name, type, onSaved, onClose }) {
   );
 }
 
-function ClientChoices({
-  type,
-  suggestedIds = [],
-  initialText,
-  onPick,
-  onClose,
-}) {
-  const db = useDb();
-  const search = useSearch(initialText);
-  const recent = useRecent('recentClients');
-  const adding = useSheet();
-  const query = usePagedQuery(findClients, {
-    terms: search.terms,
+function ClientChoices({ type, ...picker }) {
+  const { search, query, pick, pickById } = useChoices(CLIENTS, picker, {
     filter: type,
-    firstIds: [...suggestedIds, ...recent.ids],
   });
-
-  function pick(client) {
-    recent.remember(client.id);
-    onClose();
-    return onPick(client);
-  }
-
-  async function pickById({ id }) {
-    const [client] = await clientsByIds(db, { ids: [id] });
-    await pick(client);
-  }
+  const adding = useSheet();
 
   return (
     <>

@@ -8,8 +8,6 @@ import {
   scannedProductId,
 } from '../../db/queries/products.js';
 import { useDb } from '../../hooks/useDb.js';
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { useSearch } from '../../hooks/useSearch.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { useUser } from '../../hooks/useUser.js';
 import { formatQuantity, formatWon, joinParts } from '../../i18n/format.js';
@@ -19,7 +17,13 @@ import { Sheet } from '../sheets/Sheet.js';
 import { PickerList } from './PickerList.js';
 import { ProductNameFields, ProductPriceFields } from './ProductFields.js';
 import { useProductForm } from './useCatalogForm.js';
-import { useRecent } from './useRecent.js';
+import { useChoices } from './useChoices.js';
+
+const PRODUCTS = {
+  find: findProducts,
+  byIds: productsByIds,
+  recentKey: 'recentProducts',
+};
 
 function NewProductSheet({ start, onSaved, onClose }) {
   const { t } = useTranslation();
@@ -64,40 +68,14 @@ function ProductChoice({ product, onPress }) {
   );
 }
 
-function ProductChoices({
-  clientId,
-  priceKind,
-  suggestedIds = [],
-  initialText,
-  onPick,
-  onClose,
-}) {
+function ProductChoices({ clientId, priceKind, ...picker }) {
   const db = useDb();
-  const search = useSearch(initialText);
-  const recent = useRecent('recentProducts');
-  const adding = useSheet();
-  const [unknownBarcode, setUnknownBarcode] = useState(null);
-  const query = usePagedQuery(findProducts, {
-    terms: search.terms,
-    firstIds: [...suggestedIds, ...recent.ids],
+  const { search, query, pick, pickById } = useChoices(PRODUCTS, picker, {
     clientId,
     priceKind,
   });
-
-  function pick(product) {
-    recent.remember(product.id);
-    onClose();
-    return onPick(product);
-  }
-
-  async function pickById({ id }) {
-    const [product] = await productsByIds(db, {
-      ids: [id],
-      clientId,
-      priceKind,
-    });
-    await pick(product);
-  }
+  const adding = useSheet();
+  const [unknownBarcode, setUnknownBarcode] = useState(null);
 
   async function scan(code) {
     const id = await scannedProductId(db, { code });

@@ -1,49 +1,28 @@
 import { formatRegNo } from '@dalguji/core/regNo.js';
-import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
-import { ArchiveAndDelete } from '../../components/catalog/ArchiveAndDelete.js';
+import { CatalogFormPage } from '../../components/catalog/CatalogFormPage.js';
 import { ClientBasicFields } from '../../components/catalog/ClientBasicFields.js';
 import { useClientForm } from '../../components/catalog/useCatalogForm.js';
-import {
-  Button,
-  Card,
-  Notice,
-  Screen,
-  showToast,
-} from '../../components/index.js';
+import { Card, Screen } from '../../components/index.js';
 import { clientToEdit } from '../../db/queries/clients.js';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { useQuery } from '../../hooks/useQuery.js';
-import { closePagesOf } from '../../navigation/closePagesOf.js';
 import { BusinessFold, CreditFold, DeliveryFold } from './ClientFolds.js';
 import { LocationNotice } from './LocationNotice.js';
 
-function ClientForm({ title, client, navigation }) {
-  const { t } = useTranslation();
+function ClientForm({ title, client }) {
   const { form, submit } = useClientForm({
     ...client,
     regNo: formatRegNo(client.regNo),
   });
-  const leave = useLeaveGuard(form.formState.isDirty);
-
-  // The sync that follows a save looks the address up, so saving needs no server.
-  const save = submit(() => {
-    showToast(t('common.saved'));
-    leave();
-  });
 
   return (
-    <Screen
+    <CatalogFormPage
+      area="clients"
       title={title}
-      footer={<Button label={t('common.save')} onPress={save} />}
+      record={client}
+      isDirty={form.formState.isDirty}
+      submit={submit}
     >
-      {client.archived && (
-        <Notice
-          tone="neutral"
-          icon={Archive}
-          message={t('clients.archivedNotice')}
-        />
-      )}
       <Card gap="md">
         <ClientBasicFields form={form} />
         {client.id && <LocationNotice client={client} />}
@@ -51,20 +30,11 @@ function ClientForm({ title, client, navigation }) {
       <DeliveryFold control={form.control} />
       <BusinessFold control={form.control} />
       <CreditFold control={form.control} />
-      {client.id && (
-        <ArchiveAndDelete
-          area="clients"
-          record={client}
-          onDeleted={() =>
-            leave(() => navigation.dispatch(closePagesOf(client.id)))
-          }
-        />
-      )}
-    </Screen>
+    </CatalogFormPage>
   );
 }
 
-export function ClientFormScreen({ navigation, route }) {
+export function ClientFormScreen({ route }) {
   const { t } = useTranslation();
   const { clientId, type } = route.params ?? {};
   const { data: client, loading, error } = useQuery(clientToEdit, { clientId });
@@ -72,11 +42,5 @@ export function ClientFormScreen({ navigation, route }) {
   if (loading || error) {
     return <Screen title={title} loading error={error} />;
   }
-  return (
-    <ClientForm
-      title={title}
-      client={{ type, ...client }}
-      navigation={navigation}
-    />
-  );
+  return <ClientForm title={title} client={{ type, ...client }} />;
 }

@@ -1,49 +1,33 @@
-import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
-import { ArchiveAndDelete } from '../../components/catalog/ArchiveAndDelete.js';
+import { CatalogFormPage } from '../../components/catalog/CatalogFormPage.js';
 import {
   ProductNameFields,
   ProductPriceFields,
 } from '../../components/catalog/ProductFields.js';
 import { useProductForm } from '../../components/catalog/useCatalogForm.js';
 import {
-  Button,
   Card,
   Fold,
-  Notice,
   QtyField,
   Screen,
-  showToast,
   TextField,
 } from '../../components/index.js';
 import { productToEdit } from '../../db/queries/products.js';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { useQuery } from '../../hooks/useQuery.js';
-import { closePagesOf } from '../../navigation/closePagesOf.js';
 
-function ProductForm({ title, product, navigation }) {
+function ProductForm({ title, product }) {
   const { t } = useTranslation();
   const { form, submit } = useProductForm(product);
   const { isDirty, errors } = form.formState;
-  const leave = useLeaveGuard(isDirty);
-
-  const save = submit(() => {
-    showToast(t('common.saved'));
-    leave();
-  });
 
   return (
-    <Screen
+    <CatalogFormPage
+      area="products"
       title={title}
-      footer={<Button label={t('common.save')} onPress={save} />}
+      record={product}
+      isDirty={isDirty}
+      submit={submit}
     >
-      {product.archived && (
-        <Notice
-          tone="neutral"
-          icon={Archive}
-          message={t('products.archivedNotice')}
-        />
-      )}
       <Card gap="md">
         <ProductNameFields form={form} />
       </Card>
@@ -69,20 +53,11 @@ function ProductForm({ title, product, navigation }) {
           placeholder="0"
         />
       </Fold>
-      {product.id && (
-        <ArchiveAndDelete
-          area="products"
-          record={product}
-          onDeleted={() =>
-            leave(() => navigation.dispatch(closePagesOf(product.id)))
-          }
-        />
-      )}
-    </Screen>
+    </CatalogFormPage>
   );
 }
 
-export function ProductFormScreen({ navigation, route }) {
+export function ProductFormScreen({ route }) {
   const { t } = useTranslation();
   const { productId, barcode } = route.params ?? {};
   const {
@@ -94,11 +69,5 @@ export function ProductFormScreen({ navigation, route }) {
   if (loading || error) {
     return <Screen title={title} loading error={error} />;
   }
-  return (
-    <ProductForm
-      title={title}
-      product={{ barcode, ...product }}
-      navigation={navigation}
-    />
-  );
+  return <ProductForm title={title} product={{ barcode, ...product }} />;
 }
