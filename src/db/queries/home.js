@@ -118,6 +118,11 @@ export const driverHome = async (db, { userId, today }) => ({
        )`,
     [today, userId],
   ),
+  refused: await db.first(
+    `SELECT count(*) AS count FROM attention
+     WHERE state = 'open' AND kind = 'refused' AND userId = ?`,
+    [userId],
+  ),
   workLog: await db.first(
     `SELECT id, startTime, endTime FROM workLogs
      WHERE userId = ? AND date = ? AND NOT deleted ORDER BY startTime DESC`,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import {
@@ -9,6 +10,7 @@ import {
   EmptyState,
   IconBadge,
   MenuCard,
+  Notice,
   Row,
   Screen,
   Stack,
@@ -20,6 +22,24 @@ import { formatWon } from '../../i18n/format.js';
 import { HomeBody } from './HomeBody.js';
 import { HomeTitle } from './HomeTitle.js';
 import { RoundButton, RoundCard } from './RoundCard.js';
+
+/** A delivery that the server refused shows as still to do, and must not be made twice. */
+function RefusedNotice({ count }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Notice
+      tone="error"
+      icon={TriangleAlert}
+      title={t('home.refused.title', { count })}
+      message={t('home.refused.hint')}
+      action={{
+        label: t('home.refused.open'),
+        onPress: () => navigate('Attention'),
+      }}
+    />
+  );
+}
 
 function NoRound() {
   const { t } = useTranslation();
@@ -90,6 +110,9 @@ export function DriverHome({ userId, today }) {
     >
       {home && (
         <HomeBody>
+          {home.refused.count > 0 && (
+            <RefusedNotice count={home.refused.count} />
+          )}
           {home.round ? (
             <RoundCard round={home.round} today={today} stopsShown={3} />
           ) : (

@@ -98,3 +98,17 @@ test('a Korean phone gets Home in Korean', async () => {
 
   expect(await screen.findByLabelText('오늘 매출 3,300원')).toBeOnTheScreen();
 });
+
+test('a driver is told when a delivery of his was not recorded', async () => {
+  async function seed({ add, users }) {
+    await add('attention', {
+      kind: 'refused',
+      state: 'open',
+      op: 'completeStop',
+      userId: users.driver.id,
+    });
+  }
+  await renderScreen(HomeScreen, { as: 'driver', seed });
+
+  expect(await screen.findByText('1 entry was not recorded')).toBeVisible();
+});
