@@ -40,20 +40,18 @@ async function savedSession({ keychain, crashes }) {
   }
 }
 
-function* closeSession({ db, device }, refusal) {
+const erasesData = ({ left, refusal }) =>
+  left?.payload?.forget || refusal?.payload === 'signIn.businessDeleted';
+
+function* closeSession({ db, device }, ending) {
+  const { refusal } = ending;
   const parting = {
     ended: refusal ? { code: refusal.payload, email: db.user.email } : null,
-    unsent: yield call(countUnsent, db.all),
+    unsent: erasesData(ending) ? 0 : yield call(countUnsent, db.all),
   };
   yield call([device.keychain, 'remove'], KEYCHAIN_KEY);
   yield put(settingChanged({ key: PARTING_SETTING, value: parting }));
   yield put(sessionClosed(parting));
-}
-
-function* forgetUser({ database }, user) {
-  yield put(settingChanged({ key: PARTING_SETTING, value: null }));
-  yield put(sessionClosed());
-  yield call([database, 'remove'], dbNameOf(user));
 }
 
 /** One user's time in the app, from opening his database to closing it. */
@@ -70,15 +68,15 @@ function* runSession(phone, { token, user }) {
       refusal: take(sessionRefused.type),
       never: call(syncSaga, phone),
     });
-    yield call(closeSession, phone, ending.refusal);
+    yield call(closeSession, phone, ending);
   } finally {
     yield call(db.close);
   }
   if (ending.left) {
     endOnServer(api, token);
   }
-  if (ending.left?.payload?.forget) {
-    yield call(forgetUser, device, user);
+  if (erasesData(ending)) {
+    yield call([device.database, 'remove'], dbNameOf(user));
   }
 }
 

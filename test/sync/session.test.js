@@ -1,4 +1,5 @@
 import { eventually } from '../../dev/world/eventually.js';
+import { dbNameOf } from '../../src/db/openDb.js';
 import { signOut } from '../../src/store/session.js';
 import { settingChanged } from '../../src/store/settings.js';
 import { aSharedServer } from '../server/sharedServer.js';
@@ -95,6 +96,20 @@ test('a user who asks to be forgotten leaves no data on the phone', async () => 
   await app.signIn(await server.signIn(app.owner.email));
 
   expect(await app.phone.db.store.find('products')).toEqual([]);
+});
+
+test('a phone erases its copy on hearing that the business was deleted', async () => {
+  const app = await withOneUnsentRow();
+  await server
+    .as(app.owner)
+    .delete('/business')
+    .send({ confirmation: '한빛식자재' });
+  const remove = jest.spyOn(app.device.database, 'remove');
+
+  app.device.network.set(true);
+
+  await eventually('a database to be removed', () => remove.mock.lastCall);
+  expect(remove).toHaveBeenCalledWith(dbNameOf(app.owner.user));
 });
 
 test('a call with a token of its own does not end the session when refused', async () => {
