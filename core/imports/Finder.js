@@ -5,6 +5,11 @@ const NUMERIC = /^\d+(\.\d+|e\+?\d+)?$/i;
 const COMPANY_FORM =
   /\(?(주식회사|유한회사|농업회사법인)\)?|\([주유합사재]\)|^주\)/g;
 
+const CODE_BESIDE_NAME = [
+  /^[([]?([\w-]+)[)\] ][ :/-]*/,
+  /[ :/-]*[([ ]([\w-]+)[)\]]?$/,
+];
+
 const numberKey = code => (NUMERIC.test(code) ? String(Number(code)) : null);
 
 function dateKey(code) {
@@ -13,10 +18,10 @@ function dateKey(code) {
 }
 
 // A hyphen between digits matters, since 1-2 is not 12. RC020 is RC-020.
-const looseCode = code => keyOf(code).replace(/(\D)[-_]|[-_](\D)/g, '$1$2');
+const looseCode = key => key.replace(/(\D)[-_]|[-_](\D)/g, '$1$2');
 
-const looseName = name =>
-  keyOf(name)
+const looseName = key =>
+  key
     .replace(COMPANY_FORM, '')
     .replace(/[à-ž]/g, letter => letter.normalize('NFD')[0])
     .replace(/[()[\]'’]/g, '');
@@ -32,8 +37,8 @@ const INDEXES = {
   name: { texts: NAMES, keyFor: keyOf },
   number: { texts: CODES, keyFor: numberKey },
   date: { texts: CODES, keyFor: dateKey },
-  looseCode: { texts: CODES, keyFor: looseCode },
-  looseName: { texts: NAMES, keyFor: looseName },
+  looseCode: { texts: CODES, keyFor: code => looseCode(keyOf(code)) },
+  looseName: { texts: NAMES, keyFor: name => looseName(keyOf(name)) },
 };
 
 export const union = (first, second) =>
@@ -63,48 +68,61 @@ export class Finder {
 
   /** Whether some record has just this name or code. */
   has({ text }) {
-    return ['name', 'code'].some(
-      index => this.lookUp(index, keyOf(text)).length > 0,
-    );
+    const key = keyOf(text);
+    return this.index('code').has(key) || this.index('name').has(key);
   }
 
   /** For a column of codes. */
   byCode(cell) {
+    const key = keyOf(cell.text);
     return this.firstOf(
-      () => this.sameCode(cell),
-      () => this.mangledCode(cell),
-      () => this.lookUp('name', keyOf(cell.text)),
+      () => this.sameCode(cell, key),
+      () => this.mangledCode(cell, key),
+      () => this.lookUp('name', key),
+      () => this.codeWithName(cell),
     );
   }
 
   /** For a column of names, where people also write codes. */
   byName(cell) {
+    const key = keyOf(cell.text);
     return this.firstOf(
-      () => union(this.lookUp('name', keyOf(cell.text)), this.sameCode(cell)),
+      () => union(this.lookUp('name', key), this.sameCode(cell, key)),
       () =>
         union(
-          this.lookUp('looseName', looseName(cell.text)),
-          this.mangledCode(cell),
+          this.lookUp('looseName', looseName(key)),
+          this.mangledCode(cell, key),
         ),
+      () => this.codeWithName(cell),
     );
   }
 
   /** Excel keeps no trace of whether the number 123 was typed as 123 or 00123. */
-  sameCode(cell) {
-    const exact = this.lookUp('code', keyOf(cell.text));
+  sameCode(cell, key) {
+    const exact = this.lookUp('code', key);
     return cell.number === undefined
       ? exact
-      : union(exact, this.lookUp('number', numberKey(cell.text)));
+      : union(exact, this.lookUp('number', numberKey(key)));
   }
 
-  mangledCode(cell) {
-    const key = keyOf(cell.text);
+  mangledCode(cell, key) {
     const hasLostZeros = /^[1-9]\d*(\.0)?$/.test(key);
     return [
       this.lookUp('number', hasLostZeros && numberKey(key)),
       this.lookUp('date', monthAndDayOf(cell)?.join('-')),
-      this.lookUp('looseCode', looseCode(cell.text)),
+      this.lookUp('looseCode', looseCode(key)),
     ].reduce(union);
+  }
+
+  /** 'A5 고향집' or '고향집(A5)', provided that both name the same record. */
+  codeWithName({ text }) {
+    return CODE_BESIDE_NAME.map(pattern => {
+      const [, code = ''] = pattern.exec(text) ?? [];
+      const name = looseName(keyOf(text.replace(pattern, '')));
+      return this.lookUp('code', keyOf(code)).filter(record =>
+        this.lookUp('looseName', name).includes(record),
+      );
+    }).reduce(union);
   }
 
   /** The first search's finds. One still in use hides its archived namesakes. */

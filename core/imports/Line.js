@@ -3,8 +3,7 @@ import { MAX_QTY } from '../fields.js';
 import { Problem } from '../Problem.js';
 import { columnName, isErrorCell } from '../sheets/cells.js';
 import { readNumber } from '../sheets/numbers.js';
-import { inUnitOf, isUnit } from '../sheets/units.js';
-import { remarkOf } from '../sheets/vocabulary.js';
+import { inUnitOf, unitIn, unitOfHeader } from '../sheets/units.js';
 
 /** What is wrong with a row: the cause, the cell, and the kind of answer that mends it. */
 export class RowProblem extends Problem {
@@ -33,7 +32,11 @@ export function attempt(read) {
  */
 export class Line {
   constructor({ row, cells, table, above }, sheet) {
-    Object.assign(this, { row, cells, table, above, sheet });
+    this.row = row;
+    this.cells = cells;
+    this.table = table;
+    this.above = above;
+    this.sheet = sheet;
   }
 
   /** Whether the field has something in it. A dash is how people write "nothing". */
@@ -119,11 +122,11 @@ export class Line {
         throw new Problem('imports.mergedQty');
       }
       const { number, unit } = readNumber(cell, this.sheet);
-      const columnUnit = [
-        this.cells.unit?.text,
-        remarkOf(header[columns.qty]?.text ?? ''),
-      ].find(text => text && isUnit(text));
-      const amount = inUnitOf(product, number, unit || columnUnit);
+      const writtenUnit =
+        unit ||
+        unitIn(this.cells.unit?.text) ||
+        unitOfHeader(header[columns.qty]?.text);
+      const amount = inUnitOf(product, number, writtenUnit);
       const qty = toQty(amount);
       if (amount <= 0 || qty > MAX_QTY) {
         throw new Problem(

@@ -1,7 +1,7 @@
 // People write a client or a day once and leave the cells under it empty. They
 // also forget cells. A sheet's own habit tells which of the two a blank is.
-import { wordOf } from '../sheets/cells.js';
-import { CLIENT_FIELDS, DATE_WORDS, PRODUCT_FIELDS } from './words.js';
+import { hasBareDate } from './unknownColumns.js';
+import { CLIENT_FIELDS, PRODUCT_FIELDS } from './words.js';
 
 const DITTO =
   /^(〃|″|"|”|''|,,|↑|상동|동상|동일|위와 ?(같음|동일)|ditto|same)$/i;
@@ -61,10 +61,6 @@ function withoutDittos(cells, above) {
   return filled;
 }
 
-/** Under a stated 납품일, a column that says only 일자 is the day of ordering. */
-const isBareDateColumn = ({ header, columns }) =>
-  DATE_WORDS.includes(wordOf(header[columns.date]?.text ?? ''));
-
 function fillLine(line, { above, runsOn, statedClient, statedDate, habits }) {
   const cells = withoutDittos(line.cells, above);
   if (!clientText(cells) && runsOn && habits.writesClientOnce) {
@@ -73,7 +69,7 @@ function fillLine(line, { above, runsOn, statedClient, statedDate, habits }) {
   if (statedClient) {
     cells.client = statedClient;
   }
-  if (!cells.date || (statedDate && isBareDateColumn(line.table))) {
+  if (!cells.date || (statedDate && hasBareDate(line.table))) {
     const isSameClient = runsOn && clientText(cells) === clientText(above);
     const follows =
       habits.writesDateOnce || (isSameClient && habits.writesDateOncePerClient);

@@ -1,7 +1,7 @@
 // A sheet can state a client or a day outside its columns: in a label above the
 // table, or in a heading row over each block of lines.
 import { looksLikeDay } from '../sheets/dates.js';
-import { isRemark } from '../sheets/table.js';
+import { isRemark } from '../sheets/remarks.js';
 
 const DECORATION =
   /^[■□●○◆◇▶▷※*<[【-]+ ?|^\d+[.)] |[>\]】]$| ?(발 ?주 ?서|주 ?문 ?서)$/g;

@@ -5,7 +5,12 @@ import { hasFixedDecimals } from '../sheets/numbers.js';
 import { assertTrusted } from './doubts.js';
 import { attempt, Line } from './Line.js';
 import { readLines } from './readLines.js';
+import { hasRivalDate, unknownColumns } from './unknownColumns.js';
 import { unfold } from './wideSheets.js';
+
+// A checklist prints every product, and the client fills in the few that it wants.
+// Fewer empty quantities than this may have been forgotten.
+const MIN_UNFILLED = 5;
 
 function readRow(line, kind) {
   const { value, problem } = attempt(() => {
@@ -59,6 +64,22 @@ function questionsFor(lines, { columns }, kind) {
   });
 }
 
+/** What the lines as a whole say about how to read each of them. */
+function habitsOf(entries) {
+  const quantities = entries
+    .map(({ cells }) => cells.qty)
+    .filter(cell => cell && cell.text !== '-');
+  const unfilledCount = entries.length - quantities.length;
+  const fullRows = entries.filter(({ cells }) => Object.keys(cells).length > 2);
+  return {
+    fixedDecimals: hasFixedDecimals(quantities),
+    hasFullRows: fullRows.length > entries.length / 2,
+    isChecklist:
+      quantities.length > 0 &&
+      unfilledCount >= Math.max(MIN_UNFILLED, entries.length / 3),
+  };
+}
+
 /**
  * Reads one file, {name, grid, layout?, fixes?}, as far as it can be read.
  * The result's `state` is one of:
@@ -66,7 +87,8 @@ function questionsFor(lines, { columns }, kind) {
  *   refused       with a `problem`
  *   needsColumns  someone has to point them out
  *   needsAnswers  one of its `questions` has no value
- *   read          with `rows`, each {number, cells} and a `value` or a `problem`
+ *   read          with `rows`, each {number, cells} and a `value` or a `problem`,
+ *                 and the `emptyCount` of lines that hold nothing to import
  */
 export function readFile(file, kind, known) {
   if (file.problem) {
@@ -94,30 +116,24 @@ export function readFile(file, kind, known) {
       : new Problem('imports.noRows');
     return { ...result, problem, state: 'refused' };
   }
-  sheet.fixedDecimals = hasFixedDecimals(
-    entries.flatMap(({ cells }) => cells.qty ?? []),
-  );
-  sheet.hasFullRows =
-    entries.filter(({ cells }) => Object.keys(cells).length > 2).length >
-    entries.length / 2;
+  Object.assign(sheet, habitsOf(entries));
 
   const lines = entries.map(entry => new Line(entry, sheet));
   const questions = questionsFor(lines, layout, kind);
-  if (questions.some(question => question.value === null)) {
-    // What is missing may be there under a word that we do not know.
-    const hasUnknownColumn = lines[0].table.header.some(
-      cell => cell && !kind.meaningOf(cell.text),
-    );
-    return hasUnknownColumn && !layout.isConfirmed
-      ? { ...result, state: 'needsColumns' }
-      : { ...result, questions, state: 'needsAnswers' };
+  const lacksAnswer = questions.some(question => question.value === null);
+  const mayMissColumn = lacksAnswer
+    ? unknownColumns(lines[0].table, kind).length > 0
+    : hasRivalDate(lines, kind);
+  if (mayMissColumn && !layout.isConfirmed) {
+    return { ...result, state: 'needsColumns' };
+  }
+  if (lacksAnswer) {
+    return { ...result, questions, state: 'needsAnswers' };
   }
 
-  const rows = lines.map(line => readRow(line, kind));
-  return {
-    ...result,
-    questions,
-    rows: rows.filter(row => row.value !== null),
-    state: 'read',
-  };
+  const rows = lines
+    .map(line => readRow(line, kind))
+    .filter(row => row.value !== null);
+  const emptyCount = lines.length - rows.length;
+  return { ...result, questions, rows, emptyCount, state: 'read' };
 }

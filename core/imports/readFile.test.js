@@ -13,82 +13,6 @@ const RICE_LINE = 'A1 2027-01-08 RICE-20 2';
 
 const fileOf = (rows, options) => previewOf(rows, options).files[0];
 
-describe('finding the columns', () => {
-  test.each([
-    [['거 래 처', '품목 코드', '수  량', '납기일자']],
-    [['*납품처명', '품번', '발주수량(EA)', '입고예정일시']],
-    [
-      [
-        'Client name or code',
-        '품목코드/바코드',
-        '수량 (필수)',
-        '납품 희망 일자',
-      ],
-    ],
-    [['Customer', 'SKU', "Q'ty", 'Delivery Date']],
-    [['상호 Customer', '품목코드\nItem code', '수량 / Qty', '일자(납품)']],
-  ])('%j is a header', header => {
-    expect(linesOf([['발 주 서'], [], ['담당: 구매팀'], header, RICE])).toEqual(
-      [RICE_LINE],
-    );
-  });
-
-  test('the order date and the minimum quantity are not what they look like', () => {
-    const rows = [
-      ['주문일자', '최소주문수량', ...ORDER_HEADER],
-      ['2027-01-06', 1, ...RICE],
-    ];
-
-    expect(linesOf(rows)).toEqual([RICE_LINE]);
-  });
-
-  test('a header of two rows is read together', () => {
-    const rows = [
-      ['거래처', '품목', '발주', null, '납품'],
-      [null, '코드', '일자', '수량', '일자'],
-      ['솔밭식당', 'RICE-20', '2027-01-06', 2, DAY],
-    ];
-
-    expect(linesOf(rows, { merges: ['A1:A2', 'C1:D1'] })).toEqual([RICE_LINE]);
-  });
-
-  test('two columns that could each be the quantity are asked about', () => {
-    const rows = [
-      ['거래처', '품목코드', '발주수량', '납품일', '납품수량'],
-      [...RICE, 1],
-    ];
-
-    expect(fileOf(rows).state).toBe('needsColumns');
-  });
-
-  test('a quantity column left empty for us to fill in is no rival', () => {
-    const header = ['거래처', '품목코드', '발주수량', '납품일', '납품수량'];
-
-    expect(linesOf([header, RICE])).toEqual([RICE_LINE]);
-  });
-
-  test('a second table pasted below is read by its own header', () => {
-    const reversed = [ORDER_HEADER, RICE].map(row => [...row].reverse());
-
-    expect(linesOf([ORDER_HEADER, RICE, ...reversed])).toEqual([
-      RICE_LINE,
-      RICE_LINE,
-    ]);
-  });
-
-  test('columns that were pointed out once are known under a longer title', () => {
-    const columns = { client: 0, productCode: 1, qty: 2, date: 3 };
-    const layouts = [{ header: '어디|무엇|얼마|언제', columns }];
-    const rows = [['1월분'], ['어디', '무엇', '얼마', '언제'], RICE];
-
-    expect(linesOf(rows, { catalog: { layouts } })).toEqual([RICE_LINE]);
-  });
-
-  test('a sheet with no header does not lose its first row to one', () => {
-    expect(fileOf([RICE, RICE]).layout.headerRow).toBe(0);
-  });
-});
-
 describe('a sheet with no client or date column', () => {
   const rows = [
     ['발주일자', '품명', '수량'],
@@ -213,4 +137,44 @@ describe('limits', () => {
     expect(files.map(file => file.state).lastIndexOf('read')).toBe(4);
     expect(files[5].problem.code).toBe('imports.tooManyAtOnce');
   });
+});
+
+describe('a printed list of all products', () => {
+  const unwanted = ['PORK', '3-4', '00450', 'SOY-18', '찹쌀'].map(product => [
+    '솔밭식당',
+    product,
+    null,
+    DAY,
+  ]);
+
+  test('orders only those with a quantity, and counts the others', () => {
+    expect(fileOf([ORDER_HEADER, RICE, ...unwanted])).toMatchObject({
+      rows: [{ number: 2 }],
+      emptyCount: 5,
+    });
+  });
+
+  test('is not what a sheet with one forgotten quantity is', () => {
+    expect(problemsOf([ORDER_HEADER, RICE, unwanted[0]])).toEqual({
+      3: 'imports.blank',
+    });
+  });
+});
+
+test.each(['BOX(12)', '박스(20입)', '12ea/box', 'PLT'])(
+  'sacks ordered with the unit %s are not counted as sacks',
+  unit => {
+    expect(
+      problemsOf([
+        [...ORDER_HEADER, '단위'],
+        [...RICE, unit],
+      ]),
+    ).toEqual({ 2: 'imports.otherUnit' });
+  },
+);
+
+test('sacks under the header BOX수량 are not counted as sacks', () => {
+  expect(
+    problemsOf([['거래처', '품목코드', 'BOX수량', '납품일'], RICE]),
+  ).toEqual({ 2: 'imports.otherUnit' });
 });

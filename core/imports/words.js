@@ -9,11 +9,16 @@ export const joined = (stems, endings) =>
     words(endings).map(ending => stem + ending.replace('_', '')),
   );
 
-const CLIENT = `거래처 납품처 발주처 주문처 배송처 매출처 판매처 고객 고객사 업체 업장 매장
-  점포 가맹점 지점 회사 상호 client customer store shop account buyer company shipto`;
+const CLIENT = `거래처 거래선 납품처 발주처 주문처 배송처 매출처 판매처 고객 고객사 업체 발주업체
+  주문업체 거래업체 업장 사업장 업소 식당 가게 매장 점포 가맹점 지점 회사 상호 거래처상호
+  client customer cust store shop outlet restaurant account buyer company shipto`;
 
 export const CLIENT_WORDS = {
-  client: [joined(CLIENT, '명 명칭 이름 name'), words(CLIENT)],
+  client: [
+    joined(CLIENT, '명 명칭 이름 name'),
+    words(CLIENT),
+    joined('주문자 발주자 공급받는자', '_ 명'),
+  ],
   clientCode: [
     joined(CLIENT, '코드 cd code'),
     joined(CLIENT, '번호 id no number'),
@@ -21,16 +26,16 @@ export const CLIENT_WORDS = {
 };
 
 const PRODUCT =
-  '품목 상품 제품 자재 식자재 식품 물품 product item material article goods';
+  '품목 상품 제품 단품 자재 식자재 식품 물품 아이템 product prod item material article goods';
 
 export const PRODUCT_WORDS = {
   productCode: [
     [
       ...joined(PRODUCT, '코드 cd code'),
-      ...words('품번 sku skuid sku코드 skucode'),
+      ...words('품번 sku skuid sku코드 skucode productsku stockcode'),
     ],
-    joined(PRODUCT, '번호 id no number'),
-    words('코드 코드번호 code'),
+    joined(`${PRODUCT} part`, '번호 id no number'),
+    words('코드 코드번호 관리코드 code'),
   ],
   product: [
     [

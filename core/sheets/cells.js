@@ -6,7 +6,6 @@
 //   isMerged  true for the copy that stands in the lower rows of a merged cell
 
 const PLAIN = /^[ -~가-힣]*$/;
-const UNSPACED = /^[!-~가-힣]*$/;
 const INVISIBLE = /[\0\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 
@@ -23,12 +22,15 @@ export function plain(text) {
   const typed = PLAIN.test(text)
     ? text
     : text.normalize('NFKC').replace(DASHES, '-');
-  return typed.toLowerCase();
+  // Lower-casing Hangul changes nothing and is slow.
+  return /[A-Z\u00c0-\u052f]/.test(typed) ? typed.toLowerCase() : typed;
 }
 
 /** Text as codes and names are compared: case, width and spaces make no difference. */
-export const keyOf = text =>
-  UNSPACED.test(text) ? text.toLowerCase() : plain(text).replace(/\s/g, '');
+export function keyOf(text) {
+  const key = plain(text);
+  return key.includes(' ') ? key.replace(/ /g, '') : key;
+}
 
 /** Only the letters and digits: '* 수 량 :' is '수량'. */
 export const wordOf = text => plain(text).replace(/[^a-z0-9가-힣]/g, '');

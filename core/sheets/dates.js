@@ -13,7 +13,9 @@ const WEEKDAY =
   /[([] ?([일월화수목금토])(?:요일)? ?[)\]]|([일월화수목금토])요일| ([월화수목금토])(?= |$)|\(?\b(sun|mon|tue|wed|thu|fri|sat)[a-z]*\b\)?/;
 const ZONED_TIME = /^(\d{4}-\d\d-\d\d)t[\d:.]+(z|[+-]\d\d:\d\d)$/;
 const TIME_OF_DAY =
-  /(오전|오후|새벽|아침|저녁|[ t]\d{1,2}(:\d\d| ?시)|\b[ap]m\b)([\d:~ 시분초반-]|\.\d{3,}|[ap]m|이?전)*$/;
+  /(오전|오후|새벽|아침|저녁|[ t]\d{1,2}(:\d\d| ?시)|\b[ap]m\b)([\d:~ 시분초반중-]|\.\d{3,}|\.0|[ap]m|이?전)*$/;
+
+const HANJA = { 年: '년', 月: '월', 日: '일' };
 
 /**
  * The day that Excel means by a number: days since its 1900 or, on old Macs,
@@ -47,14 +49,19 @@ function readingsOfDigits(digits, { today, date1904 }) {
   if (/^\d{5}(\.\d+)?$/.test(digits)) {
     return [dayOfSerial(Number(digits), date1904)];
   }
-  const [, year, month, day] = /^(\d{4}|\d\d)?(\d\d)(\d\d)$/.exec(digits) ?? [];
+  const withoutTime = digits.replace(/^(\d{8})(\d{4}|\d{6})$/, '$1');
+  const [, year, month, day] =
+    /^(\d{4}|\d\d)?(\d\d)(\d\d)$/.exec(withoutTime) ?? [];
   return year ? [dayFrom(year, month, day)] : nearestDay(month, day, today);
 }
 
 function readingsWithMonthName(text, { today }) {
   const [name, short] = MONTH_NAME.exec(text);
   const month = MONTHS.indexOf(short) + 1;
-  const rest = text.replace(name, ' ').replace(/(\d)(st|nd|rd|th)/, '$1');
+  const rest = text
+    .replace(name, ' ')
+    .replace(/(\d)(st|nd|rd|th)/, '$1')
+    .replace(/^(\d{4})(\W.*)/, '$2 $1');
   const [, day, year] = /^\W*(\d\d?)(?:\W+(\d{4}|\d\d))?\W*$/.exec(rest) ?? [];
   return year ? [dayFrom(year, month, day)] : nearestDay(month, day, today);
 }
@@ -99,7 +106,7 @@ export function readDay(cell, context) {
   if (cell.day) {
     return cell.day;
   }
-  const written = plain(cell.text);
+  const written = plain(cell.text).replace(/[年月日]/g, sign => HANJA[sign]);
   if (isDay(ZONED_TIME.exec(written)?.[1]) && Date.parse(cell.text)) {
     return dayOf(cell.text);
   }

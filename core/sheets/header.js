@@ -7,25 +7,38 @@ import { MAX_SIGNATURE_LENGTH } from './limits.js';
 /** How many filled rows from the top a header is looked for. */
 export const HEADER_SEARCH_ROWS = 50;
 
-/** The upper cell of a two-row header, which may be merged over several columns. */
-function groupAbove(above, column) {
-  return above?.cells.find(
+/** The cell that stands in a column of a row, or is merged across it. */
+const cellOver = (row, column) =>
+  row?.cells.find(
     (cell, start) =>
       cell && start <= column && column < start + (cell.span ?? 1),
   );
+
+/** A bare 코드 that starts a pair of columns belongs to the name after it: 코드, 거래처명. */
+function ownerOfCode(cells, column, meaningOf) {
+  const startsPair =
+    /^(코드|code)$/i.test(cells[column]?.text) &&
+    !meaningOf(cells[column - 1]?.text ?? '')?.field;
+  return startsPair && cells[column + 1]?.text.replace(/(명|name)$/i, '');
 }
 
 /** What each cell of a row would mean as a header: '코드' under '거래처' is 거래처코드. */
 function meaningsIn(rows, index, meaningOf) {
   const { number, cells } = rows[index];
   const above = rows[index - 1]?.number === number - 1 ? rows[index - 1] : null;
-  const width = Math.max(cells.length, above?.cells.length ?? 0);
+  const below = rows[index + 1]?.cells ?? [];
+  const width = Math.max(cells.length, below.length, above?.cells.length ?? 0);
 
   const meanings = Array.from({ length: width }, (_, column) => {
-    const own = cells[column]?.text ?? '';
-    const group = groupAbove(above, column)?.text;
+    // 수량 merged over 박스 and 낱개 heads both columns, not just the first.
+    const cell = below[column] ? cellOver(rows[index], column) : cells[column];
+    const own = cell?.text ?? '';
+    const group = cellOver(above, column)?.text;
+    const owner = ownerOfCode(cells, column, meaningOf);
     const meaning =
-      (group && meaningOf(group + own)) || (own && meaningOf(own));
+      (group && (meaningOf(group + own) ?? meaningOf(own + group))) ||
+      (owner && meaningOf(owner + own)) ||
+      (own && meaningOf(own));
     return { ...meaning, column, isOwn: Boolean(own) };
   }).filter(meaning => meaning.field);
   return meanings.some(meaning => meaning.isOwn) ? meanings : [];
@@ -92,15 +105,17 @@ function rememberedLayout(top, remembered) {
   return null;
 }
 
-/** With no known words to go by, the header is the first wide row, if it is all words. */
-function likeliestHeaderRow(top) {
+/** With too few known words to go by, the header is the first wide row, if it is all words. */
+function likeliestLayout(top, meaningOf) {
   const widthOf = row => row.cells.filter(Boolean).length;
   const widest = Math.max(...top.map(widthOf));
-  const row = top.find(candidate => widthOf(candidate) > widest / 2);
-  const hasFigures = row.cells.some(
+  const index = top.findIndex(row => widthOf(row) > widest / 2);
+  const hasFigures = top[index].cells.some(
     cell => cell && /^[\d\s.,/:-]+$/.test(cell.text),
   );
-  return hasFigures ? 0 : row.number;
+  return hasFigures
+    ? { headerRow: 0, columns: {}, disputed: [] }
+    : layoutAt(top, index, meaningOf);
 }
 
 /**
@@ -117,24 +132,20 @@ export function findLayout({ rows }, { meaningOf, needs }, remembered = []) {
   const scoreOf = ({ columns, disputed }) => {
     const named = [...Object.keys(columns), ...disputed];
     const met = needs.filter(fields => fields.some(f => named.includes(f)));
-    return { met: met.length, named: named.length };
+    return { met: met.length, named: named.length - disputed.length / 2 };
   };
   let best = { met: 0, named: 1 };
-  top.forEach((row, index) => {
+  for (const [index, row] of top.entries()) {
+    const isSecondRow = row.number - 1 === best.layout?.headerRow;
+    // Once a header has all that is needed, only its own second row can better it.
+    if (best.met === needs.length && !isSecondRow) {
+      break;
+    }
     const layout = layoutAt(rows, index, meaningOf);
     const { met, named } = scoreOf(layout);
-    // Once a header has all that is needed, only its own second row can better it.
-    const isOpen =
-      best.met < needs.length || row.number === best.layout.headerRow + 1;
-    if (met > best.met || (isOpen && met === best.met && named > best.named)) {
+    if (met > best.met || (met === best.met && named > best.named)) {
       best = { met, named, layout };
     }
-  });
-  return (
-    best.layout ?? {
-      headerRow: likeliestHeaderRow(top),
-      columns: {},
-      disputed: [],
-    }
-  );
+  }
+  return best.layout ?? likeliestLayout(top, meaningOf);
 }

@@ -3,7 +3,7 @@ import { monthAndDayOf } from './dates.js';
 import { plain } from './cells.js';
 
 const NUMBER =
-  /^([+-]?)((?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d*)?(?:e[+-]?\d+)?|\.\d+) ?\(?([a-z가-힣]*)[.)]?$/;
+  /^([+-]?)((?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d*)?(?:e[+-]?\d+)?|\.\d+) ?\(?([a-z]\/[a-z]|[a-z가-힣]*)[.)]?$/;
 
 // 10², ½ and ① would pass for other digits once their width is normalised.
 const DIGIT_LOOKALIKES = /[²³¹¼-¾\u2070-\u209f\u2150-\u215f\u2460-\u24ff]/;
@@ -24,7 +24,7 @@ export function readNumber(cell, { fixedDecimals } = {}) {
     return { number: cell.number, unit: '' };
   }
   const text = plain(cell.text)
-    .replace(/[₩\\] ?|^krw ?/, '')
+    .replace(/[₩\\] ?|^(krw|[x×]) ?/, '')
     .replace(/^\(([\d,.]+)\)$|^[△▲] ?/, '-$1');
   const [, sign, digits, unit] = NUMBER.exec(text) ?? [];
   if (!digits || DIGIT_LOOKALIKES.test(cell.text)) {

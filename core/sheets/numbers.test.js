@@ -10,6 +10,8 @@ test.each([
   ['1.2E+03', 1200, ''],
   ['3개', 3, '개'],
   ['3 EA', 3, 'ea'],
+  ['3 B/X', 3, 'b/x'],
+  ['x3', 3, ''],
   ['2(박스)', 2, '박스'],
   ['1.5㎏', 1.5, 'kg'],
 ])('%s is read as %d %s', (text, number, unit) => {
@@ -73,6 +75,7 @@ test.each([
   ['박스', '개'],
   ['개', '판'],
   ['kg', '포'],
+  ['마리', '팩'],
 ])('an order in %s cannot be counted in %s', (written, unit) => {
   expect(() => inUnitOf({ unit }, 2, written)).toThrow('imports.otherUnit');
 });

@@ -23,6 +23,9 @@ const looksLikeDate = ({ z, w }) =>
 // '00000' and '000-00-00000' show the zeros that the number itself has lost.
 const isZeroPadded = ({ z }) => /^0[0-]+$/.test(z);
 
+// People and exports write ="00123" or '00123 to stop Excel from dropping the zeros.
+const withoutTextGuard = text => text.replace(/^="(.*)"$|^'(\d.*)$/, '$1$2');
+
 function numberCell(source, date1904) {
   const number = source.v;
   const isDate = looksLikeDate(source);
@@ -49,7 +52,7 @@ function cellOf(source, rowNumber, { date1904, unescape }) {
   if (source.t === 'e') {
     return { text: source.w ?? '#N/A' };
   }
-  const text = tidy(unescape(String(source.v), rowNumber));
+  const text = withoutTextGuard(tidy(unescape(String(source.v), rowNumber)));
   return text ? { text: text.slice(0, MAX_CELL_LENGTH) } : undefined;
 }
 

@@ -106,3 +106,16 @@ test.each([
 ])('%s is refused with %s', (_, code, bytes) => {
   expect(() => readGrid(bytes)).toThrow(code);
 });
+
+test('a CSV may start with a title in angle brackets', () => {
+  expect(textsOf(aTextFile('<발주서>\n쌀,2'))).toEqual([
+    ['<발주서>'],
+    ['쌀', '2'],
+  ]);
+});
+
+test('a web page need not close its cells', () => {
+  expect(textsOf(aTextFile('<table><tr><td>쌀<td>2</table>'))).toEqual([
+    ['쌀', '2'],
+  ]);
+});

@@ -1,13 +1,9 @@
 import { isErrorCell, keyOf } from './cells.js';
 import { layoutAt, unmetNeeds } from './header.js';
 import { labelsIn } from './labels.js';
+import { isCaption, isRemark } from './remarks.js';
 import { saysTotal } from './totals.js';
 import { isUnit } from './units.js';
-
-const REMARK =
-  /^[※*`]|^[^\d:：]+[:：]|이 ?하 ?여 ?백|^(발 ?주|주 ?문) ?서$|^[-=_~. ]+$|^[-=< ]*(끝|이상)[-=>. ]*$/;
-
-export const isRemark = cell => REMARK.test(cell.text);
 
 /** What stands in a form's unused rows, in a row of units, or under a tall row. */
 const isFiller = cell =>
@@ -53,30 +49,23 @@ function tableAt(rows, index, table, { meaningOf, needs, subject }) {
   return isHeader ? { columns, header: row.cells } : null;
 }
 
-function sortRow(row, table, { meaningOf, subject, stated }, isName) {
-  const cells = cellsByField(row, table.columns);
+function isTotal({ row, cells }, { subject }, isName) {
+  const captions = subject.some(field => cells[field])
+    ? [row.cells.find(Boolean), ...Object.values(cells)]
+    : row.cells.filter(Boolean);
+  return captions.some(
+    cell => cell !== cells.note && saysTotal(cell) && !isName(cell, cells),
+  );
+}
+
+function isAside({ row, cells }, labels, { stated, addsNames }) {
   const values = Object.values(cells);
-  const filled = row.cells.filter(Boolean);
-  const subjects = subject.map(field => cells[field]).filter(Boolean);
-  const hasKnownSubject = () => subjects.some(cell => isName(cell, cells));
-
-  const captions = subjects.length > 0 ? [filled[0], ...values] : filled;
-  const isTotal = cell =>
-    cell !== cells.note && saysTotal(cell) && !isName(cell, cells);
-  if (captions.some(isTotal)) {
-    return { type: 'total', row, labels: [] };
-  }
-
-  const labels = labelsIn(row, meaningOf);
-  const looksAside =
+  return (
     values.every(isFiller) ||
     labels.some(label => stated.includes(label.field)) ||
-    (values.length === 1 && (values[0].span > 2 || isRemark(values[0])));
-  const isAside =
-    looksAside && (values.every(cell => cell.isMerged) || !hasKnownSubject());
-  return isAside
-    ? { type: 'aside', row, labels }
-    : { type: 'line', row, cells, table, labels: [] };
+    (values.length === 1 && (values[0].span > 2 || isRemark(values[0]))) ||
+    (!addsNames && isCaption(row.cells.find(Boolean)))
+  );
 }
 
 /**
@@ -98,12 +87,29 @@ export function readTable({ rows }, { headerRow, columns }, kind, isName) {
     if (row.number < headerRow) {
       return { type: 'aside', row, labels: labelsIn(row, kind.meaningOf) };
     }
-    const started =
-      row.number === headerRow ? table : tableAt(rows, index, table, kind);
+    if (row.number === headerRow) {
+      return { type: 'header', row, labels: [] };
+    }
+
+    const cells = cellsByField(row, table.columns);
+    const line = { type: 'line', row, cells, table, labels: [] };
+    const hasKnownSubject = kind.subject.some(
+      field => cells[field] && isName(cells[field], cells),
+    );
+    const started = !hasKnownSubject && tableAt(rows, index, table, kind);
     if (started) {
       table = started;
       return { type: 'header', row, labels: [] };
     }
-    return sortRow(row, table, kind, isName);
+    // A product with a day of its own is ordered, even by a client called 월계.
+    const isDated = hasKnownSubject && cells.date && !cells.date.isMerged;
+    if (!isDated && isTotal(line, kind, isName)) {
+      return { type: 'total', row, labels: [] };
+    }
+    if (hasKnownSubject && Object.values(cells).some(cell => !cell.isMerged)) {
+      return line;
+    }
+    const labels = labelsIn(row, kind.meaningOf);
+    return isAside(line, labels, kind) ? { type: 'aside', row, labels } : line;
   });
 }

@@ -4,29 +4,32 @@ import { Problem } from '../Problem.js';
 
 const countOf = (text, pattern) => text.match(pattern)?.length ?? 0;
 
-// Exports write ="00123" or '00123 to stop Excel from dropping the zeros.
-const withoutTextGuard = text => text.replace(/^="(.*)"$|^'(\d.*)$/, '$1$2');
+// A page may leave out </td>, which SheetJS needs.
+const withClosedCells = html =>
+  /<\/td/i.test(html)
+    ? html
+    : html.replace(/<td[\s>].*?(?=<t[dr][\s>]|<\/tr|$)/gis, '$&</td>');
 
 function asHtml(text) {
   if (!/<\/table/i.test(text.slice(text.toLowerCase().lastIndexOf('<tr')))) {
     throw new Problem('imports.damaged');
   }
+  // Excel shows a page's tables on one sheet; SheetJS would make a sheet of each.
+  const rows = text.replace(/<\/?table[^<>]*>|<\?xml/gi, '');
   return {
-    // Excel shows a page's tables on one sheet; SheetJS would make a sheet of each.
-    data: `<table>${text.replace(/<\/?table[^<>]*>|<\?xml/gi, '')}</table>`,
+    data: `<table>${withClosedCells(rows)}</table>`,
     rowCount: countOf(text, /<tr/gi),
     unescape: value =>
-      withoutTextGuard(
-        value.replace(/&#(x[\da-f]{1,5}|\d{1,6});/gi, (_, code) =>
-          String.fromCodePoint(Number(`0${code}`)),
-        ),
+      value.replace(/&#(x[\da-f]{1,5}|\d{1,6});/gi, (_, code) =>
+        String.fromCodePoint(Number(`0${code}`)),
       ),
   };
 }
 
 function asDelimited(text) {
   return {
-    data: text,
+    // SheetJS would take a CSV with the title <발주서> for XML.
+    data: text.replace(/^\s*<(?![?!a-z])/i, '\u00a0$&'),
     isDelimited: true,
     rowCount: countOf(text, /\r\n?|\n/g) + 1,
     unescape(value, rowNumber) {
@@ -34,7 +37,7 @@ function asDelimited(text) {
       if (/^".*[\r\n]/.test(value)) {
         throw new Problem('imports.openQuote', { row: rowNumber });
       }
-      return withoutTextGuard(value.replace(/^ +"(.*)"$/, '$1'));
+      return value.replace(/^ +"(.*)"$/, '$1');
     },
   };
 }

@@ -2,22 +2,27 @@ import { plain, wordOf } from './cells.js';
 
 const BRACKETS = /[([]([^)\]]*)[)\]]/;
 
+const NUMBERING = /^([①-⑳]|\d\d?[.)] ?(?=\D))/;
+
 // Most cells are asked about, and a digit outside brackets rules most of them out.
 const HAS_FIGURE = /\d(?![^([]*[)\]])/;
 
 // A remark that makes a column something else: 수량(최소), 단가(VAT 포함).
 const CHANGES_MEANING = /최소|최대|포함|천원|만원|\b(min|max|incl)/;
 
+// 수량/BOX is how many a box holds, not how many are wanted.
+const PER_BOX = /\/ ?(박스|box|case|ctn)/;
+
 /**
  * A header's spellings, the fullest first: '일자(납품)' is also '납품일자' and
  * '일자', and '수량 / Qty' is also '수량' and 'qty'.
  */
 function spellingsOf(text) {
-  const label = plain(text);
+  const label = plain(text.replace(NUMBERING, ''));
   const [, remark = ''] = BRACKETS.exec(label) ?? [];
   const main = label.replace(BRACKETS, '');
   const withRemark = [main + remark, remark + main].map(wordOf);
-  if (CHANGES_MEANING.test(remark)) {
+  if (CHANGES_MEANING.test(remark) || PER_BOX.test(main)) {
     return withRemark;
   }
   const word = wordOf(main);
@@ -44,10 +49,7 @@ export function createVocabulary(fields, lookAlikes = []) {
     );
   }
   return text =>
-    HAS_FIGURE.test(text)
+    HAS_FIGURE.test(text.replace(NUMBERING, ''))
       ? meanings.get(text)
       : meanings.get(spellingsOf(text).find(word => meanings.has(word)));
 }
-
-/** What a header says in brackets, such as the 박스 of '수량(박스)'. */
-export const remarkOf = text => BRACKETS.exec(plain(text))?.[1];

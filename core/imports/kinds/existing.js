@@ -3,7 +3,7 @@ import { keyOf } from '../../sheets/cells.js';
 /** Those with the row's code, also when Excel has dropped the code's leading zeros. */
 function withCode(finder, code, cell) {
   const isOwnCode = record => keyOf(record.code ?? '') === keyOf(code);
-  const exact = finder.sameCode({ text: code }).filter(isOwnCode);
+  const exact = finder.lookUp('code', keyOf(code)).filter(isOwnCode);
   const padded = /^[1-9]\d*$/.test(code)
     ? finder
         .lookUp('number', code)

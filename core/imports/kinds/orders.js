@@ -22,6 +22,14 @@ const MAX_DAYS_PAST = 31;
 const MAX_DAYS_AHEAD = 366;
 
 const DAY = '일 일자 일시 날짜 기일';
+const DELIVERY = '납기 납품 배송 배달 납입 도착 수령';
+const WISHED = '요청 예정 희망';
+
+/** 납품요청, 희망배송, 입고예정 and so on. */
+const WISHED_DELIVERY = [
+  ...joined(`${DELIVERY} 입고`, WISHED),
+  ...joined(WISHED, `${DELIVERY} 입고`),
+].join(' ');
 
 function deliveryDayOf(line) {
   const cell = line.cells.date;
@@ -42,6 +50,9 @@ function deliveryDayOf(line) {
 }
 
 function readLine(line) {
+  if (line.sheet.isChecklist && !line.has('qty')) {
+    return null;
+  }
   const client = clientOf(line);
   const { product, ownName } = productOf(line, client);
   const qty = line.qty(product);
@@ -56,25 +67,30 @@ export const orders = defineKind({
     ...PRODUCT_WORDS,
     qty: [
       [
-        ...joined('주문 발주 납품 요청 납품요청 신청 배송', '수량 량'),
+        ...joined(
+          '주문 발주 수주 오더 구매 납품 요청 납품요청 신청 배송',
+          '수량 량 개수',
+        ),
         ...joined('order ordered delivery', 'qty quantity'),
         ...words('qtyordered quantityordered'),
       ],
       QUANTITY_WORDS,
-      words('출고수량 입고수량 입고예정수량 총수량'),
+      words(
+        '출고수량 입고수량 입고예정수량 필요수량 총수량 수량합계 units count',
+      ),
     ],
     date: [
       [
-        ...joined('납기 납품 배송 배달 납입 도착', DAY),
-        ...joined('납기요청 납품요청 납품예정 납품희망 희망납품 배송요청', DAY),
-        ...joined(
-          '배송예정 배송희망 희망배송 입고요청 입고예정 입고희망 도착예정',
-          DAY,
-        ),
-        ...words('납기 납품기한 delivery deliveryday deliverby deliveron due'),
-        ...joined('delivery due required requesteddelivery', 'date'),
+        ...joined(DELIVERY, DAY),
+        ...joined(WISHED_DELIVERY, DAY),
+        ...words('납기 희망납기 요청납기 납품기한'),
+        ...words('delivery deliveryday dateofdelivery deliverby deliveron due'),
+        ...joined('delivery deliv dlv due required requesteddelivery', 'date'),
       ],
-      [...joined('입고 출고 출고예정 희망', DAY), 'shipdate'],
+      [
+        ...joined('입고 출고 출고예정 출고요청 희망', DAY),
+        ...joined('ship shipping', 'date'),
+      ],
       DATE_WORDS,
     ],
     note: NOTE_WORDS,
@@ -82,7 +98,7 @@ export const orders = defineKind({
   lookAlikes: [
     ...joined('발주 주문 작성 등록 접수 제조 결제', DAY),
     ...joined('재고 최소 최소주문 최소발주 입수 반품 미납', '수량'),
-    ...words('orderdate podate stockqty minqty'),
+    ...words('유통기한 소비기한 orderdate podate stockqty minqty'),
   ],
   needs: [PRODUCT_FIELDS, ['qty']],
   subject: PRODUCT_FIELDS,

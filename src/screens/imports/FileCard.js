@@ -88,6 +88,11 @@ export function FileCard({ file, index, session }) {
           {t('imports.file.firstSheetOnly', { name: grid.sheetName })}
         </AppText>
       )}
+      {file.emptyCount > 0 && (
+        <AppText variant="secondary">
+          {t('imports.file.emptyLines', { count: file.emptyCount })}
+        </AppText>
+      )}
       {state === 'needsColumns' && (
         <>
           <AppText tone="warning">
