@@ -4,7 +4,7 @@ import { recreate } from './recreate.js';
 import { rulesOf } from './rulesOf.js';
 import { Trip } from './Trip.js';
 
-const ROUNDS_PER_STOP = 300;
+const ROUNDS_PER_STOP = 220;
 
 /**
  * Shares a problem's stops (see rulesOf) among its vans with the least driving.
