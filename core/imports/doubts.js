@@ -1,5 +1,9 @@
 const CANCELLED =
   /^((주문|발주) ?)?(취소|반품)(됨)?$|^(cancell?ed|void|returned)$/i;
+const WITH_VAT = /^(vat|부가세)? ?포함$/i;
+
+const says = ({ cells }, words) =>
+  cells.some(cell => cell && words.test(cell.text));
 
 /** Why a row may not be what it seems, by problem code. */
 const DOUBTS = {
@@ -11,8 +15,10 @@ const DOUBTS = {
     table.header.length > 0 &&
     row.cells.slice(table.header.length).some(Boolean),
 
-  'imports.saysCancelled': ({ row }) =>
-    row.cells.some(cell => cell && CANCELLED.test(cell.text)),
+  'imports.saysCancelled': ({ row }) => says(row, CANCELLED),
+
+  'imports.saysWithVat': ({ row }, kind) =>
+    kind.hasPrices && says(row, WITH_VAT),
 
   // '채소류' between full rows of a product list is a heading, not a product.
   'imports.onlyAName': ({ row, sheet }, kind) =>

@@ -61,6 +61,15 @@ function withoutDittos(cells, above) {
   return filled;
 }
 
+/** The lines of a plain list, in which only a ditto mark repeats the cell above it. */
+export function fillDittos(lines) {
+  let above;
+  return lines.map(line => {
+    above = withoutDittos(line.cells, above);
+    return { ...line, cells: above };
+  });
+}
+
 function fillLine(line, { above, runsOn, statedClient, statedDate, habits }) {
   const cells = withoutDittos(line.cells, above);
   if (!clientText(cells) && runsOn && habits.writesClientOnce) {

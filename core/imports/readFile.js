@@ -1,16 +1,12 @@
 import { Problem } from '../Problem.js';
 import { findLayout, unmetNeeds } from '../sheets/header.js';
 import { MAX_ROWS, tooManyRows } from '../sheets/limits.js';
-import { hasFixedDecimals } from '../sheets/numbers.js';
+import { conventionsOf, statedWonUnit } from './conventions.js';
 import { assertTrusted } from './doubts.js';
 import { attempt, Line } from './Line.js';
 import { readLines } from './readLines.js';
 import { hasRivalDate, unknownColumns } from './unknownColumns.js';
 import { unfold } from './wideSheets.js';
-
-// A checklist prints every product, and the client fills in the few that it wants.
-// Fewer empty quantities than this may have been forgotten.
-const MIN_UNFILLED = 5;
 
 function readRow(line, kind) {
   const { value, problem } = attempt(() => {
@@ -64,22 +60,6 @@ function questionsFor(lines, { columns }, kind) {
   });
 }
 
-/** What the lines as a whole say about how to read each of them. */
-function habitsOf(entries) {
-  const quantities = entries
-    .map(({ cells }) => cells.qty)
-    .filter(cell => cell && cell.text !== '-');
-  const unfilledCount = entries.length - quantities.length;
-  const fullRows = entries.filter(({ cells }) => Object.keys(cells).length > 2);
-  return {
-    fixedDecimals: hasFixedDecimals(quantities),
-    hasFullRows: fullRows.length > entries.length / 2,
-    isChecklist:
-      quantities.length > 0 &&
-      unfilledCount >= Math.max(MIN_UNFILLED, entries.length / 3),
-  };
-}
-
 /**
  * Reads one file, {name, grid, layout?, fixes?}, as far as it can be read.
  * The result's `state` is one of:
@@ -107,6 +87,8 @@ export function readFile(file, kind, known) {
     fixes: fixesFor(file, layout, kind),
     date1904,
     isDelimited,
+    // A report in thousands still gives its unit prices in won.
+    wonUnit: kind.hasPrices ? undefined : statedWonUnit(grid, layout),
     readings: new Map(),
   };
   const entries = readLines(grid, layout, kind, sheet);
@@ -116,7 +98,7 @@ export function readFile(file, kind, known) {
       : new Problem('imports.noRows');
     return { ...result, problem, state: 'refused' };
   }
-  Object.assign(sheet, habitsOf(entries));
+  Object.assign(sheet, conventionsOf(entries));
 
   const lines = entries.map(entry => new Line(entry, sheet));
   const questions = questionsFor(lines, layout, kind);

@@ -178,3 +178,12 @@ test('sacks under the header BOX수량 are not counted as sacks', () => {
     problemsOf([['거래처', '품목코드', 'BOX수량', '납품일'], RICE]),
   ).toEqual({ 2: 'imports.otherUnit' });
 });
+
+test.each([
+  ['1/8/2027', '1/19/2027'],
+  ['08.01.2027', '19.01.2027'],
+])('%s is 8 January in a column that also has %s', (...days) => {
+  const rows = days.map(day => ['솔밭식당', 'RICE-20', 2, day]);
+
+  expect(linesOf([ORDER_HEADER, ...rows])[0]).toBe(RICE_LINE);
+});

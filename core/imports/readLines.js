@@ -1,6 +1,6 @@
 import { readTable } from '../sheets/table.js';
 import { withBareTotals } from '../sheets/totals.js';
-import { fillDown } from './fillDown.js';
+import { fillDittos, fillDown } from './fillDown.js';
 import { readBlocks } from './headings.js';
 
 /** The lines of a sheet's table, with whatever the sheet says only once filled in. */
@@ -9,5 +9,5 @@ export function readLines(grid, layout, kind, sheet) {
   const entries = withBareTotals(readTable(grid, layout, kind, isName), kind);
   return kind.stated.length > 0
     ? fillDown(readBlocks(entries, sheet))
-    : entries.filter(entry => entry.type === 'line');
+    : fillDittos(entries.filter(entry => entry.type === 'line'));
 }

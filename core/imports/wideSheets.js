@@ -5,9 +5,14 @@ import { looksLikeDay } from '../sheets/dates.js';
 import { labelsIn } from '../sheets/labels.js';
 import { isZero } from '../sheets/numbers.js';
 import { saysTotal } from '../sheets/totals.js';
-import { PRODUCT_FIELDS } from './words.js';
+import { CLIENT_FIELDS, PRODUCT_FIELDS } from './words.js';
 
-const TITLES = { date: '납품일', client: '거래처', qty: '수량' };
+const TITLES = {
+  date: '납품일',
+  client: '거래처',
+  product: '품명',
+  qty: '수량',
+};
 
 const columnsOf = ({ cells }) =>
   cells.flatMap((cell, column) => (cell ? [column] : []));
@@ -41,25 +46,34 @@ function splitHalves(header, fieldOf) {
   return { header: halvesOf(header)[0], linesOf: halvesOf };
 }
 
-/** Products down the side, and a column of quantities for each day or each client. */
-function splitMatrix(header, above, fieldOf, { meaningOf, clients, products }) {
+/** What a matrix has a column for: each day or client beside products, each product beside clients. */
+function fieldAcross(heads, sideFields, { clients, products }) {
+  const areMany = test => heads.filter(test).length > 1;
+  const isIn = finder => cell =>
+    /\D/.test(cell.text) && finder.byName(cell).length > 0;
+  if (sideFields === CLIENT_FIELDS) {
+    return areMany(isIn(products)) && 'product';
+  }
+  return (
+    (areMany(looksLikeDay) && 'date') || (areMany(isIn(clients)) && 'client')
+  );
+}
+
+/** Products or clients down the side, and several columns of quantities. */
+function splitMatrix([above, header], sideFields, context) {
+  const { fieldOf, meaningOf, products } = context;
   const headOf = column =>
     fieldOf(header.cells[column]) === 'qty'
       ? above?.cells[column]
       : header.cells[column];
   const side = header.cells
     .map(fieldOf)
-    .findIndex(field => PRODUCT_FIELDS.includes(field));
+    .findIndex(field => sideFields.includes(field));
   const across = columnsOf(header).filter(column => {
     const head = headOf(column);
     return column > side && head && !meaningOf(head.text) && !saysTotal(head);
   });
-  const heads = across.map(headOf);
-  const isClient = cell =>
-    /\D/.test(cell.text) && clients.byName(cell).length > 0;
-  const field =
-    (heads.filter(looksLikeDay).length > 1 && 'date') ||
-    (heads.filter(isClient).length > 1 && 'client');
+  const field = fieldAcross(across.map(headOf), sideFields, context);
   if (!field) {
     return null;
   }
@@ -96,16 +110,24 @@ function splitMatrix(header, above, fieldOf, { meaningOf, clients, products }) {
 }
 
 /** The grid with one line a row. Each header decides anew how the rows under it are split. */
-export function unfold(grid, context) {
-  const fieldOf = cell => cell && context.meaningOf(cell.text)?.field;
+export function unfold(grid, known) {
+  const fieldOf = cell => cell && known.meaningOf(cell.text)?.field;
+  const context = { ...known, fieldOf };
   let split = null;
 
   const rows = grid.rows.flatMap((row, index) => {
-    if (row.cells.some(cell => PRODUCT_FIELDS.includes(fieldOf(cell)))) {
-      split =
-        splitHalves(row, fieldOf) ??
-        splitMatrix(row, grid.rows[index - 1], fieldOf, context);
+    const names = fields =>
+      row.cells.some(cell => fields.includes(fieldOf(cell)));
+    const matrixBeside = fields =>
+      splitMatrix([grid.rows[index - 1], row], fields, context);
+    if (names(PRODUCT_FIELDS)) {
+      split = splitHalves(row, fieldOf) ?? matrixBeside(PRODUCT_FIELDS);
       return { ...row, cells: split?.header ?? row.cells };
+    }
+    const besideClients = names(CLIENT_FIELDS) && matrixBeside(CLIENT_FIELDS);
+    if (besideClients) {
+      split = besideClients;
+      return { ...row, cells: split.header };
     }
     if (!split || labelsIn(row, context.meaningOf).length > 0) {
       return row;

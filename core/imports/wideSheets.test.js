@@ -1,4 +1,4 @@
-import { dateCell, linesOf, previewOf } from '../../test/sheets.js';
+import { dateCell, linesOf, previewOf, problemsOf } from '../../test/sheets.js';
 
 const FOR_A1 = { fixes: { client: 'A1' } };
 const ON_FRIDAY = { fixes: { date: '2027-01-08' } };
@@ -100,4 +100,19 @@ describe('a sheet with a column for each client', () => {
   test('does not pass over the column of a stranger', () => {
     expect(addressesToFix(rows, ON_FRIDAY)).toEqual(['C2']);
   });
+});
+
+test('a row for each client and a column for each product give a line a filled cell', () => {
+  const rows = [
+    ['납품일: 1/8'],
+    ['거래처', '목살', '대파', '합계'],
+    ['솔밭식당', 1, 2, 3],
+    ['별빛분식', null, 4, 4],
+    ['합계', 1, 6, 7],
+  ];
+
+  expect([linesOf(rows), problemsOf(rows)]).toEqual([
+    ['A1 2027-01-08 PORK 1', 'A1 2027-01-08 3-4 2', 'A2 2027-01-08 3-4 4'],
+    {},
+  ]);
 });

@@ -66,7 +66,7 @@ function readingsWithMonthName(text, { today }) {
   return year ? [dayFrom(year, month, day)] : nearestDay(month, day, today);
 }
 
-function readingsOfParts(text, { today }) {
+function readingsOfParts(text, { today, dateOrder }) {
   const parts = text.replace(/ ?일$/, '').split(/ ?[-./년월] ?| /);
   if (!parts.every(part => /^\d{1,4}$/.test(part))) {
     return [];
@@ -83,9 +83,27 @@ function readingsOfParts(text, { today }) {
   const yearsAway = Math.abs(Number(today.slice(2, 4)) - Number(first));
   const isYearFirst =
     first.length === 4 || (third.length <= 2 && yearsAway <= 10);
-  return isYearFirst
-    ? [dayFrom(first, second, third)]
-    : [dayFrom(third, first, second), dayFrom(third, second, first)];
+  if (isYearFirst) {
+    return [dayFrom(first, second, third)];
+  }
+  const readings = {
+    monthFirst: dayFrom(third, first, second),
+    dayFirst: dayFrom(third, second, first),
+  };
+  return dateOrder ? [readings[dateOrder]] : Object.values(readings);
+}
+
+/** 'monthFirst' or 'dayFirst', if a column gives that away: 1/19/2027 tells how to read 1/8/2027. */
+export function dateOrderOf(cells) {
+  const dates = cells
+    .map(cell => /^(\d\d?)[-./](\d\d?)[-./]\d{4}/.exec(cell.text))
+    .filter(Boolean);
+  const isDayFirst = dates.some(([, first]) => Number(first) > 12);
+  const isMonthFirst = dates.some(([, , second]) => Number(second) > 12);
+  if (isDayFirst === isMonthFirst) {
+    return null;
+  }
+  return isDayFirst ? 'dayFirst' : 'monthFirst';
 }
 
 /** Every day that the text can be taken to mean. */
@@ -100,7 +118,7 @@ function readingsOf(text, context) {
 
 /**
  * The day in a cell of a date column, however it is written: '2027.1.8.',
- * '1월 8일(금) 오전', 270108. The context is {today, date1904}.
+ * '1월 8일(금) 오전', 270108. The context is {today, date1904, dateOrder}.
  */
 export function readDay(cell, context) {
   if (cell.day) {

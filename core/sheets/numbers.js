@@ -36,14 +36,28 @@ export function readNumber(cell, { fixedDecimals } = {}) {
   return { number: Number(sign + digits.replace(/,/g, '')), unit };
 }
 
-/** Whole won. A fraction that a formula left, such as a price ÷ 1.1, is rounded. */
-export function readWon(cell) {
+const WON_UNITS = new Map([
+  ...['원', 'won', 'krw'].map(word => [word, 1]),
+  ['천원', 1000],
+  ['만원', 10_000],
+  ['백만원', 1_000_000],
+]);
+
+/** The 천원 of a header or a title such as '(단위: 천원)'. */
+export const wonUnitIn = (text = '') =>
+  /(?:^|[^\d])((?:백만|천|만)원)/.exec(text.replace(/ /g, ''))?.[1];
+
+/**
+ * Whole won, from a cell in its own unit or else the sheet's. A fraction that a
+ * formula left, such as a price ÷ 1.1, is rounded.
+ */
+export function readWon(cell, sheetUnit = '원') {
   if (cell.number === undefined && /^\D*\d{1,3}\.\d{3}원?$/.test(cell.text)) {
     throw new Problem('imports.numberAmbiguous');
   }
   const { number, unit } = readNumber(cell);
-  const size = { '': 1, 원: 1, won: 1, krw: 1, 천원: 1000, 만원: 10_000 }[unit];
-  if (typeof size !== 'number') {
+  const size = WON_UNITS.get(unit || sheetUnit);
+  if (!size) {
     throw new Problem('imports.notANumber');
   }
   const won = Math.round(Math.abs(number * size));

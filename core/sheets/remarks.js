@@ -8,7 +8,10 @@ const REMARKS = [
   /^(발 ?주|주 ?문) ?서$/,
   /이 ?하 ?여 ?백|^[-=< ]*(끝|이상)[-=>. ]*$/,
   // A sentence with a figure in it may be one more order: '쌀 2포 추가해 주세요'.
-  /^\D*(니다|세요)[.!~ ]*$|^thank/i,
+  /^\D* \D*(니다|세요)[.!~ ]*$/,
+  /^(감사합니다|수고하세요|thank(s| you))/i,
+  // The time of printing, which ERP systems put under their lists.
+  /^\d{4}[-/.].* \d\d?:\d\d:\d\d$/,
 ];
 
 const CAPTIONS = new Set(

@@ -207,3 +207,36 @@ describe('a client list', () => {
     ]);
   });
 });
+
+test('a price that is said to include VAT is not taken for one without', () => {
+  const rows = [
+    ['품명', '출고단가', '출고단가 VAT포함여부'],
+    ['간장', 22_000, '포함'],
+  ];
+
+  expect(problemsOf(rows, { kind: 'products' })).toEqual({
+    2: 'imports.saysWithVat',
+  });
+});
+
+test('no product is named after a ditto mark', () => {
+  const rows = [
+    ['품명', '규격'],
+    ['간장', '1L'],
+    ['〃', '15L'],
+  ];
+
+  expect(recordsOf('products', rows)[1]).toMatchObject({
+    name: '간장',
+    spec: '15L',
+  });
+});
+
+test('an address keeps the floor from the column beside it', () => {
+  const rows = [
+    ['상호', '주소', '상세주소'],
+    ['새봄반찬', '시장로 3', '2층'],
+  ];
+
+  expect(recordsOf('clients', rows)[0].address).toBe('시장로 3, 2층');
+});

@@ -18,7 +18,7 @@ import {
 const rules = clientFields.shape;
 
 const PLAIN_FIELDS = words(
-  'representative businessType businessItem contact email address note',
+  'representative businessType businessItem contact email note',
 );
 
 const TYPES = {
@@ -45,6 +45,14 @@ const termsOf = line =>
     },
   );
 
+/** The driver needs the floor too, which many lists keep in a column of its own. */
+const addressOf = line =>
+  optionalText(line, 'address', rules.address, address =>
+    line.has('addressDetail')
+      ? `${address}, ${line.cells.addressDetail.text}`
+      : address,
+  );
+
 function readLine(line) {
   const { clients: finder } = line.sheet;
   const given = withoutBlanks({
@@ -63,6 +71,7 @@ function readLine(line) {
         optionalText(line, field, rules[field]),
       ]),
     ),
+    address: addressOf(line),
     creditLimit:
       optionalWon(line, 'creditLimit', rules.creditLimit) || undefined,
     termsDays: termsOf(line),
@@ -117,6 +126,7 @@ export const clients = defineKind({
       words('도로명주소'),
       words('주소 주소1 사업장주소 소재지 사업장소재지 address'),
     ],
+    addressDetail: [words('상세주소 나머지주소 addressdetail')],
     contact: [words('담당 담당자 담당자명 contact contactperson contactname')],
     email: [words('이메일 메일 이메일주소 전자우편 email emailaddress')],
     businessType: [words('업태 businesstype')],

@@ -16,6 +16,7 @@ const isInCatalog = (cell, _cells, { products, clients }) =>
  *   isForCustomers  whether a client that only supplies is refused
  *   mayBeWide       whether one row can hold several lines
  *   addsNames       whether an unknown name is a new record rather than a mistake
+ *   hasPrices       whether it reads unit prices, which are without VAT
  *   isName          whether a cell is surely a name, whatever else it looks like
  *   isUnclear       whether some columns cannot be read together
  *   readLine        a Line's value, or null if the line holds nothing to import

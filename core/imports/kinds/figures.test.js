@@ -131,3 +131,23 @@ describe('an opening balance', () => {
     ).toEqual({ 2: 'imports.alreadyOpened' });
   });
 });
+
+test.each([
+  [
+    'its title',
+    [
+      ['미수금 현황', '(단위: 천원)'],
+      ['거래처', '미수금'],
+    ],
+    undefined,
+  ],
+  [
+    'its header',
+    [['거래처', '미수금(천원)']],
+    { headerRow: 1, columns: { client: 0, receivable: 1 } },
+  ],
+])('a balance is in thousands of won if %s says so', (_, top, layout) => {
+  expect(
+    recordsOf('balances', [...top, ['솔밭식당', 1200]], { layout }),
+  ).toMatchObject([{ amount: 1_200_000 }]);
+});

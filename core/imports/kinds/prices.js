@@ -63,6 +63,7 @@ export const prices = defineKind({
     client: { fields: CLIENT_FIELDS, read: line => clientOf(line).id },
   },
   isForCustomers: true,
+  hasPrices: true,
   readLine,
   recordsOf: values =>
     values.map(({ client, product, unitPrices }) => ({

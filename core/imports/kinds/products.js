@@ -130,6 +130,7 @@ export const products = defineKind({
   subject: ['product', 'productCode'],
   addsNames: true,
   isName: hasCodeAndName('product'),
+  hasPrices: true,
   readLine,
   recordsOf: (values, { catalog, newId }) =>
     withCodes(values, catalog).map(value =>

@@ -52,6 +52,7 @@ export const stock = defineKind({
   needs: [PRODUCT_FIELDS, ['qty']],
   subject: PRODUCT_FIELDS,
   optional: ['spec', 'barcode'],
+  hasPrices: true,
   readLine,
   recordsOf: values =>
     values.map(({ product, qty, unitCost }) => ({

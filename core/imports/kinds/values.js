@@ -2,7 +2,7 @@
 // holds a cell to the rule that the same field has on a form.
 import { Problem } from '../../Problem.js';
 import { wordOf } from '../../sheets/cells.js';
-import { readWon } from '../../sheets/numbers.js';
+import { readWon, wonUnitIn } from '../../sheets/numbers.js';
 import { validate } from '../../validate.js';
 import { damageTo } from '../identify.js';
 import { words } from '../words.js';
@@ -26,14 +26,17 @@ export const optionalText = (line, field, rule, mend = text => text) =>
     validate(rule, mend(intactText(cell))),
   );
 
+const wonUnitOf = ({ table: { header, columns }, sheet }, field) =>
+  wonUnitIn(header[columns[field]]?.text) ?? sheet.wonUnit;
+
 export const requiredWon = (line, field, rule) =>
   line.read(field, { type: 'won', rule }, cell =>
-    validate(rule, readWon(cell)),
+    validate(rule, readWon(cell, wonUnitOf(line, field))),
   );
 
 export const optionalWon = (line, field, rule) =>
   line.readOptional(field, { type: 'won', rule }, cell =>
-    validate(rule, readWon(cell)),
+    validate(rule, readWon(cell, wonUnitOf(line, field))),
   );
 
 /** One of a few values, each given with the words that people write for it. */
