@@ -1,4 +1,4 @@
-import { weeksOf } from '@dalguji/core/calendar/weeks.js';
+import { WEEKDAYS, weeksOf } from '@dalguji/core/calendar/weeks.js';
 import { addMonths, monthOf, monthRange } from '@dalguji/core/days.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -29,7 +29,8 @@ const monthsAround = today =>
 export function MonthCard({ clientId, value, onChange }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const isCramped = width < WEEKDAYS.length * sizes.touch + 2 * space.xl;
   const months = monthsAround(today);
   const month = monthOf(value);
   const height = weeksOf(month).length * sizes.touch * Math.max(1, fontScale);
@@ -41,7 +42,7 @@ export function MonthCard({ clientId, value, onChange }) {
   }
 
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card gap="xs" style={[styles.card, isCramped && styles.widened]}>
       <MonthStepper value={month} onChange={turnTo} />
       <WeekdayNames />
       <View style={[styles.pages, { height }]}>
@@ -80,6 +81,8 @@ export function MonthCard({ clientId, value, onChange }) {
 
 const styles = StyleSheet.create({
   card: { padding: space.xs },
+  // On a small phone the card takes from the margins, to keep each day as wide as a thumb.
+  widened: { marginHorizontal: -space.md, paddingHorizontal: 1 },
   pages: { overflow: 'hidden' },
   legend: { minHeight: sizes.touch - space.sm, alignContent: 'center' },
 });

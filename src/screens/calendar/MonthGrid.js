@@ -1,7 +1,7 @@
 import { WEEKDAYS, weeksOf } from '@dalguji/core/calendar/weeks.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Row, Touchable } from '../../components/index.js';
+import { AppText, Row, Stack, Touchable } from '../../components/index.js';
 import { EVENT_TYPES, monthDots } from '../../db/queries/calendar.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -68,24 +68,28 @@ function Day({ day, types, isChosen, isToday, onPress }) {
 export function MonthGrid({ month, clientId, value, onChange }) {
   const today = useToday();
   const { data: dots } = useQuery(monthDots, { month, clientId });
-  return weeksOf(month).map((week, row) => (
-    <Row key={row} gap="none" align="stretch" grow>
-      {week.map((day, weekday) =>
-        day ? (
-          <Day
-            key={weekday}
-            day={day}
-            types={EVENT_TYPES.filter(type => dots?.[type].includes(day))}
-            isChosen={day === value}
-            isToday={day === today}
-            onPress={() => onChange(day)}
-          />
-        ) : (
-          <View key={weekday} style={styles.day} />
-        ),
-      )}
-    </Row>
-  ));
+  return (
+    <Stack gap="none" grow>
+      {weeksOf(month).map((week, row) => (
+        <Row key={row} gap="none" align="stretch" grow>
+          {week.map((day, weekday) =>
+            day ? (
+              <Day
+                key={weekday}
+                day={day}
+                types={EVENT_TYPES.filter(type => dots?.[type].includes(day))}
+                isChosen={day === value}
+                isToday={day === today}
+                onPress={() => onChange(day)}
+              />
+            ) : (
+              <View key={weekday} style={styles.day} />
+            ),
+          )}
+        </Row>
+      ))}
+    </Stack>
+  );
 }
 
 const DOT = 7;
