@@ -12,15 +12,16 @@ const manyAddresses = z.object({
   addresses: field.listOf(field.text(200), MAX_ADDRESSES),
 });
 
-export function roadRoutes({ roads }) {
+export function roadRoutes({ roads, clock }) {
   const router = Router();
+  const leavingNow = body => ({ departAt: clock.now().toISOString(), ...body });
 
   router.post('/route', async (req, res) => {
-    res.json(await roads.route(validate(routeRequest, req.body)));
+    res.json(await roads.route(validate(routeRequest, leavingNow(req.body))));
   });
 
   router.post('/plan', allow(OFFICE), async (req, res) => {
-    res.json(await roads.plan(validate(planRequest, req.body)));
+    res.json(await roads.plan(validate(planRequest, leavingNow(req.body))));
   });
 
   router.post('/geocode', async (req, res) => {

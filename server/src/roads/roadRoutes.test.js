@@ -84,6 +84,17 @@ describe('POST /route', () => {
     expect(stops[2]).toEqual({ id: 'busan', eta: null, warning: 'offMap' });
   });
 
+  test('with no departure time the van leaves now', async () => {
+    const { stops } = await route({
+      departAt: undefined,
+      stops: [{ id: 'shop', ...WHOLESALER }],
+    });
+
+    expect(
+      Math.abs(Date.parse(stops[0].eta) - server.clock.now()),
+    ).toBeLessThan(60_000);
+  });
+
   test('a driver may ask for a route', async () => {
     const { body } = await post(
       '/route',
