@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
@@ -38,6 +38,8 @@ export async function aServerProcess(databaseUrl) {
 
   return {
     url: `http://127.0.0.1:${port}`,
+    memoryMb: () =>
+      Number(execFileSync('ps', ['-o', 'rss=', '-p', `${child.pid}`])) / 1024,
     async kill(signal = 'SIGKILL') {
       child.kill(signal);
       await exit;

@@ -10,7 +10,7 @@ import {
   wordsOf,
 } from './searchPatterns.js';
 
-export const TYPO_CANDIDATES = 150;
+const TYPO_CANDIDATES = 150;
 const TYPO_RESULTS = 20;
 const TYPO_LETTERS = 10;
 
@@ -53,7 +53,7 @@ const hasId = (alias, ids) => ({
 });
 
 /** The ids of the names closest to what was typed, compared key by key (ㄷㅏㄹ) as slips are made. */
-export function nearestByName(candidates, typed) {
+function nearestByName(candidates, typed) {
   const spellings = candidates.map(({ name }) => disassemble(searchable(name)));
   return new Fuse(spellings, { threshold: 0.26, ignoreLocation: true })
     .search(disassemble(typed), { limit: TYPO_RESULTS })
