@@ -84,7 +84,8 @@ async function putOn(context, list, wanted) {
     .map(stop => stop.orderId)
     .filter(id => canJoin(list, orders.get(id)));
   const driver = await store.get('users', list.driverId);
-  await removeStopsOf(context, joining);
+  // Goods go with a stop that is handed over.
+  await removeStopsOf(context, joining, { loadedLines: null });
   await markOrders(context, joining, 'assigned', driver.displayName);
   await store.insert(
     'stops',

@@ -10,6 +10,11 @@ import { arrangeStops, isPending, stopsOf } from './stops.js';
 
 export const failReasonField = field.text(200);
 
+const loadedStopFields = z.object({
+  id: field.id,
+  loadedLines: field.listOf(z.object({ productId: field.id, qty: field.qty })),
+});
+
 // A list that the office has emptied still answers: its driver may not know yet.
 async function ownList(context, listId) {
   const list = await context.store.get('deliveryLists', listId);
@@ -56,18 +61,25 @@ async function failStops(context, stops, { reason, arrivedAt }) {
   );
 }
 
+/** The van leaves with `load`, whatever the office does to those orders later. */
 export const startRound = {
   op: 'startRound',
   collection: 'deliveryLists',
   roles: EVERYONE,
-  payload: z.object({ listId: field.id }),
-  async run(context, { listId }) {
+  payload: z.object({
+    listId: field.id,
+    load: z.array(loadedStopFields).max(field.MAX_LINES).default([]),
+  }),
+  async run(context, { listId, load }) {
+    const { store } = context;
     const list = await ownList(context, listId);
-    if (list.state === 'planned') {
-      await context.store.update('deliveryLists', [
-        { id: listId, state: 'inProgress' },
-      ]);
+    if (list.state !== 'planned') {
+      return;
     }
+    const stops = await store.find('stops', { listId });
+    const isOnList = ({ id }) => stops.some(stop => stop.id === id);
+    await store.update('stops', load.filter(isOnList));
+    await store.update('deliveryLists', [{ id: listId, state: 'inProgress' }]);
   },
 };
 

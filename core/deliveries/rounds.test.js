@@ -63,3 +63,12 @@ test('a closed round does not start again', async () => {
 
   expect((await day.stored('deliveryLists', list)).state).toBe('closed');
 });
+
+test("a driver's load names only his own stops", async () => {
+  const [other] = (await day.assign([await day.addOrder()], day.owner)).stops;
+  const loadedLines = [{ productId: day.rice.id, qty: 1000 }];
+
+  await asDriver('startRound', { load: [{ id: other.id, loadedLines }] });
+
+  expect((await day.stored('stops', other)).loadedLines).toBeNull();
+});

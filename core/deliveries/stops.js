@@ -1,5 +1,7 @@
 export const isPending = stop => stop.result === 'pending';
 
+export const isRemoved = stop => stop.result === 'removed';
+
 export const isFinished = stop =>
   stop.result === 'done' || stop.result === 'failed';
 
@@ -22,14 +24,14 @@ export async function dropEmptyLists(store, listIds) {
 }
 
 /** Takes orders off whichever lists they wait on. The caller sets the orders' state. */
-export async function removeStopsOf({ store }, orderIds) {
+export async function removeStopsOf({ store }, orderIds, changes) {
   const stops = await store.find('stops', {
     orderId: orderIds,
     result: 'pending',
   });
   await store.update(
     'stops',
-    stops.map(({ id }) => ({ id, result: 'removed' })),
+    stops.map(({ id }) => ({ ...changes, id, result: 'removed' })),
   );
   await dropEmptyLists(
     store,

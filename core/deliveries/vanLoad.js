@@ -1,6 +1,7 @@
 import { sumOf } from '../amounts.js';
 import { METHODS } from '../books/payments.js';
 import { nameWithSize } from '../nameWithSize.js';
+import { isRemoved } from './stops.js';
 
 /** Lines added up by product, in the order of their names. */
 export function totalsByProduct(lines) {
@@ -10,6 +11,20 @@ export function totalsByProduct(lines) {
     totals.set(productId, { productId, name, unit, qty: sum });
   }
   return [...totals.values()].sort((a, b) => (a.name < b.name ? -1 : 1));
+}
+
+/**
+ * The lines that went into the van. A stop that joined later counts as it is now
+ * ordered, and an order that was tried twice was loaded once.
+ */
+export function loadOf(stops, ordersById) {
+  const ordered = stops
+    .filter(stop => !isRemoved(stop))
+    .map(({ orderId }) => [orderId, ordersById.get(orderId).lines]);
+  const leftWith = stops
+    .filter(stop => stop.loadedLines)
+    .map(stop => [stop.orderId, stop.loadedLines]);
+  return [...new Map([...ordered, ...leftWith]).values()].flat();
 }
 
 /** What is in the van: all that was loaded, less what was sold, plus what was taken back. */

@@ -25,6 +25,7 @@ export const deliveryCollections = {
     seq: 'int',
     eta: 'time',
     warning: 'text', // noLocation, offMap, late
+    loadedLines: 'json', // [{productId, qty}], as ordered when the van left
     result: 'text', // pending, done, failed, removed
     arrivedAt: 'time',
     failReason: 'text',

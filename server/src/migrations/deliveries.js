@@ -36,6 +36,7 @@ export async function up(knex) {
       seq integer,
       eta timestamptz,
       warning plain_text,
+      loaded_lines json,
       result plain_text not null,
       arrived_at timestamptz,
       fail_reason plain_text,

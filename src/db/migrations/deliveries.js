@@ -29,6 +29,7 @@ export const statements = [
     seq INTEGER,
     eta TEXT,
     warning TEXT,
+    loadedLines TEXT,
     result TEXT,
     arrivedAt TEXT,
     failReason TEXT,

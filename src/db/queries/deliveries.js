@@ -57,13 +57,15 @@ export const deliveryDay = async (db, { date, today }) => ({
   waitingCount: (await waitingOrders(db, { date, today })).length,
 });
 
-/** Everyone who can take a van out, drivers first, with the stops they still have that day. */
+/** Everyone who can take a van out, drivers first, with the stops they still have that day and when the last is due. */
 export const possibleDrivers = (db, { date }) =>
   db.all(
-    `SELECT id, displayName, role,
-       (SELECT count(*) FROM stops
-        WHERE date = ? AND result = 'pending' AND driverId = users.id) AS pendingCount
-     FROM users WHERE active = 1 ORDER BY role <> 'driver', displayName`,
+    `SELECT id, displayName, role, coalesce(pendingCount, 0) AS pendingCount, lastEta
+     FROM users LEFT JOIN (
+       SELECT driverId, count(*) AS pendingCount, max(eta) AS lastEta
+       FROM stops WHERE date = ? AND result = 'pending' GROUP BY driverId
+     ) ON driverId = users.id
+     WHERE active = 1 ORDER BY role <> 'driver', displayName`,
     [date],
   );
 

@@ -1,27 +1,30 @@
 import { clientPriceId, priceFor } from '@dalguji/core/catalog/prices.js';
-import { isPending } from '@dalguji/core/deliveries/stops.js';
+import { isPending, stopsOf } from '@dalguji/core/deliveries/stops.js';
 import {
   leftInVan,
+  loadOf,
   takingsOf,
   totalsByProduct,
 } from '@dalguji/core/deliveries/vanLoad.js';
 import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { listWithStops, stopById } from './deliveries.js';
 
-/** Each of a list's stops with the lines that were ordered for it. */
-async function withOrderedLines(db, stops) {
-  const orders = await db.store.getMany(
+const ordersOf = (db, stops) =>
+  db.store.getMany(
     'orders',
     stops.map(stop => stop.orderId),
   );
-  const productIds = [...orders.values()].flatMap(order =>
-    order.lines.map(line => line.productId),
+
+const productsOf = (db, lines) =>
+  db.store.getMany(
+    'products',
+    lines.map(line => line.productId),
   );
-  const products = await db.store.getMany('products', productIds);
-  return stops.map(stop => ({
-    seq: stop.number,
-    clientName: stop.name,
-    lines: orders.get(stop.orderId).lines.map(({ productId, qty }) => {
+
+const named = (lines, products) =>
+  lines
+    .filter(line => products.has(line.productId))
+    .map(({ productId, qty }) => {
       const product = products.get(productId);
       return {
         productId,
@@ -29,9 +32,7 @@ async function withOrderedLines(db, stops) {
         unit: product.unit,
         qty,
       };
-    }),
-  }));
-}
+    });
 
 /** What to load. The last stop comes first, so that the first ends up by the door. */
 export async function loadingSheet(db, { listId }) {
@@ -39,34 +40,63 @@ export async function loadingSheet(db, { listId }) {
   if (!list) {
     return null;
   }
-  const stops = await withOrderedLines(db, list.stops);
+  const orders = await ordersOf(db, list.stops);
+  const lines = [...orders.values()].flatMap(order => order.lines);
+  const products = await productsOf(db, lines);
+  const stops = list.stops.map(stop => ({
+    seq: stop.number,
+    clientName: stop.name,
+    lines: named(orders.get(stop.orderId).lines, products),
+  }));
   return {
     list,
     driver: await db.store.get('users', list.driverId),
-    totals: totalsByProduct(stops.flatMap(stop => stop.lines)),
+    totals: totalsByProduct(named(lines, products)),
     stops: stops.reverse(),
   };
 }
 
+/** What the startRound action takes: each stop's order as this phone knows it. */
+export async function departingLoad(db, { listId }) {
+  const stops = await stopsOf(db.store, listId);
+  const orders = await ordersOf(db, stops);
+  return stops.map(({ id, orderId }) => ({
+    id,
+    loadedLines: orders.get(orderId).lines,
+  }));
+}
+
 export async function roundSummary(db, { listId }) {
-  const sheet = await loadingSheet(db, { listId });
-  if (!sheet) {
+  const list = await listWithStops(db, { listId });
+  if (!list) {
     return null;
   }
-  const { list, driver, totals } = sheet;
+  const stops = await db.store.find('stops', { listId });
+  const load = loadOf(stops, await ordersOf(db, stops));
   const documents = await db.store.find('documents', { listId });
   const posted = documents.filter(document => document.status === 'posted');
   const payments = await db.store.find('payments', { listId });
   return {
     list,
-    driver,
+    driver: await db.store.get('users', list.driverId),
     delivered: list.doneCount,
     failed: list.failedCount,
     pending: list.pendingCount,
     ...takingsOf(posted, payments),
-    comingBack: leftInVan(totals, posted),
+    comingBack: leftInVan(named(load, await productsOf(db, load)), posted),
   };
 }
+
+/** The clients whose goods are in the van, but whose stop the office has taken off. */
+export const takenOffClients = (db, { listId }) =>
+  db.all(
+    `SELECT DISTINCT clients.name FROM stops
+     JOIN clients ON clients.id = stops.clientId
+     WHERE listId = ? AND loadedLines IS NOT NULL AND orderId NOT IN (
+       SELECT orderId FROM stops WHERE listId = ? AND result <> 'removed'
+     )`,
+    [listId, listId],
+  );
 
 /** A stop with its ordered products, and any added at the door, at the client's prices. */
 export async function stopAtDoor(db, { stopId, addedIds }) {

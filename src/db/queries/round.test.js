@@ -1,6 +1,11 @@
 import { aDeliveryDay } from '../../../test/deliveryDay.js';
 import { aPhoneBusiness } from '../../../test/phone.js';
-import { loadingSheet, stopAtDoor } from './round.js';
+import {
+  departingLoad,
+  loadingSheet,
+  roundSummary,
+  stopAtDoor,
+} from './round.js';
 
 let day;
 beforeEach(async () => {
@@ -46,4 +51,44 @@ test("at the door a line has the client's own price", async () => {
   });
 
   expect(lines).toMatchObject([{ unitPrice: 900 }]);
+});
+
+describe('a van that left with two orders of 3', () => {
+  let order, list, listId;
+  beforeEach(async () => {
+    order = await day.addOrder();
+    list = await day.assign([order, await day.addOrder()]);
+    listId = list.id;
+    const load = await departingLoad(day.db, { listId });
+    await day.perform('startRound', { listId, load }, { as: day.driver });
+  });
+
+  const comingBack = async () =>
+    (await roundSummary(day.db, { listId })).comingBack;
+
+  test('brings back the goods of an order that is cancelled on the way', async () => {
+    await day.perform('cancelOrders', { ids: [order.id] });
+
+    expect(await comingBack()).toMatchObject([{ qty: 6000 }]);
+  });
+
+  test('holds no more because an order is raised on the way', async () => {
+    const lines = [{ productId: day.rice.id, qty: 10_000 }];
+    await day.perform('editOrder', { id: order.id, lines });
+
+    expect(await comingBack()).toMatchObject([{ qty: 6000 }]);
+  });
+
+  test('holds no more because a failed order is tried again', async () => {
+    await day.fail(list.stops[0]);
+    await day.saveList({ id: listId, stops: [day.stopFor(order)] });
+
+    expect(await comingBack()).toMatchObject([{ qty: 6000 }]);
+  });
+
+  test('passes goods on with a stop that is handed over', async () => {
+    await day.assign([order], day.owner);
+
+    expect(await comingBack()).toMatchObject([{ qty: 3000 }]);
+  });
 });

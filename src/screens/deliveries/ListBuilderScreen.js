@@ -16,6 +16,7 @@ import { BuilderStops } from './BuilderStops.js';
 import { MapCard } from './MapCard.js';
 import { OrderChecklist } from './OrderChecklist.js';
 import { StartSheet } from './StartSheet.js';
+import { StillOutNotice } from './StillOutNotice.js';
 import { driverOptions } from './stopWords.js';
 import { useListBuilder } from './useListBuilder.js';
 
@@ -74,6 +75,13 @@ function ListBuilder({ list, firstDate }) {
           disabled={Boolean(list)}
         />
       </Row>
+      {!list && (
+        <StillOutNotice
+          drivers={builder.drivers}
+          driverIds={[draft.driverId]}
+          departAt={draft.departAt}
+        />
+      )}
       <Tabs
         value={tab}
         onChange={builder.setTab}

@@ -1,3 +1,4 @@
+import { likelyCrew } from '@dalguji/core/deliveries/crew.js';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
@@ -19,17 +20,10 @@ import { DepartureFold } from './DepartureFold.js';
 import { PlanProgress } from './PlanProgress.js';
 import { PlanReview } from './PlanReview.js';
 import { StartSheet } from './StartSheet.js';
+import { StillOutNotice } from './StillOutNotice.js';
 import { driverOptions, needsPin } from './stopWords.js';
 import { useDayPlan } from './useDayPlan.js';
 import { useDeparture } from './useDeparture.js';
-
-/** Every driver, or in a business with none, the first person who could drive. */
-function usualCrew(people) {
-  const drivers = people.filter(person => person.role === 'driver');
-  return (drivers.length > 0 ? drivers : people.slice(0, 1)).map(
-    ({ id }) => id,
-  );
-}
 
 export function PlanDayScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
@@ -44,8 +38,8 @@ export function PlanDayScreen({ navigation, route: { params } }) {
   const { data: drivers = [] } = useQuery(possibleDrivers, { date });
   const departure = useDeparture(date);
   const dayPlan = useDayPlan();
-  const driverIds = chosenIds ?? usualCrew(drivers);
-  const unlocated = orders.filter(needsPin).length;
+  const driverIds = chosenIds ?? likelyCrew(drivers).map(({ id }) => id);
+  const unlocated = orders.filter(needsPin);
 
   const planning = usePress(start =>
     dayPlan.make({
@@ -92,8 +86,8 @@ export function PlanDayScreen({ navigation, route: { params } }) {
           { label: t('deliveries.plan.drivers'), value: driverIds.length },
           {
             label: t('deliveries.stop.noLocation'),
-            value: unlocated,
-            tone: unlocated > 0 ? 'warning' : undefined,
+            value: unlocated.length,
+            tone: unlocated.length > 0 ? 'warning' : undefined,
           },
         ]}
       />
@@ -110,6 +104,23 @@ export function PlanDayScreen({ navigation, route: { params } }) {
           }}
         />
       )}
+      {unlocated.length > 0 && (
+        <Notice
+          message={t('deliveries.plan.unlocated', { name: unlocated[0].name })}
+          action={{
+            label: t('deliveries.plan.placeIt'),
+            onPress: () =>
+              navigation.navigate('ClientPin', {
+                clientId: unlocated[0].clientId,
+              }),
+          }}
+        />
+      )}
+      <StillOutNotice
+        drivers={drivers}
+        driverIds={driverIds}
+        departAt={departure.fields.departAt}
+      />
       <DepartureFold departure={departure} />
       <Card title={t('deliveries.plan.whoDrives')} divided gap="xs">
         {driverOptions(drivers).map(({ value, label, hint }) => (

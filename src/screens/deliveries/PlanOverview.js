@@ -16,7 +16,7 @@ export function PlanOverview({ drafts, nameOf, onOpen, onStopPress }) {
   return (
     <>
       <Card style={styles.key}>
-        <ScrollView>
+        <ScrollView style={styles.entries}>
           {drafts.map(({ driverId, stops, route }, index) => (
             <Touchable
               key={driverId}
@@ -47,6 +47,8 @@ export function PlanOverview({ drafts, nameOf, onOpen, onStopPress }) {
 
 const styles = StyleSheet.create({
   key: { maxHeight: '30%', paddingVertical: 0 },
+  // Half an entry shows that there are more.
+  entries: { maxHeight: 3.5 * sizes.touch },
   entry: { minHeight: sizes.touch, justifyContent: 'center' },
   swatch: { width: space.md, height: space.md, borderRadius: radius.pill },
 });

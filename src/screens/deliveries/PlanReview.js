@@ -13,13 +13,13 @@ import {
 } from '../../components/index.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { usePress } from '../../hooks/usePress.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { problemText } from '../../i18n/problemText.js';
 import { MoveStopsSheet } from './MoveStopsSheet.js';
 import { PlanOverview } from './PlanOverview.js';
 import { RouteCard } from './RouteCard.js';
 import { StopRow } from './StopRow.js';
 import { stopSummary } from './stopWords.js';
-import { useSheet } from '../../hooks/useSheet.js';
 
 const orderIdOf = stop => stop.orderId;
 

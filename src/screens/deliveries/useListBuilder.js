@@ -1,3 +1,4 @@
+import { likelyCrew } from '@dalguji/core/deliveries/crew.js';
 import { draftOf } from '@dalguji/core/deliveries/drafts.js';
 import { isPending } from '@dalguji/core/deliveries/stops.js';
 import { MAX_STOPS } from '@dalguji/core/routing/limits.js';
@@ -15,12 +16,6 @@ import { useRouter } from './useRouter.js';
 import { useTimedDraft } from './useTimedDraft.js';
 
 const orderIdsOf = draft => draft?.stops.map(stop => stop.orderId) ?? [];
-
-/** The first driver with nothing to do that day, or else the first of all. */
-const likelyDriver = drivers =>
-  drivers.find(
-    ({ role, pendingCount }) => role === 'driver' && pendingCount === 0,
-  ) ?? drivers[0];
 
 /** Builds a new list for `firstDate`, or changes the saved `list`. */
 export function useListBuilder({ list, firstDate }) {
@@ -54,7 +49,7 @@ export function useListBuilder({ list, firstDate }) {
       ...departure.fields,
       id,
       date,
-      driverId: driverId ?? likelyDriver(drivers)?.id,
+      driverId: driverId ?? likelyCrew(drivers)[0]?.id,
       stops: orderIds.flatMap(
         orderId => candidates.find(order => order.orderId === orderId) ?? [],
       ),

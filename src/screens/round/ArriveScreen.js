@@ -1,9 +1,11 @@
+import { isRemoved } from '@dalguji/core/deliveries/stops.js';
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
+  Notice,
   Screen,
   showProblem,
 } from '../../components/index.js';
@@ -63,6 +65,9 @@ function Arrive({ stopId, kept }) {
         </ButtonRow>
       }
     >
+      {isRemoved(stop) && (
+        <Notice tone="error" message={t('round.door.takenOff')} />
+      )}
       <DoorLines arrival={arrival} />
       <TotalsCard totals={sale.totals} previousBalance={stop.balance} />
       <PaymentChoice

@@ -39,7 +39,6 @@ export function NextStopCard({ stop }) {
         {stop.eta && <AppText variant="strong">{formatTime(stop.eta)}</AppText>}
       </Row>
       <Row>
-        {' '}
         <AppText variant="secondary" grow>
           {joinParts(
             stopSummary(stop),

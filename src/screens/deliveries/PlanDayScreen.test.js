@@ -1,0 +1,35 @@
+import { addDays, dayOf, timeAt } from '@dalguji/core/days.js';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { aDeliveryDay } from '../../../test/deliveryDay.js';
+import { renderScreen } from '../../../test/renderScreen.js';
+import { PlanDayScreen } from './PlanDayScreen.js';
+
+const date = addDays(dayOf(Date.now()), 2);
+
+const planAfter = prepare =>
+  renderScreen(PlanDayScreen, {
+    params: { date },
+    seed: async business => prepare(await aDeliveryDay(business)),
+  });
+
+test('a plan that would leave while its driver is on another list says so', async () => {
+  await planAfter(async day => {
+    const stop = day.stopFor(await day.addOrder());
+    await day.saveList({
+      date,
+      stops: [{ ...stop, eta: timeAt(date, '11:20') }],
+    });
+  });
+
+  expect(await screen.findByText(/Leave after 11:20/)).toBeOnTheScreen();
+});
+
+test('a client with no location can be placed before planning', async () => {
+  const { route } = await planAfter(day =>
+    day.addOrder({ deliveryDate: date }),
+  );
+
+  fireEvent.press(await screen.findByText('Place it'));
+
+  await waitFor(() => expect(route().name).toBe('ClientPin'));
+});
