@@ -52,6 +52,20 @@ onBothStores(server => {
     expect(recordsIn(await backups.saveFile())).toEqual(recordsIn(file));
   });
 
+  test('an export posted as JSON comes back as it was sent', async () => {
+    const { owner, backups, sell } = await aBackedUpBusiness();
+    const file = await backups.saveFile();
+    await sell();
+
+    const { body } = await server
+      .as(owner)
+      .post('/backups')
+      .type('json')
+      .send(file);
+
+    expect(await backups.download(body)).toBe(file);
+  });
+
   test('a sale after a restore does not reuse the number of one that it undid', async () => {
     const { backups, backup, sell } = await aBackedUpBusiness();
     await sell();

@@ -31,14 +31,18 @@ const carriesFile = req =>
   req.get('Transfer-Encoding') ||
   statedBytes(req) > '{}'.length;
 
-function receiveFile(deps, req) {
+async function receiveFile(deps, req) {
   if (statedBytes(req) > MAX_BACKUP_BYTES) {
     throw backupTooLarge();
   }
   // A phone reads no reply until it has sent its whole file, so the rest of a
   // refused one is drained instead of cut off.
   const chunks = req.iterator({ destroyOnReturn: false });
-  return uploadBackup(deps, req.user, chunks).finally(() => req.resume());
+  const backup = await uploadBackup(deps, req.user, chunks).finally(() =>
+    req.resume(),
+  );
+  const { exportedAt, business } = backup.header;
+  return { ...shown(backup), exportedAt, business };
 }
 
 export function backupRoutes(deps) {
@@ -61,9 +65,8 @@ export function backupRoutes(deps) {
   router.post('/backups', rationed, async (req, res) => {
     const backup = carriesFile(req)
       ? await receiveFile(deps, req)
-      : await makeBackup(deps, req.user);
-    const { exportedAt, business } = backup.header;
-    res.status(201).json({ ...shown(backup), exportedAt, business });
+      : shown(await makeBackup(deps, req.user));
+    res.status(201).json(backup);
   });
 
   router.get('/backups/:id', async (req, res) => {
