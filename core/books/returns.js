@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { requireRow } from '../actions/rows.js';
 import * as field from '../fields.js';
 import { Problem } from '../Problem.js';
 import { EVERYONE } from '../roles.js';
@@ -31,18 +30,24 @@ export const returnFields = documentFields.extend({
 export const returnsOf = (store, originalId) =>
   store.find('documents', { originalId, status: 'posted' });
 
-async function priceLinesOf(store, { kind, clientId, originalId, lines }) {
-  if (!originalId) {
+// While a return waits on a phone, its original can be corrected or lost in a
+// restore. The goods came back all the same, so it then stands without one.
+async function findOriginal(store, id) {
+  const original = id && (await store.get('documents', id));
+  return original?.correctionId ? null : original;
+}
+
+async function priceLinesOf(store, original, { kind, clientId, lines }) {
+  if (!original) {
     return lines.map(priceLooseReturn);
   }
-  const original = await requireRow(store, 'documents', originalId);
   if (RETURN_OF[original.kind] !== kind || original.clientId !== clientId) {
     throw new Problem('documents.notOnOriginal');
   }
   if (original.status !== 'posted') {
     throw new Problem('documents.originalNotPosted');
   }
-  const earlier = await returnsOf(store, originalId);
+  const earlier = await returnsOf(store, original.id);
   return priceReturn(returnableLines(original, earlier), lines);
 }
 
@@ -62,13 +67,27 @@ export const postReturn = {
   async run(context, fields) {
     const direction = DIRECTION_OF[fields.kind];
     await assertMayRecord(context, { ...fields, direction });
-    const lines = await priceLinesOf(context.store, fields);
+    const original = await findOriginal(context.store, fields.originalId);
+    const originalId = original?.id ?? null;
+    const lines = await priceLinesOf(context.store, original, fields);
     const payment = refundOf(fields.payment, lines);
-    const document = await postDocument(context, { ...fields, lines, payment });
-    if (document.originalId) {
+    const document = await postDocument(context, {
+      ...fields,
+      originalId,
+      lines,
+      payment,
+    });
+    if (original) {
       await amendTaxInvoiceForReturn(context, document);
     } else {
       await flagDriverPrices(context, document);
+    }
+    if (originalId !== fields.originalId) {
+      context.flag('documents.originalGone', {
+        collection: 'documents',
+        id: document.id,
+        details: { client: document.parties.client.name },
+      });
     }
     return resultOf(document);
   },

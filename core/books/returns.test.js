@@ -69,6 +69,23 @@ describe('from a client', () => {
     );
   });
 
+  test('a return whose sale was corrected meanwhile is posted and flagged', async () => {
+    const sale = await shop.sell({ qty: 30 });
+    await shop.void(sale);
+    await shop.sell({ qty: 3 }, { correctsId: sale.id });
+
+    await shop.returnPartOf(sale, { qty: 1 });
+
+    expect(await shop.balance()).toBe(2000);
+    expect(await shop.flags()).toEqual(['documents.originalGone']);
+  });
+
+  test('a return whose sale a restore took is still credited', async () => {
+    await shop.takeBack({ originalLineNo: 1 }, { originalId: 'lost' });
+
+    expect(await shop.balance()).toBe(-1000);
+  });
+
   test('a return lowers its own sale’s bill, not an older one', async () => {
     const older = await shop.sell({ qty: 5 });
     const sale = await shop.sell({ qty: 3 });
