@@ -6,7 +6,7 @@ import { Problem } from '../Problem.js';
 import { EVERYONE } from '../roles.js';
 import { markOrders } from './orderStates.js';
 import { markUnderWay, ownStop } from './rounds.js';
-import { isPending, removeStopsOf } from './stops.js';
+import { isPending, isRemoved, removeStopsOf } from './stops.js';
 
 /** What the office should hear about a delivery that it did not expect. */
 function surpriseIn(stop, order) {
@@ -17,7 +17,7 @@ function surpriseIn(stop, order) {
     return 'round.deliveredCancelled';
   }
   const isOnAnotherList = order.state === 'assigned' && !isPending(stop);
-  return stop.result === 'removed' || isOnAnotherList
+  return isRemoved(stop) || isOnAnotherList
     ? 'round.deliveredReassigned'
     : null;
 }

@@ -1,11 +1,8 @@
 // A draft is a list while someone works on it:
 //   {id, date, driverId, start, departAt, returnToStart, stops, route, savedStopIds, resume}
 // Its stops are those still to be made; one that is already saved has a stopId.
-import { isLocated } from '../routing/isLocated.js';
+import { isLocated, pointOf } from '../routing/isLocated.js';
 import { isPending } from './stops.js';
-
-const pointOf = place =>
-  isLocated(place) ? { lat: place.lat, lng: place.lng } : null;
 
 export const startOf = list =>
   pointOf({ lat: list.startLat, lng: list.startLng });

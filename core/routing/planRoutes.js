@@ -2,7 +2,6 @@ import { MAX_STOPS } from './limits.js';
 import {
   reachableStops,
   searchProblem,
-  secondsSaved,
   whyUnreachable,
 } from './searchProblem.js';
 import { hoursOf, timetable } from './timetable.js';
@@ -15,24 +14,24 @@ function fairShareOf(stopCount, vanCount) {
   return Math.max(Math.ceil(even), Math.floor(even * 1.1));
 }
 
-function fleetOf({ drivers, shareEvenly }, stops) {
+function fleetOf({ drivers }, stops) {
   const vanOf = new Map(drivers.map(({ id }, van) => [id, van]));
   return {
     vans: drivers.length,
     maxStopsPerVan: MAX_STOPS,
     shiftSeconds: SHIFT_SECONDS,
-    fairShare: shareEvenly
-      ? fairShareOf(stops.length, drivers.length)
-      : MAX_STOPS,
+    fairShare: fairShareOf(stops.length, drivers.length),
     usualVans: [null, ...stops.map(stop => vanOf.get(stop.usualDriverId))],
   };
 }
 
 function whyLeftOut(stop, routes, { departAt }) {
-  if (routes.every(route => route.stops.length === MAX_STOPS)) {
+  const [, closes] = hoursOf(stop, departAt);
+  const areAllFull = routes.every(route => route.stops.length === MAX_STOPS);
+  // Another van is no help to a client that has closed before any leaves.
+  if (areAllFull && closes > 0) {
     return 'vansFull';
   }
-  const [, closes] = hoursOf(stop, departAt);
   return closes < SHIFT_SECONDS ? 'hoursMissed' : 'dayTooLong';
 }
 
@@ -65,7 +64,6 @@ export async function planRoutes(router, request) {
     routes.push({
       driverId: request.drivers[van].id,
       ...(await timetable(router, request, stops)),
-      savedSeconds: secondsSaved(problem, places),
     });
   }
   return {

@@ -14,7 +14,6 @@ const plan = (stops, options) =>
   planRoutes(straightLines, {
     ...AT_EIGHT,
     drivers: [KIM, PARK],
-    shareEvenly: true,
     stops,
     ...options,
   });
@@ -23,12 +22,6 @@ const sizesOf = ({ routes }) => routes.map(({ stops }) => stops.length).sort();
 
 test('the chosen drivers share the day evenly', async () => {
   expect(sizesOf(await plan(manyStops(8)))).toEqual([4, 4]);
-});
-
-test('without even shares a van stays home if that drives less', async () => {
-  expect(sizesOf(await plan(manyStops(8), { shareEvenly: false }))).toEqual([
-    0, 8,
-  ]);
 });
 
 test('a client is on the list of its usual driver', async () => {
@@ -59,6 +52,16 @@ test('a 26th stop for a single driver is left out because his list is full', asy
   const { unplaced } = await plan(manyStops(26), { drivers: [KIM] });
 
   expect(unplaced.map(({ reason }) => reason)).toEqual(['map.vansFull']);
+});
+
+test('a client that closes before the vans leave is told so, though they are full', async () => {
+  const closed = aStop('bakery', 10, { receiveUntil: '07:00' });
+
+  const { unplaced } = await plan([...manyStops(25), closed], {
+    drivers: [KIM],
+  });
+
+  expect(unplaced).toEqual([{ id: 'bakery', reason: 'map.hoursMissed' }]);
 });
 
 test.each([

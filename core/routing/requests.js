@@ -37,7 +37,6 @@ export const routeRequest = z.object({
 
 export const planRequest = z.object({
   ...departure,
-  shareEvenly: z.boolean().default(true),
   drivers: differentOnes(
     z.object({ id: field.rowId }),
     MAX_PLAN_DRIVERS,

@@ -8,32 +8,35 @@ import { validate } from '@dalguji/core/validate.js';
 // The largest plan across a large city takes longer than other calls may.
 const PLAN_TIMEOUT_MS = 60_000;
 
-/** The server's answer, or null if it is out of reach or has no roads for this. */
-async function byRoad(call) {
+/** The server's answer or, if it is out of reach or has no roads for this, the estimate. */
+async function byRoadOr(estimate, call) {
   try {
     return (await call).data;
   } catch (error) {
-    if (error instanceof Problem) {
-      return null;
+    if (!(error instanceof Problem)) {
+      throw error;
     }
-    throw error;
+    const startOffMap = error.code === 'map.startOffMap';
+    return { ...(await estimate()), startOffMap };
   }
 }
 
 /** One van's stops in order, with their times: by road, or else by straight lines. */
 export async function optimiseRoute(api, asked) {
   const request = validate(routeRequest, asked);
-  return (
-    (await byRoad(api.post('/route', request))) ??
-    routeStops(straightLines, request)
+  return byRoadOr(
+    () => routeStops(straightLines, request),
+    api.post('/route', request),
   );
 }
 
 /** A day's stops shared among drivers: by road, or else by straight lines. */
 export async function planDay(api, asked) {
   const request = validate(planRequest, asked);
-  const call = api.post('/plan', request, { timeout: PLAN_TIMEOUT_MS });
-  return (await byRoad(call)) ?? planRoutes(straightLines, request);
+  return byRoadOr(
+    () => planRoutes(straightLines, request),
+    api.post('/plan', request, { timeout: PLAN_TIMEOUT_MS }),
+  );
 }
 
 /** About how long planning takes, for a progress bar. */

@@ -35,6 +35,15 @@ test.each([
   },
 );
 
+test('an estimate tells when the start is why there are no roads', async () => {
+  const route = await optimiseRoute(failingWith('map.startOffMap'), {
+    ...AT_EIGHT,
+    stops,
+  });
+
+  expect(route.startOffMap).toBe(true);
+});
+
 test('a day can be planned offline', async () => {
   const drivers = [{ id: 'kim' }, { id: 'park' }];
 

@@ -1,4 +1,4 @@
-import { isLocated } from '@dalguji/core/routing/isLocated.js';
+import { isLocated, pointOf } from '@dalguji/core/routing/isLocated.js';
 import { decodeShape } from '@dalguji/core/routing/shape.js';
 import { mapColors } from './mapColors.js';
 import { routeColor } from './routeColor.js';
@@ -28,9 +28,7 @@ export const positionMarker = (position, t) =>
 
 function linesOf({ shape, start, stops }, color) {
   if (!shape) {
-    const points = [start, ...stops]
-      .filter(isLocated)
-      .map(({ lat, lng }) => ({ lat, lng }));
+    const points = [start, ...stops].filter(isLocated).map(pointOf);
     return [{ points, color, dashed: true }];
   }
   const { driven, ahead } = splitAtDriven(decodeShape(shape), stops);

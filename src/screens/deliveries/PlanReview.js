@@ -6,6 +6,7 @@ import {
   ButtonRow,
   ErrorText,
   ListRow,
+  Notice,
   PagedList,
   Screen,
   showToast,
@@ -31,7 +32,7 @@ export function PlanReview({ date, dayPlan, drivers }) {
   const [tab, setTab] = useState('map');
   const sheet = useSheet();
   const moving = usePress(([stop], driverId) => dayPlan.move(stop, driverId));
-  const { drafts, unplaced } = dayPlan.plan;
+  const { drafts, unplaced, startOffMap } = dayPlan.plan;
 
   const driverOf = driverId => drivers.find(driver => driver.id === driverId);
   const nameOf = driverId => driverOf(driverId)?.displayName;
@@ -85,6 +86,9 @@ export function PlanReview({ date, dayPlan, drivers }) {
         </ButtonRow>
       }
     >
+      {startOffMap && (
+        <Notice tone="error" message={problemText('map.startOffMap')} />
+      )}
       <Tabs tabs={tabs.filter(Boolean)} value={tab} onChange={setTab} />
       {tab === 'map' && (
         <PlanOverview

@@ -7,6 +7,7 @@ import {
   StatusChip,
 } from '../../components/index.js';
 import { formatDuration, formatTime, joinParts } from '../../i18n/format.js';
+import { problemText } from '../../i18n/problemText.js';
 import { routeChip, routeSummary } from './stopWords.js';
 
 const WORTH_TELLING_SECONDS = 60;
@@ -28,7 +29,10 @@ export function RouteCard({ draft: { stops, route } }) {
         {route && <StatusChip {...routeChip(route)} />}
       </Row>
       {details ? <AppText variant="secondary">{details}</AppText> : null}
-      {route?.approximate && (
+      {route?.startOffMap && (
+        <ErrorText message={problemText('map.startOffMap')} />
+      )}
+      {route?.approximate && !route.startOffMap && (
         <AppText variant="secondary">{t('deliveries.straightLines')}</AppText>
       )}
       {lateCount > 0 && (

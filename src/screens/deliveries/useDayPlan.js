@@ -12,7 +12,7 @@ import { newId } from '../../db/newId.js';
 import { useApi } from '../../hooks/useApi.js';
 import { useRouter } from './useRouter.js';
 
-/** A day's plan while it is looked over: {drafts, unplaced}, or null before there is one. */
+/** A day's plan while it is looked over: {drafts, unplaced, startOffMap}, or null before there is one. */
 export function useDayPlan() {
   const api = useApi();
   const router = useRouter();
@@ -21,7 +21,7 @@ export function useDayPlan() {
   async function make({ date, orders, driverIds, departure }) {
     const day = { ...departure, date, stops: orders.slice(0, MAX_PLAN_STOPS) };
     const drivers = driverIds.map(id => ({ id }));
-    const { routes, unplaced } = await planDay(api, {
+    const { routes, unplaced, startOffMap } = await planDay(api, {
       ...routeRequestOf(day),
       drivers,
     });
@@ -29,6 +29,7 @@ export function useDayPlan() {
       .slice(MAX_PLAN_STOPS)
       .map(order => ({ ...order, reason: 'deliveries.overPlanLimit' }));
     setPlan({
+      startOffMap,
       drafts: routes.map(({ driverId, ...route }) =>
         withRoute({ ...day, id: newId(), driverId }, route),
       ),
@@ -54,14 +55,13 @@ export function useDayPlan() {
         : draft;
     }
 
-    if (
-      plan.drafts.find(draft => draft.driverId === driverId)?.stops.length >=
-      MAX_STOPS
-    ) {
+    const target = plan.drafts.find(draft => draft.driverId === driverId);
+    if (target?.stops.length >= MAX_STOPS) {
       throw new Problem('deliveries.listFull');
     }
     const others = plan.unplaced.filter(order => !isMoving(order));
     setPlan({
+      ...plan,
       drafts: await Promise.all(plan.drafts.map(afterMove)),
       unplaced: driverId
         ? others

@@ -1,5 +1,5 @@
 import { Problem } from '@dalguji/core/Problem.js';
-import { isLocated } from '@dalguji/core/routing/isLocated.js';
+import { pointOf } from '@dalguji/core/routing/isLocated.js';
 import { useState } from 'react';
 import { useBusiness } from '../../hooks/useBusiness.js';
 import { useDevice } from '../../hooks/useDevice.js';
@@ -8,8 +8,6 @@ import { usePermission } from '../../hooks/usePermission.js';
 const DOOR_ZOOM = 17;
 const NEIGHBOURHOOD_ZOOM = 15;
 
-const pointOf = place =>
-  isLocated(place) ? { lat: place.lat, lng: place.lng } : null;
 const viewOf = (point, zoom) => point && { points: [point], zoom };
 
 /** The spot under the pin, which is null until the client has one or one is chosen. */

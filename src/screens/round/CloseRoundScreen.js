@@ -17,8 +17,9 @@ import { usePaper } from '../../hooks/usePaper.js';
 import { usePerform } from '../../hooks/usePerform.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useUser } from '../../hooks/useUser.js';
-import { formatDayTime, formatQuantity, formatWon } from '../../i18n/format.js';
+import { formatDayTime, formatWon } from '../../i18n/format.js';
 import { ListMissing } from '../deliveries/ListMissing.js';
+import { Goods } from './Goods.js';
 
 function Takings({ summary: { received, onCredit, salesTotal } }) {
   const { t } = useTranslation();
@@ -56,13 +57,7 @@ function ComingBack({ goods }) {
       {goods.length === 0 && (
         <AppText variant="secondary">{t('round.close.emptyVan')}</AppText>
       )}
-      {goods.map(({ productId, name, qty, unit }) => (
-        <KeyValue
-          key={productId}
-          label={name}
-          value={formatQuantity(qty, unit)}
-        />
-      ))}
+      <Goods lines={goods} />
     </Card>
   );
 }

@@ -6,7 +6,6 @@ import {
   Button,
   ButtonRow,
   Card,
-  KeyValue,
   ListRow,
   NumberBadge,
   PagedList,
@@ -20,17 +19,12 @@ import { useQuery } from '../../hooks/useQuery.js';
 import { formatDay, formatQuantity, joinParts } from '../../i18n/format.js';
 import { CheckRow } from '../deliveries/CheckRow.js';
 import { ListMissing } from '../deliveries/ListMissing.js';
+import { Goods } from './Goods.js';
 
 function StopLoad({ stop: { seq, clientName, lines } }) {
   return (
     <ListRow leading={<NumberBadge number={seq} />} title={clientName}>
-      {lines.map(({ productId, name, qty, unit }) => (
-        <KeyValue
-          key={productId}
-          label={name}
-          value={formatQuantity(qty, unit)}
-        />
-      ))}
+      <Goods lines={lines} />
     </ListRow>
   );
 }
