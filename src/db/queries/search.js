@@ -10,6 +10,7 @@ import {
   wordsOf,
 } from './searchPatterns.js';
 
+const MANY = 100;
 const TYPO_CANDIDATES = 150;
 const TYPO_RESULTS = 20;
 const TYPO_LETTERS = 10;
@@ -29,23 +30,26 @@ const holds = (alias, word) =>
     ? fits(alias, patternOf(word))
     : { sql: `instr(${alias}.searchKey, ?)`, params: [word] };
 
+const allOf = conditions => ({
+  sql: `(${conditions.map(({ sql }) => sql).join(' AND ')})`,
+  params: conditions.flatMap(({ params }) => params),
+});
+
 /** The ways to read the word that is being typed, strictest first. */
 function readingsOf(alias, word) {
   const unfinished = unfinishedPatternOf(word);
   if (!unfinished) {
     return [holds(alias, word)];
   }
+  // Looking for the initial first keeps most names away from the slow pattern.
+  const loosely = allOf([
+    holds(alias, getChoseong(word.at(-1))),
+    fits(alias, unfinished),
+  ]);
   // Some name nearly always has 다 in it, which must not hide 달빛 for a key press.
   const isBarelyBegun = word.length === 1 && !hasBatchim(word);
-  return isBarelyBegun
-    ? [fits(alias, unfinished)]
-    : [holds(alias, word), fits(alias, unfinished)];
+  return isBarelyBegun ? [loosely] : [holds(alias, word), loosely];
 }
-
-const allOf = conditions => ({
-  sql: `(${conditions.map(({ sql }) => sql).join(' AND ')})`,
-  params: conditions.flatMap(({ params }) => params),
-});
 
 const hasId = (alias, ids) => ({
   sql: `${alias}.id IN (SELECT value FROM json_each(?))`,
@@ -98,12 +102,15 @@ export async function matching(db, table, terms, alias = table) {
   const finished = words.slice(0, -1).map(word => holds(alias, word));
   for (const ending of readingsOf(alias, words.at(-1))) {
     const condition = allOf([...finished, ending]);
-    const isFound = await db.first(
-      `SELECT 1 FROM ${table} ${alias} WHERE ${alias}.deleted = 0 AND ${condition.sql} LIMIT 1`,
+    const found = await db.all(
+      `SELECT ${alias}.id FROM ${table} ${alias}
+       WHERE ${alias}.deleted = 0 AND ${condition.sql} LIMIT ${MANY}`,
       condition.params,
     );
-    if (isFound) {
-      return condition;
+    if (found.length > 0) {
+      // A few are named outright, which spares the caller a second pass over every name.
+      const ids = found.map(row => row.id);
+      return ids.length < MANY ? hasId(alias, ids) : condition;
     }
   }
   const nearIds = terms.typos

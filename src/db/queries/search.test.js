@@ -129,3 +129,15 @@ test('a client that both buys and supplies is among the suppliers', async () => 
   const rows = await findClients(db, { filter: 'supplier', limit: 10 });
   expect(namesOf(rows)).toEqual(['가람유통', '소나무식당']);
 });
+
+test('a search that finds very many products lists them all', async () => {
+  const business = await aPhoneBusiness();
+  const many = Array.from({ length: 120 }, (_, n) =>
+    aProduct({ name: `쌀 ${n}호` }),
+  );
+  await business.perform('saveProducts', { products: many });
+
+  expect(
+    await findProducts(business.db, { terms: { text: '쌀' }, limit: 200 }),
+  ).toHaveLength(120);
+});
