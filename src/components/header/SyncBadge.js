@@ -6,6 +6,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { joinParts } from '../../i18n/format.js';
 import { colors, radius, sizes, space } from '../../theme/tokens.js';
 import { Touchable } from '../buttons/Touchable.js';
 import { Row } from '../layout/Row.js';
@@ -32,7 +33,7 @@ export function SyncBadge() {
       <Row gap="xs" style={styles.badge}>
         <Icon icon={ICONS[state]} onBrand size={15} />
         <AppText variant="chip" onBrand numberOfLines={1}>
-          {t(`sync.states.${state}`, { count: pending })}
+          {joinParts(t(`sync.states.${state}`), pending)}
         </AppText>
         {attention > 0 && <View style={styles.dot} />}
       </Row>

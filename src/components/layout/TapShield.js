@@ -31,6 +31,7 @@ export function TapShield() {
 
   return isUp ? (
     <View
+      testID="tap-shield"
       onStartShouldSetResponder={() => true}
       style={StyleSheet.absoluteFill}
     />
