@@ -12,6 +12,7 @@ const allOf = (pattern, text) =>
 
 const manifest = read('android/app/src/main/AndroidManifest.xml');
 const infoPlist = read('ios/Dalguji/Info.plist');
+const xcodeProject = read('ios/Dalguji.xcodeproj/project.pbxproj');
 
 /** The files that a native build adds to the app, given a region with one page. */
 function packedFiles() {
@@ -61,9 +62,20 @@ test('iOS may look for exactly the navigation apps that a driver can choose', ()
 });
 
 test("the iPhone app has package.json's version", () => {
-  const project = read('ios/Dalguji.xcodeproj/project.pbxproj');
-
-  expect(allOf(/MARKETING_VERSION = (.+);/g, project)).toEqual([
+  expect(allOf(/MARKETING_VERSION = (.+);/g, xcodeProject)).toEqual([
     JSON.parse(read('package.json')).version,
   ]);
+});
+
+test('iOS gives every reason for a permission in Korean too', () => {
+  const PURPOSE = /(NS\w+UsageDescription)/g;
+  const korean = read('ios/Dalguji/ko.lproj/InfoPlist.strings');
+
+  expect(allOf(PURPOSE, korean)).toEqual(allOf(PURPOSE, infoPlist));
+});
+
+test('Xcode compiles the scene delegate that iOS is told to start with', () => {
+  const [delegate] = allOf(/\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g, infoPlist);
+
+  expect(xcodeProject).toContain(`${delegate}.swift in Sources`);
 });
