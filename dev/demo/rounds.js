@@ -1,7 +1,6 @@
 import { priceLines } from '@dalguji/core/books/lines.js';
 import { clientPriceId, priceFor } from '@dalguji/core/catalog/prices.js';
 import { clockOf } from '@dalguji/core/days.js';
-import { addMinutes } from 'date-fns/addMinutes';
 import { WHOLESALER } from '../town/addresses.js';
 import { demoId } from './demoId.js';
 import { DRIVERS } from './team.js';
@@ -18,7 +17,7 @@ const REMARKS = [
 ];
 
 export const minutesAfter = (time, minutes) =>
-  addMinutes(time, minutes).toISOString();
+  new Date(new Date(time).getTime() + minutes * 60_000).toISOString();
 
 const byId = (rows, id) => rows.find(row => row.id === id);
 
