@@ -1,9 +1,5 @@
-import { ONE, toQty } from '../amounts.js';
-import { MAX_QTY } from '../fields.js';
 import { Problem } from '../Problem.js';
 import { columnName, isErrorCell } from '../sheets/cells.js';
-import { readNumber } from '../sheets/numbers.js';
-import { inUnitOf, unitIn, unitOfHeader } from '../sheets/units.js';
 
 /** What is wrong with a row: the cause, the cell, and the kind of answer that mends it. */
 export class RowProblem extends Problem {
@@ -112,31 +108,5 @@ export class Line {
       );
     }
     seen.set(identity, this.row.number);
-  }
-
-  /** The quantity, in thousandths of the product's own unit. */
-  qty(product) {
-    const { header, columns } = this.table;
-    return this.read('qty', { type: 'qty', unit: product.unit }, cell => {
-      if (cell.isMerged) {
-        throw new Problem('imports.mergedQty');
-      }
-      const { number, unit } = readNumber(cell, this.sheet);
-      const writtenUnit =
-        unit ||
-        unitIn(this.cells.unit?.text) ||
-        unitOfHeader(header[columns.qty]?.text);
-      const amount = inUnitOf(product, number, writtenUnit);
-      const qty = toQty(amount);
-      if (amount <= 0 || qty > MAX_QTY) {
-        throw new Problem(
-          amount <= 0 ? 'imports.notPositive' : 'imports.qtyTooLarge',
-        );
-      }
-      if (qty === 0 || Math.abs(qty - amount * ONE) > 1e-3) {
-        throw new Problem('imports.tooPrecise');
-      }
-      return qty;
-    });
   }
 }

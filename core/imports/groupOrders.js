@@ -45,6 +45,9 @@ function repeatsOf(rows, earlier) {
 /** Parts one order's rows into those that are new and those that a file only repeats. */
 function partRepeats(rows, existing) {
   const files = [...groupsOf(rows, row => row.fileIndex).values()];
+  if (files.length === 1 && existing.length === 0) {
+    return { fresh: rows, repeated: [] };
+  }
   const before = index =>
     files.slice(0, index).map(file => ({ lines: linesOf(file) }));
   const repeated = new Set([

@@ -14,7 +14,7 @@ function match(finder, codeCells, named) {
     hasLostDigits(cell) ? [] : finder.byCode(cell),
   );
   const finds = [...coded, named].filter(found => found.length > 0);
-  const candidates = finds.reduce(union, []);
+  const candidates = finds.length === 1 ? finds[0] : finds.reduce(union, []);
   const agreed = candidates.filter(record =>
     finds.every(found => found.includes(record)),
   );
@@ -43,10 +43,12 @@ const readable = (...cells) => cells.filter(cell => cell && !isErrorCell(cell));
  * it gives that away by sharing not one syllable with ours.
  */
 function isCoincidence(record, codeCell, nameCell) {
-  const syllables = nameCell?.text.match(/[가-힣]/g);
+  if (!codeCell || !nameCell || !/^\d{1,7}$/.test(codeCell.text)) {
+    return false;
+  }
+  const syllables = nameCell.text.match(/[가-힣]/g);
   return (
     Boolean(syllables) &&
-    /^\d{1,7}$/.test(codeCell?.text) &&
     !syllables.some(syllable => record.name.includes(syllable))
   );
 }

@@ -6,6 +6,7 @@
 //   isMerged  true for the copy that stands in the lower rows of a merged cell
 
 const PLAIN = /^[ -~가-힣]*$/;
+const PLAIN_LOWER_CASE = /^[ -@[-~가-힣]*$/;
 const INVISIBLE = /[\0\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 
@@ -19,11 +20,13 @@ export function tidy(text) {
 
 /** Lower case, with ２４, ㈜, ㎏ and every kind of dash as a keyboard types them. */
 export function plain(text) {
+  if (PLAIN_LOWER_CASE.test(text)) {
+    return text;
+  }
   const typed = PLAIN.test(text)
     ? text
     : text.normalize('NFKC').replace(DASHES, '-');
-  // Lower-casing Hangul changes nothing and is slow.
-  return /[A-Z\u00c0-\u052f]/.test(typed) ? typed.toLowerCase() : typed;
+  return typed.toLowerCase();
 }
 
 /** Text as codes and names are compared: case, width and spaces make no difference. */
@@ -36,7 +39,8 @@ export function keyOf(text) {
 export const wordOf = text => plain(text).replace(/[^a-z0-9가-힣]/g, '');
 
 /** #N/A, #REF! and the like, which a CSV holds as text. */
-export const isErrorCell = cell => /^#(n\/a|[a-z/0]+[!?]|#+)$/i.test(cell.text);
+export const isErrorCell = ({ text }) =>
+  text[0] === '#' && /^#(n\/a|[a-z/0]+[!?]|#+)$/i.test(text);
 
 /** 0 is 'A' and 26 is 'AA'. */
 export function columnName(column) {

@@ -4,6 +4,7 @@ import { isErrorCell } from '../../sheets/cells.js';
 import { readDay } from '../../sheets/dates.js';
 import { clientOf, productOf } from '../identify.js';
 import { attempt } from '../Line.js';
+import { qtyOf } from '../quantity.js';
 import {
   CLIENT_FIELDS,
   CLIENT_WORDS,
@@ -55,7 +56,7 @@ function readLine(line) {
   }
   const client = clientOf(line);
   const { product, ownName } = productOf(line, client);
-  const qty = line.qty(product);
+  const qty = qtyOf(line, product);
   const date = deliveryDayOf(line);
   const note = line.has('note') ? line.cells.note.text : null;
   return { client, product, ownName, qty, date, note };

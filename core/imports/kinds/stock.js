@@ -2,6 +2,7 @@ import { openingLotId } from '../../books/opening.js';
 import { unitPrice } from '../../fields.js';
 import { isZero } from '../../sheets/numbers.js';
 import { productOf } from '../identify.js';
+import { qtyOf } from '../quantity.js';
 import {
   COST_WORDS,
   joined,
@@ -20,7 +21,7 @@ function readLine(line) {
     return null;
   }
   const { product } = productOf(line);
-  const qty = line.qty(product);
+  const qty = qtyOf(line, product);
   const unitCost = optionalWon(line, 'unitCost', unitPrice) ?? product.buyPrice;
   if (line.sheet.openedIds.has(openingLotId(product.id))) {
     throw line.problem(
