@@ -5,8 +5,8 @@ const VISIT_COLUMNS = `
   orders.id AS orderId, orders.deliveryDate, orders.note AS orderNote,
   json_array_length(orders.lines) AS lineCount,
   clients.id AS clientId, clients.name, clients.address, clients.phone,
-  clients.note, clients.lat, clients.lng, clients.receiveFrom,
-  clients.receiveUntil, clients.usualDriverId`;
+  clients.note, clients.lat, clients.lng, clients.located,
+  clients.receiveFrom, clients.receiveUntil, clients.usualDriverId`;
 
 const LISTS_WITH_PROGRESS = `
   SELECT deliveryLists.*, users.displayName AS driverName,
@@ -51,9 +51,22 @@ export const waitingOrders = (db, { date, today }) =>
     [today, date, date],
   );
 
+/** The first past day with stops still open: their orders cannot be planned again. */
+const leftOpenBefore = (db, today) =>
+  db.first(
+    `SELECT deliveryLists.date, count(*) AS count
+     FROM deliveryLists INDEXED BY deliveryListsByState
+     JOIN stops ON stops.listId = deliveryLists.id
+     WHERE state IN ('planned', 'inProgress') AND deliveryLists.date < ?
+       AND result = 'pending'
+     GROUP BY deliveryLists.date ORDER BY deliveryLists.date`,
+    [today],
+  );
+
 export const deliveryDay = async (db, { date, today }) => ({
   lists: await listsOfDay(db, { date }),
   listCounts: await listCountsAround(db, date),
+  leftOpen: await leftOpenBefore(db, today),
   waitingCount: (await waitingOrders(db, { date, today })).length,
 });
 

@@ -23,7 +23,7 @@ export function DeliveriesScreen({ navigation, route: { params } }) {
   const today = useToday();
   const date = params?.date ?? today;
   const day = useQuery(deliveryDay, { date, today });
-  const { lists = [], listCounts, waitingCount } = day.data ?? {};
+  const { lists = [], listCounts, waitingCount, leftOpen } = day.data ?? {};
 
   const footer = !isDriver && (
     <ButtonRow>
@@ -48,6 +48,19 @@ export function DeliveriesScreen({ navigation, route: { params } }) {
         onChange={value => navigation.setParams({ date: value })}
         counts={listCounts}
       />
+      {!isDriver && leftOpen && leftOpen.date !== date && (
+        <Notice
+          tone="error"
+          message={t('deliveries.leftOpen', {
+            date: leftOpen.date,
+            count: leftOpen.count,
+          })}
+          action={{
+            label: t('deliveries.view'),
+            onPress: () => navigation.setParams({ date: leftOpen.date }),
+          }}
+        />
+      )}
       <PagedList
         query={{ ...day, rows: lists }}
         header={

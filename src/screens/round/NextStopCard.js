@@ -43,6 +43,7 @@ export function NextStopCard({ stop }) {
           {joinParts(
             stopSummary(stop),
             stop.balance > 0 && t('round.owes', { amount: stop.balance }),
+            stop.located === 'near' && t('round.roughPin'),
           )}
         </AppText>
         {stop.balance > 0 && (

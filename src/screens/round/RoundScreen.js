@@ -1,11 +1,11 @@
 import { isPending } from '@dalguji/core/deliveries/stops.js';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen, SuccessTick } from '../../components/index.js';
 import { listWithStops } from '../../db/queries/deliveries.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
-import { sizes, space } from '../../theme/tokens.js';
 import { ListMissing } from '../deliveries/ListMissing.js';
 import { ListsMap } from '../deliveries/ListsMap.js';
 import { NextStopCard } from './NextStopCard.js';
@@ -14,14 +14,13 @@ import { useOpenStop } from './useOpenStop.js';
 import { usePosition } from './usePosition.js';
 import { useStartWhenOpened } from './useStartWhenOpened.js';
 
-const UNDER_PROGRESS = { top: space.md + sizes.control };
-
 function Round({ list, chosenStopId }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const today = useToday();
   const openStop = useOpenStop();
   const { position, askForPosition } = usePosition();
+  const [covered, setCovered] = useState(0);
   useStartWhenOpened(list);
 
   const listId = list.id;
@@ -59,11 +58,11 @@ function Round({ list, chosenStopId }) {
         lists={[list]}
         nextStop={nextStop}
         position={position}
-        inset={UNDER_PROGRESS}
+        inset={{ top: covered }}
         onLocate={askForPosition}
         onStopPress={openStop}
       />
-      <RoundProgress list={list} />
+      <RoundProgress list={list} onCover={setCovered} />
     </Screen>
   );
 }
