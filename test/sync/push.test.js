@@ -113,6 +113,22 @@ onBothStores(server => {
     });
   });
 
+  test('a sale that is pushed beside a refused row is made once', async () => {
+    const { owner, books, sell, today } = await aSyncedTeam(server);
+    await sell(owner);
+    const [sale] = await owner.outbox();
+    const rows = [
+      { ...sale, payload: JSON.parse(sale.payload) },
+      { id: newId(), op: 'voidDocument', payload: { id: newId() } },
+    ];
+
+    await owner.api.post('/sync/push', { rows });
+
+    expect(await books.find('documents')).toMatchObject([
+      { number: `${today.replaceAll('-', '')}-001` },
+    ]);
+  });
+
   test('of two edits the one that arrives last wins, whatever the clocks say', async () => {
     const { owner, clerk, client } = await aSyncedTeam(server);
     const rename = (phone, name) =>

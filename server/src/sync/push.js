@@ -5,6 +5,9 @@ import { StoreUnavailable } from '../store/StoreUnavailable.js';
 // Well inside the phone's 15 s. It sends again whatever was not answered.
 const PUSH_BUDGET_MS = 8000;
 
+// Few, since the business's other phones wait for the commit.
+const ROWS_A_COMMIT = 10;
+
 const accepted = (row, result) => ({
   id: row.id,
   status: 'accepted',
@@ -43,52 +46,72 @@ async function run(business, userId, row) {
 }
 
 /** Gives a row its one outcome: the one it already has, or else `decide`'s. */
-const answerOnce = (store, user, row, decide) =>
+async function answerOnce(business, userId, row, decide) {
+  // Before the id, since a restore may have undone what the log calls done.
+  if ((row.epoch ?? business.epoch) !== business.epoch) {
+    return park(business, userId, row, new Problem('sync.beforeRestore'));
+  }
+  const known = await business.outcomeOf(row.id);
+  if (known) {
+    return known;
+  }
+  const outcome = await decide(business, userId, row);
+  await business.recordOutcome(outcome, { op: row.op, userId });
+  return outcome;
+}
+
+const answerTogether = (store, user, rows, decide) =>
   store.writeBusiness(user.businessId, async business => {
-    // Before the id, since a restore may have undone what the log calls done.
-    if ((row.epoch ?? business.epoch) !== business.epoch) {
-      return park(business, user.id, row, new Problem('sync.beforeRestore'));
+    const outcomes = [];
+    for (const row of rows) {
+      outcomes.push(await answerOnce(business, user.id, row, decide));
     }
-    const known = await business.outcomeOf(row.id);
-    if (known) {
-      return known;
-    }
-    const outcome = await decide(business);
-    await business.recordOutcome(outcome, { op: row.op, userId: user.id });
-    return outcome;
+    return outcomes;
   });
 
 // A row that fails for good is refused, or it would block the rows behind it.
-function refusalFor(error, row, logger) {
-  if (error instanceof StoreUnavailable) {
-    throw error;
+function refuse({ store, logger }, user, row, error) {
+  const isBug = !(error instanceof Problem);
+  if (isBug) {
+    logger.error({ err: error, op: row.op }, 'action failed');
   }
-  if (error instanceof Problem) {
-    return error;
-  }
-  logger.error({ err: error, op: row.op }, 'action failed');
-  return new Problem('sync.failed');
+  const problem = isBug ? new Problem('sync.failed') : error;
+  return answerTogether(store, user, [row], business =>
+    park(business, user.id, row, problem),
+  );
 }
 
-async function pushRow({ store, logger }, user, row) {
+async function pushGroup(deps, user, rows) {
   try {
-    return await answerOnce(store, user, row, business =>
-      run(business, user.id, row),
-    );
+    return await answerTogether(deps.store, user, rows, run);
   } catch (error) {
-    const problem = refusalFor(error, row, logger);
-    return answerOnce(store, user, row, business =>
-      park(business, user.id, row, problem),
-    );
+    if (error instanceof StoreUnavailable) {
+      throw error;
+    }
+    return rows.length === 1
+      ? refuse(deps, user, rows[0], error)
+      : pushOneByOne(deps, user, rows);
   }
 }
 
-/** Runs outbox rows in order, one transaction each, and gives their outcomes. */
+async function pushOneByOne(deps, user, rows) {
+  const outcomes = [];
+  for (const row of rows) {
+    outcomes.push(...(await pushGroup(deps, user, [row])));
+  }
+  return outcomes;
+}
+
+/**
+ * Runs outbox rows in order, and gives their outcomes. A commit waits for the
+ * disk, so a few rows share one; if any of them fails, each is run by itself.
+ */
 export async function push(deps, user, rows) {
   const deadline = deps.clock.now().getTime() + PUSH_BUDGET_MS;
   const results = [];
-  for (const row of rows) {
-    results.push(await pushRow(deps, user, row));
+  for (let first = 0; first < rows.length; first += ROWS_A_COMMIT) {
+    const group = rows.slice(first, first + ROWS_A_COMMIT);
+    results.push(...(await pushGroup(deps, user, group)));
     if (deps.clock.now().getTime() > deadline) {
       break;
     }
