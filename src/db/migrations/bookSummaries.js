@@ -90,7 +90,7 @@ export const statements = [
       listed AND (onHand < 0 OR (lowAt > 0 AND onHand <= lowAt))
     ) STORED
   )`,
-  'CREATE INDEX stockLevelsLow ON stockLevels (low) WHERE low = 1',
+  'CREATE INDEX stockLevelsLow ON stockLevels (low, productId) WHERE low = 1',
 
   `CREATE TABLE balances (
     clientId TEXT PRIMARY KEY,
