@@ -41,6 +41,10 @@ export function touch(page) {
 
   async function tap(name) {
     const target = await eventually(name, () => findTarget(name));
+    // A click that meets the shield waits far longer than the shield stays up.
+    await page.waitForFunction(
+      () => !document.querySelector('[data-testid="tap-shield"]'),
+    );
     await target.click();
   }
 
