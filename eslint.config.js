@@ -99,7 +99,12 @@ export default [
   {
     files: ['src/**/*.js'],
     ignores: TESTS,
-    rules: { ...hermesRules, ...forbidImports(tooling, server, device, node) },
+    rules: {
+      ...hermesRules,
+      ...forbidImports(tooling, server, device, node),
+      // A browser shows text outside <Text>; a phone throws.
+      'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
+    },
   },
   {
     files: ['core/**/*.js'],
