@@ -23,9 +23,11 @@ export async function searchPage(
   const end = offset + limit;
   const text = wordsOf(terms?.text ?? '').join('');
   const favoured = new Set(
-    await idsWhere('AND id IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(firstIds),
-    ]),
+    firstIds.length > 0
+      ? await idsWhere('AND id IN (SELECT value FROM json_each(?))', [
+          JSON.stringify(firstIds),
+        ])
+      : [],
   );
   const others = text
     ? await idsWhere(
