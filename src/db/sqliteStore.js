@@ -1,5 +1,6 @@
 import { Problem } from '@dalguji/core/Problem.js';
 import { conditionsOf, orderOf } from '@dalguji/core/store/conditions.js';
+import { lookupsBy } from '@dalguji/core/store/lookups.js';
 import { groupPatches } from '@dalguji/core/store/patches.js';
 import { decodeRows, insertRows, updateRows } from './tables.js';
 
@@ -47,16 +48,7 @@ export function createSqliteStore(execute) {
 
   return {
     find,
-
-    async get(collection, id) {
-      const [row = null] = await find(collection, { id });
-      return row;
-    },
-
-    async getMany(collection, ids) {
-      const rows = await find(collection, { id: ids });
-      return new Map(rows.map(row => [row.id, row]));
-    },
+    ...lookupsBy(find),
 
     async insert(collection, rows) {
       try {

@@ -1,4 +1,5 @@
 import { conditionsOf, orderOf } from '@dalguji/core/store/conditions.js';
+import { lookupsBy } from '@dalguji/core/store/lookups.js';
 import { groupPatches } from '@dalguji/core/store/patches.js';
 import { tables } from './tables.js';
 
@@ -73,16 +74,7 @@ export function createRowStore(query, businessId, nextVersion) {
 
   return {
     find,
-
-    async get(collection, id) {
-      const [row = null] = await find(collection, { id });
-      return row;
-    },
-
-    async getMany(collection, ids) {
-      const rows = await find(collection, { id: ids });
-      return new Map(rows.map(row => [row.id, row]));
-    },
+    ...lookupsBy(find),
 
     async insert(collection, rows) {
       if (rows.length === 0) {
