@@ -11,6 +11,15 @@ function problemOf({ response }) {
   return Object.assign(new Problem(code, details), { status: response.status });
 }
 
+// axios hands over as text what it cannot parse: a reply that was cut short, or
+// a proxy's own page. Taken for success, it would mark an unsent photo as sent.
+function requireJson(response) {
+  if (response.data && typeof response.data === 'string') {
+    throw new Problem('common.offline');
+  }
+  return response;
+}
+
 /**
  * The app's one way to the server. Calls carry the session's token unless they
  * bring their own, and fail with a Problem. `onRefused(problem)` is called when
@@ -27,7 +36,7 @@ export function createApi({ baseURL, getToken, onRefused }) {
     return request;
   });
 
-  api.interceptors.response.use(undefined, error => {
+  api.interceptors.response.use(requireJson, error => {
     if (!axios.isAxiosError(error)) {
       throw error;
     }

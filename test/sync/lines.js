@@ -28,6 +28,13 @@ export const answers = status => async (_send, request) => {
   );
 };
 
+/** A proxy that answers with a page of its own, and calls that a success. */
+export const showsAPage = async () => ({
+  status: 200,
+  data: '<h1>Back soon</h1>',
+  headers: {},
+});
+
 export const isPush = request => request.url === '/sync/push';
 
 /** A line that is `line` for pulls, from the given one on, and clear otherwise. */

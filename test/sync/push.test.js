@@ -6,6 +6,7 @@ import {
   losesReply,
   losesRequest,
   repeatsRequest,
+  showsAPage,
 } from './lines.js';
 import { aPhoneFor } from './syncedPhone.js';
 import { aSyncedTeam, stockOn, syncAll } from './team.js';
@@ -85,6 +86,13 @@ onBothStores(server => {
       ]);
     },
   );
+
+  test('a proxy’s page in place of the reply counts as being offline', async () => {
+    const { owner, sell } = await aSyncedTeam(server);
+    await sell(owner);
+
+    await expect(owner.sync(showsAPage)).rejects.toThrow('common.offline');
+  });
 
   test('a failed push is not followed by a pull', async () => {
     const { owner, sell } = await aSyncedTeam(server);
