@@ -22,17 +22,23 @@ const EVERYTHING = { sql: '1', params: [] };
 const fits = (alias, pattern) => ({
   sql: `${alias}.searchKey GLOB ?`,
   params: [`*${pattern}*`],
+  pattern,
 });
 
 // The key spells its initials out, so only a mixed word needs the slower pattern.
 const holds = (alias, word) =>
   mixesInitials(word)
     ? fits(alias, patternOf(word))
-    : { sql: `instr(${alias}.searchKey, ?)`, params: [word] };
+    : {
+        sql: `instr(${alias}.searchKey, ?)`,
+        params: [word],
+        pattern: patternOf(word),
+      };
 
 const allOf = conditions => ({
   sql: `(${conditions.map(({ sql }) => sql).join(' AND ')})`,
   params: conditions.flatMap(({ params }) => params),
+  pattern: conditions.map(({ pattern }) => pattern).join(''),
 });
 
 /** The ways to read the word that is being typed, strictest first. */
@@ -42,10 +48,11 @@ function readingsOf(alias, word) {
     return [holds(alias, word)];
   }
   // Looking for the initial first keeps most names away from the slow pattern.
-  const loosely = allOf([
-    holds(alias, getChoseong(word.at(-1))),
-    fits(alias, unfinished),
-  ]);
+  const hasInitial = holds(alias, getChoseong(word.at(-1)));
+  const loosely = {
+    ...allOf([hasInitial, fits(alias, unfinished)]),
+    pattern: unfinished,
+  };
   // Some name nearly always has 다 in it, which must not hide 달빛 for a key press.
   const isBarelyBegun = word.length === 1 && !hasBatchim(word);
   return isBarelyBegun ? [loosely] : [holds(alias, word), loosely];
@@ -93,6 +100,7 @@ async function idsOfNearNames(db, table, typed) {
  * A WHERE condition, as {sql, params}, for the rows of 'products' or 'clients'
  * that `terms` ({text, typos} from useSearch) finds. It takes the strictest
  * reading that finds anything: as typed, as still being typed, or as mistyped.
+ * With the first two comes that reading of the text as a GLOB `pattern`.
  */
 export async function matching(db, table, terms, alias = table) {
   const words = wordsOf(terms?.text ?? terms ?? '');
@@ -110,7 +118,9 @@ export async function matching(db, table, terms, alias = table) {
     if (found.length > 0) {
       // A few are named outright, which spares the caller a second pass over every name.
       const ids = found.map(row => row.id);
-      return ids.length < MANY ? hasId(alias, ids) : condition;
+      return ids.length < MANY
+        ? { ...condition, ...hasId(alias, ids) }
+        : condition;
     }
   }
   const nearIds = terms.typos

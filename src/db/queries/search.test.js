@@ -112,6 +112,19 @@ test('names that begin with the text come first', async () => {
   expect(await productsFor('무')).toEqual(['무 20kg', '단무지 1kg']);
 });
 
+test('a name that begins with a half-typed word comes first', async () => {
+  const business = await aPhoneBusiness();
+  const clients = ['가람달빛', '달빛분식'].map(name => aClient({ name }));
+  await business.perform('saveClients', { clients });
+
+  const found = await findClients(business.db, {
+    terms: { text: '달비' },
+    limit: 10,
+  });
+
+  expect(namesOf(found)).toEqual(['달빛분식', '가람달빛']);
+});
+
 test('suggested products lead the list and are not repeated', async () => {
   const rows = await findProducts(db, {
     firstIds: [products[2].id, products[1].id],

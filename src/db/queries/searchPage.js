@@ -1,5 +1,7 @@
 import { matching } from './search.js';
-import { patternOf, wordsOf } from './searchPatterns.js';
+import { wordsOf } from './searchPatterns.js';
+
+const BY_NAME = 'name, id LIMIT ?';
 
 /**
  * The ids on one page of the products or clients that `terms` finds and `where`
@@ -11,31 +13,40 @@ export async function searchPage(
   table,
   { where, terms, firstIds = [], limit, offset = 0 },
 ) {
-  const found = await matching(db, table, terms);
-  const idsWhere = async (rest, params) => {
-    const rows = await db.all(
-      `SELECT id FROM ${table} WHERE deleted = 0 AND ${where} AND ${found.sql} ${rest}`,
-      [...found.params, ...params],
-    );
-    return rows.map(row => row.id);
-  };
-
   const end = offset + limit;
   const text = wordsOf(terms?.text ?? '').join('');
-  const favoured = new Set(
-    firstIds.length > 0
-      ? await idsWhere('AND id IN (SELECT value FROM json_each(?))', [
-          JSON.stringify(firstIds),
-        ])
-      : [],
-  );
-  const others = text
-    ? await idsWhere(
-        'ORDER BY searchKey NOT GLOB ?, instr(searchKey, ?) = 0, name, id LIMIT ?',
-        [`${patternOf(text)}*`, text, end],
-      )
-    : await idsWhere('ORDER BY name, id LIMIT ?', [end]);
+  const found = await matching(db, table, terms);
+  const isFound = `deleted = 0 AND ${where} AND ${found.sql}`;
 
-  const leading = firstIds.filter(id => favoured.has(id));
-  return [...new Set([...leading, ...others])].slice(offset, end);
+  async function idsWhere(sql, params) {
+    const rows = await db.all(`SELECT id FROM ${table} WHERE ${sql}`, params);
+    return rows.map(row => row.id);
+  }
+
+  async function favoured() {
+    const ids = await idsWhere(
+      `id IN (SELECT value FROM json_each(?)) AND ${isFound}`,
+      [JSON.stringify(firstIds), ...found.params],
+    );
+    return firstIds.filter(id => ids.includes(id));
+  }
+
+  // This walks the index in its own order, and stops as soon as the page is full.
+  const beginning = await idsWhere(
+    `searchKey GLOB ? AND ${isFound} ORDER BY ${BY_NAME}`,
+    [`${found.pattern ?? ''}*`, ...found.params, end],
+  );
+  const rest = () =>
+    idsWhere(`${isFound} ORDER BY instr(searchKey, ?) = 0, ${BY_NAME}`, [
+      ...found.params,
+      text,
+      end,
+    ]);
+
+  const ids = new Set([
+    ...(firstIds.length > 0 ? await favoured() : []),
+    ...beginning,
+    ...(beginning.length < end ? await rest() : []),
+  ]);
+  return [...ids].slice(offset, end);
 }
