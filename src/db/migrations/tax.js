@@ -19,6 +19,7 @@ export const statements = [
     cancelledAt TEXT
   )`,
   'CREATE INDEX taxInvoicesByDate ON taxInvoices (date, issuedAt, clientId)',
+  'CREATE INDEX taxInvoicesByClient ON taxInvoices (clientId, date, issuedAt)',
   `CREATE INDEX taxInvoicesToFile
     ON taxInvoices (date, issuedAt, clientId, supplyTotal, vatTotal, state, filedAt)
     WHERE state = 'issued' AND filedAt IS NULL`,

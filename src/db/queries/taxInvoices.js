@@ -1,19 +1,11 @@
 import { businessOf } from '@dalguji/core/team/business.js';
-import { matching } from './search.js';
+import { clientCondition } from './clientCondition.js';
 
 const TO_FILE = "i.state = 'issued' AND i.filedAt IS NULL";
 
-async function conditionFor(db, { toFile, terms = '' }) {
-  const clients = await matching(db, 'clients', terms, 'c');
-  const conditions = [
-    toFile && TO_FILE,
-    clients.params.length > 0 &&
-      `i.clientId IN (SELECT c.id FROM clients c WHERE ${clients.sql})`,
-  ];
-  return {
-    sql: conditions.filter(Boolean).join(' AND ') || '1',
-    params: clients.params,
-  };
+async function conditionFor(db, { toFile, terms }) {
+  const { sql, params } = await clientCondition(db, 'i.clientId', terms);
+  return { sql: toFile ? `${TO_FILE} AND ${sql}` : sql, params };
 }
 
 /** A page of invoices, newest first: all, or only those still `toFile`. */

@@ -32,7 +32,11 @@ test("invoices are found by their client's name", async () => {
   await shop.issue(await shop.sell(2, { clientId: other.id }));
 
   expect(
-    await taxInvoiceList(shop.db, { terms: '마트', limit: 10, offset: 0 }),
+    await taxInvoiceList(shop.db, {
+      terms: { text: '마트' },
+      limit: 10,
+      offset: 0,
+    }),
   ).toMatchObject([{ clientName: '우리마트' }]);
 });
 
