@@ -9,9 +9,14 @@ beforeEach(async () => {
 });
 
 const keepSale = ({ id = anId(), ...values } = {}) =>
-  shop.db.drafts.set(halfEnteredKey(id), { id, kind: 'sale', ...values });
+  shop.db.drafts.set(halfEnteredKey('documents', id), {
+    id,
+    kind: 'sale',
+    ...values,
+  });
 
-const openSale = params => halfEntered(shop.db, { kind: 'sale', ...params });
+const openSale = params =>
+  halfEntered(shop.db, 'documents', { kind: 'sale', ...params });
 
 test('a new sale takes up the latest half-entered one', async () => {
   await keepSale({ clientId: 'first' });

@@ -1,5 +1,6 @@
 import { requireRow } from '@dalguji/core/actions/rows.js';
 import { mergeLines } from '@dalguji/core/orders/lines.js';
+import { halfEntered } from './halfEntered.js';
 import { productsByIds } from './products.js';
 import { usualProducts } from './usualProducts.js';
 
@@ -30,15 +31,17 @@ async function lastTime(db, clientId) {
   return lines.length > 0 ? { day: last.day, lines } : null;
 }
 
-/** What an order form starts from: an order to edit or copy, the client's last one, or nothing. */
-export async function orderStart(
+/** An order to edit or copy, the client's last one, or nothing. */
+async function freshStart(
   db,
   { orderId, copyOf, clientId = null, repeatLast },
 ) {
   if (orderId) {
     const order = await requireRow(db.store, 'orders', orderId);
     const client = await db.store.get('clients', order.clientId);
-    return { ...order, clientName: client.name };
+    const { deliveryDate, lines, note, state } = order;
+    const edited = { clientName: client.name, deliveryDate, state };
+    return { clientId: client.id, deliveryDate, lines, note, edited };
   }
   if (copyOf) {
     const original = await requireRow(db.store, 'orders', copyOf);
@@ -49,6 +52,16 @@ export async function orderStart(
   }
   const last = repeatLast ? await lastTime(db, clientId) : null;
   return { clientId, lines: last?.lines ?? [] };
+}
+
+/** What an order form starts from. Whatever was left half-entered in it comes back. */
+export async function orderStart(db, source) {
+  const purpose = { ...source, op: source.orderId ? 'editOrder' : 'addOrder' };
+  return {
+    ...purpose,
+    ...(await freshStart(db, source)),
+    ...(await halfEntered(db, 'orders', purpose)),
+  };
 }
 
 /**

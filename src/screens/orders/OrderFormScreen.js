@@ -8,6 +8,7 @@ import {
   SwitchRow,
   TextField,
 } from '../../components/index.js';
+import { ResumedNotice } from '../../components/lines/ResumedNotice.js';
 import { orderStart } from '../../db/queries/orderEntry.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -17,7 +18,7 @@ import { OrderFormLines } from './OrderFormLines.js';
 import { useOrderForm } from './useOrderForm.js';
 import { orderChip } from './wording.js';
 
-function OrderForm({ title, start }) {
+function OrderForm({ title, start: { edited, ...start } }) {
   const { t } = useTranslation();
   const entry = useOrderForm(start);
   const { form, values, totals } = entry;
@@ -44,18 +45,19 @@ function OrderForm({ title, start }) {
         </>
       }
     >
-      {start.id ? (
+      {values.resumed && <ResumedNotice />}
+      {edited ? (
         <ListRow
-          title={start.clientName}
-          chip={orderChip(start)}
-          subtitle={t('orders.detail.due', { date: start.deliveryDate })}
+          title={edited.clientName}
+          chip={orderChip(edited)}
+          subtitle={t('orders.detail.due', { date: edited.deliveryDate })}
         />
       ) : (
         <OrderFormHead entry={entry} />
       )}
       <OrderFormLines entry={entry} />
       <Fold
-        title={t(start.id ? 'common.note' : 'orders.form.more')}
+        title={t(edited ? 'common.note' : 'orders.form.more')}
         startOpen={Boolean(start.note)}
         forceOpen={Boolean(errors.note)}
       >
@@ -65,7 +67,7 @@ function OrderForm({ title, start }) {
           label={t('orders.form.note')}
           multiline
         />
-        {!start.id && (
+        {!edited && (
           <SwitchRow
             label={t('orders.form.hold')}
             hint={t('orders.form.holdHint')}
@@ -86,9 +88,10 @@ export function OrderFormScreen({ route }) {
   const { date = today, ...source } = route.params ?? {};
   const { data, error } = useQuery(orderStart, source);
   const title = t(source.orderId ? 'orders.form.edit' : 'orders.new');
-  const deliveryDate = date < today ? today : date;
+  const day = data?.deliveryDate ?? date;
+  const deliveryDate = day < today ? today : day;
   return data ? (
-    <OrderForm title={title} start={{ deliveryDate, ...data }} />
+    <OrderForm title={title} start={{ ...data, deliveryDate }} />
   ) : (
     <Screen title={title} loading error={error} />
   );

@@ -3,6 +3,8 @@ import { priceLines } from '@dalguji/core/books/lines.js';
 import { hasLines, mergeLines } from '@dalguji/core/orders/lines.js';
 import { addOrder } from '@dalguji/core/orders/orders.js';
 import { Problem } from '@dalguji/core/Problem.js';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { showToast } from '../../components/index.js';
@@ -10,7 +12,7 @@ import { newId } from '../../db/newId.js';
 import { orderOffer } from '../../db/queries/orderEntry.js';
 import { scannedProductId } from '../../db/queries/products.js';
 import { useDb } from '../../hooks/useDb.js';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
+import { useHalfEntered } from '../../hooks/useHalfEntered.js';
 import { usePerform } from '../../hooks/usePerform.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
@@ -24,31 +26,32 @@ const idsOf = lines => lines.map(line => line.productId);
 // A line stepped down to zero stays on the screen, but is no part of the order.
 const rules = z.preprocess(
   values => ({ ...values, lines: values.lines.filter(isOrdered) }),
-  addOrder.payload.omit({ id: true }),
+  addOrder.payload,
 );
 
-/** The state of an order being entered, or edited if `start` has an id. */
+/** The state of an order being entered, or edited if `start` has an `orderId`. */
 export function useOrderForm(start) {
   const { t } = useTranslation();
   const db = useDb();
   const perform = usePerform();
-  const form = useZodForm(rules, {
-    clientId: start.clientId,
-    deliveryDate: start.deliveryDate,
-    lines: start.lines,
-    note: start.note ?? '',
+  const [first] = useState(() => ({
+    id: newId(),
     state: 'confirmed',
-  });
+    ...start,
+    note: start.note ?? '',
+  }));
+  const form = useZodForm(rules, first);
   const { isDirty, isSubmitted } = form.formState;
-  const values = form.watch();
-  const leave = useLeaveGuard(
-    isDirty && (values.lines.some(isOrdered) || values.note),
-  );
+  const values = useWatch({ control: form.control });
+  const isUnsaved =
+    (isDirty || values.resumed) &&
+    (values.lines.some(isOrdered) || values.note);
+  const leave = useHalfEntered('orders', first.id, isUnsaved ? values : null);
   const { data: offer = NO_OFFER } = useQuery(orderOffer, {
-    orderId: start.id,
+    orderId: first.orderId,
     clientId: values.clientId,
     date: values.deliveryDate,
-    firstIds: idsOf(start.lines),
+    firstIds: idsOf(first.lines),
     addedIds: idsOf(values.lines),
   });
 
@@ -95,12 +98,12 @@ export function useOrderForm(start) {
   }
 
   async function save(order) {
-    await perform(start.id ? 'editOrder' : 'addOrder', {
+    await perform(first.op, {
       ...order,
-      id: start.id ?? newId(),
+      id: first.orderId ?? order.id,
     });
     showToast(t('orders.form.saved', { date: order.deliveryDate }));
-    leave();
+    await leave();
   }
 
   return {

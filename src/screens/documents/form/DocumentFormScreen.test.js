@@ -124,7 +124,7 @@ test('a sale that is saved is no longer half-entered', async () => {
   const app = await openDraft();
   await type('쌀 20kg', '7');
   await waitFor(async () =>
-    expect(await halfEntered(app.db, {})).not.toBeNull(),
+    expect(await halfEntered(app.db, 'documents', {})).not.toBeNull(),
   );
 
   await save(app);

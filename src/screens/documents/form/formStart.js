@@ -46,7 +46,7 @@ export async function documentStart(db, params) {
   const sourceId = params.draftId ?? params.copyOf;
   const source = sourceId && (await db.store.get('documents', sourceId));
   return (
-    (await halfEntered(db, params)) ?? {
+    (await halfEntered(db, 'documents', params)) ?? {
       ...params,
       ...(source && (await copiedFrom(db, source))),
     }
@@ -73,7 +73,7 @@ export async function returningFrom(db, originalId) {
 }
 
 export const returnStart = async (db, params) =>
-  (await halfEntered(db, params)) ?? {
+  (await halfEntered(db, 'documents', params)) ?? {
     ...params,
     ...(await returningFrom(db, params.originalId)),
   };
