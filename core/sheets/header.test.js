@@ -93,14 +93,17 @@ test('the count in a box is not the quantity', () => {
   ).toEqual([RICE_LINE]);
 });
 
-test('a bare 일자 beside an unknown column of days is asked about', () => {
-  const rows = [
-    ['일자', '거래처', '품목코드', '수량', '받는날'],
-    ['2027-01-06', ...RICE],
-  ];
+test.each([DAY, 20270108, 46395])(
+  'a bare 일자 beside an unknown column that holds %s is asked about',
+  day => {
+    const rows = [
+      ['일자', '거래처', '품목코드', '수량', '받는날'],
+      ['2027-01-06', '솔밭식당', 'RICE-20', 2, day],
+    ];
 
-  expect(fileOf(rows).state).toBe('needsColumns');
-});
+    expect(fileOf(rows).state).toBe('needsColumns');
+  },
+);
 
 describe('수량 merged over two columns', () => {
   const merges = ['C1:D1'];
