@@ -24,7 +24,7 @@ export const marginByDay = (db, { from, to, limit = -1, offset = 0 }) =>
 export const marginByProduct = (db, { from, to, limit = -1, offset = 0 }) =>
   db
     .all(
-      `SELECT sold.*, p.code, p.name, p.unit
+      `SELECT sold.*, p.code, p.name, p.spec, p.unit
        FROM (
          SELECT id, sum(qty) AS qty, sum(sales) AS sales, sum(cost) AS cost
          FROM (

@@ -1,3 +1,4 @@
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useTranslation } from 'react-i18next';
@@ -76,8 +77,8 @@ function ProductsPage({ report }) {
     <Ranking
       report={report}
       queryFn={marginByProduct}
-      describe={({ id, name, code, qty, unit }) => ({
-        title: name,
+      describe={({ id, name, spec, code, qty, unit }) => ({
+        title: nameWithSize({ name, spec }),
         subtitle: joinParts(code, formatQuantity(qty, unit)),
         opens: ['ProductStock', { productId: id }],
       })}

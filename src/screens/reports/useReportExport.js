@@ -1,3 +1,4 @@
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { fromQty } from '@dalguji/core/amounts.js';
 import { useTranslation } from 'react-i18next';
 import {
@@ -31,7 +32,7 @@ function sheetsOf(t, report) {
   return [
     marginSheet('days', [[t('common.date'), row => row.date]]),
     marginSheet('products', [
-      [t('common.product'), row => row.name],
+      [t('common.product'), nameWithSize],
       [t('reports.code'), row => row.code],
       [t('common.quantity'), row => row.qty && fromQty(row.qty)],
     ]),

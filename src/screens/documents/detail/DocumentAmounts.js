@@ -1,6 +1,7 @@
 import { DIRECTION_OF } from '@dalguji/core/books/kinds.js';
 import { leftOn, UNSETTLED } from '@dalguji/core/books/ledger/settle.js';
 import { marginOf } from '@dalguji/core/books/reports.js';
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, KeyValue, ListRow } from '../../../components/index.js';
 import { TotalsCard } from '../../../components/lines/TotalsCard.js';
@@ -21,7 +22,7 @@ export function DocumentLines({ lines }) {
         <ListRow
           key={index}
           flat
-          title={line.name}
+          title={nameWithSize(line)}
           chip={line.scrapped && scrapped}
           subtitle={joinParts(
             `${formatQuantity(line.qty, line.unit)} × ${formatWon(line.unitPrice)}`,

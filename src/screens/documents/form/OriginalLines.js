@@ -1,3 +1,4 @@
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { LineRow } from '../../../components/lines/LineRow.js';
@@ -32,7 +33,7 @@ export function OriginalLines({ entry, renderExtra }) {
       {lines.map((line, index) => (
         <LineRow
           key={line.originalLineNo}
-          name={line.name}
+          name={nameWithSize(line)}
           detail={priceDetail(line)}
           tags={[{ label: t('documents.return.upTo', { qty: line.left.qty }) }]}
           qty={line.qty}

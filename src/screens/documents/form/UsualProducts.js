@@ -1,3 +1,4 @@
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -30,13 +31,15 @@ export function UsualProducts({ entry }) {
         {products.map(product => (
           <Touchable
             key={product.id}
-            label={t('documents.form.addUsual', { name: product.name })}
+            label={t('documents.form.addUsual', {
+              name: nameWithSize(product),
+            })}
             onPress={() => entry.addProduct(product)}
             style={styles.chip}
           >
             <Icon icon={Plus} tone="active" size={16} />
             <AppText variant="label" tone="active">
-              {product.name}
+              {nameWithSize(product)}
             </AppText>
           </Touchable>
         ))}

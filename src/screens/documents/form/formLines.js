@@ -2,13 +2,14 @@
 // `usualPrice` and its `source`, to show where the price came from.
 import { ONE, sumOf } from '@dalguji/core/amounts.js';
 import { DIRECTION_OF } from '@dalguji/core/books/kinds.js';
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 
 export const priceKindOf = kind =>
   DIRECTION_OF[kind] === 'payable' ? 'buy' : 'sell';
 
 export const lineOf = product => ({
   productId: product.id,
-  name: product.name,
+  name: nameWithSize(product),
   unit: product.unit,
   taxType: product.taxType,
   qty: ONE,
