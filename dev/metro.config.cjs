@@ -1,7 +1,8 @@
-// One Metro for debug builds and for the browser preview. Phones get React
-// Native's defaults; the web gets react-native-web as its renderer.
+// One Metro for debug builds and for the browser preview. Phones get the
+// modules of a release; the web gets react-native-web as its renderer.
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const releaseConfig = require('../metro.config.cjs');
 
 const phoneConfig = getDefaultConfig(path.dirname(__dirname));
 
@@ -32,6 +33,7 @@ const everythingIn = folder => {
 
 module.exports = mergeConfig(phoneConfig, {
   resolver: {
+    resolverMainFields: releaseConfig.resolver.resolverMainFields,
     platforms: [...phoneConfig.resolver.platforms, 'web'],
     blockList: [phoneConfig.resolver.blockList, ...GENERATED.map(everythingIn)],
     resolveRequest,

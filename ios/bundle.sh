@@ -7,6 +7,9 @@ bundle_javascript="$REACT_NATIVE_PATH/scripts/react-native-xcode.sh"
 
 if [ "$CONFIGURATION" = Release ]; then
   "$NODE_BINARY" "$root/scripts/checkRelease.js" ios
+  # With no source map to put it in, Hermes leaves its debug information in the app.
+  export SOURCEMAP_FILE="$DERIVED_FILE_DIR/main.jsbundle.map"
+  mkdir -p "$DERIVED_FILE_DIR"
 fi
 
 "$NODE_BINARY" "$root/scripts/packAssets.js" "$TARGET_BUILD_DIR/$UNLOCALIZED_RESOURCES_FOLDER_PATH"
