@@ -50,18 +50,24 @@ function leftOnCredit(documents, payments) {
   );
 }
 
-/** A round's money, from its posted documents and its payments. */
+/**
+ * A round's money, from its posted documents and its payments. `offOldDebt` is what
+ * clients paid or gave back beyond this round's sales.
+ */
 export function takingsOf(documents, payments) {
   const receivedBy = method =>
     sumOf(
       payments.filter(payment => payment.method === method),
       'amount',
     );
+  const salesTotal = sumOf(documents, 'total');
+  const onCredit = leftOnCredit(documents, payments);
   return {
-    salesTotal: sumOf(documents, 'total'),
+    salesTotal,
     received: Object.fromEntries(
       METHODS.map(method => [method, receivedBy(method)]),
     ),
-    onCredit: leftOnCredit(documents, payments),
+    onCredit,
+    offOldDebt: sumOf(payments, 'amount') + onCredit - salesTotal,
   };
 }

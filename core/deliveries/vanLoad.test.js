@@ -33,3 +33,13 @@ test("one client's old debt does not hide another's new one", () => {
 
   expect(takingsOf(sales, payments).onCredit).toBe(1000);
 });
+
+test("what is paid beyond the round's sales comes off old debt", () => {
+  const sales = [
+    { clientId: 'a', total: 1000 },
+    { clientId: 'b', total: 2000 },
+  ];
+  const payments = [{ clientId: 'b', method: 'cash', amount: 5000 }];
+
+  expect(takingsOf(sales, payments).offOldDebt).toBe(3000);
+});

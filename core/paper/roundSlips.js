@@ -40,6 +40,8 @@ export const roundSummarySlip = summary =>
         pair(`수금(${name})`, formatNumber(summary.received[method])),
       ),
       pair('외상', formatNumber(summary.onCredit)),
+      summary.offOldDebt > 0 &&
+        pair('지난 외상 정리', formatNumber(-summary.offOldDebt)),
     ],
     [pair('인계할 현금', `${formatNumber(summary.received.cash)}원`, 'tall')],
     [

@@ -21,7 +21,7 @@ import { formatDayTime, formatWon } from '../../i18n/format.js';
 import { ListMissing } from '../deliveries/ListMissing.js';
 import { Goods } from './Goods.js';
 
-function Takings({ summary: { received, onCredit, salesTotal } }) {
+function Takings({ summary: { received, onCredit, offOldDebt, salesTotal } }) {
   const { t } = useTranslation();
   return (
     <Card>
@@ -40,6 +40,12 @@ function Takings({ summary: { received, onCredit, salesTotal } }) {
         label={t('common.methods.credit')}
         value={formatWon(onCredit)}
       />
+      {offOldDebt > 0 && (
+        <KeyValue
+          label={t('round.close.offOldDebt')}
+          value={formatWon(-offOldDebt)}
+        />
+      )}
       <Divider />
       <KeyValue
         strong
