@@ -6,15 +6,21 @@ import {
 } from '../../i18n/format.js';
 import { i18n } from '../../i18n/index.js';
 
-// Every stop of a round is in the same city, so its name only takes up room.
+const POSTCODE = /^\(?\d{5}\)? */;
+const SHORT_PROVINCE =
+  /^(서울|부산|대구|인천|광주|대전|울산|세종|경기|강원|제주|[충전경][남북]) /;
 const CITY_AND_DISTRICT = /^(\S+[시도군구] )+(?=\S)/;
+
+/** Every stop of a round is in the same city, so its name only takes up room. */
+export const streetOf = address =>
+  address
+    ?.replace(POSTCODE, '')
+    .replace(SHORT_PROVINCE, '')
+    .replace(CITY_AND_DISTRICT, '');
 
 /** '역삼로 7 · 3 items' */
 export const stopSummary = ({ address, lineCount }) =>
-  joinParts(
-    address?.replace(CITY_AND_DISTRICT, ''),
-    i18n.t('common.items', { count: lineCount }),
-  );
+  joinParts(streetOf(address), i18n.t('common.items', { count: lineCount }));
 
 function hoursOf({ receiveFrom: from, receiveUntil: until }) {
   if (from && until) {

@@ -18,6 +18,7 @@ import {
   formatTime,
   joinParts,
 } from '../../i18n/format.js';
+import { streetOf } from '../deliveries/stopWords.js';
 
 const SCREEN_BY_STATE = {
   planned: 'LoadingSheet',
@@ -91,7 +92,7 @@ export function RoundCard({ round, today, stopsShown = 1, children }) {
           }
           title={stop.name}
           chip={index === 0 && { label: t('common.next'), tone: 'accent' }}
-          subtitle={stop.address}
+          subtitle={streetOf(stop.address)}
           value={stop.eta && formatTime(stop.eta)}
         />
       ))}
