@@ -18,7 +18,7 @@ export { LoadFailed } from './feedback/LoadFailed.js';
 export { Loading } from './feedback/Loading.js';
 export { Notice } from './feedback/Notice.js';
 export { SuccessTick } from './feedback/SuccessTick.js';
-export { showToast, showProblem } from './feedback/toast.js';
+export { hideToast, showToast, showProblem } from './feedback/toast.js';
 export { BrandPanel } from './header/BrandPanel.js';
 export { MenuButton } from './header/MenuButton.js';
 export { Wordmark } from './header/Wordmark.js';

@@ -22,6 +22,12 @@ function show(type, message, ms) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Takes back a problem that the user has since put right. */
+export function hideToast() {
+  latest = { endsAt: 0 };
+  Toast.hide();
+}
+
 export const showToast = message => show('success', message, 2500);
 
 export const showProblem = problem => show('error', problemText(problem), 6000);

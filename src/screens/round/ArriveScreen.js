@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
+  hideToast,
   Notice,
   Screen,
   showProblem,
@@ -32,6 +33,7 @@ function Arrive({ stopId, kept }) {
 
   async function complete() {
     if (await arrival.complete()) {
+      hideToast();
       navigation.replace('Delivered', { stopId, justNow: true });
     } else {
       // Under a long order, the field at fault is out of sight.
