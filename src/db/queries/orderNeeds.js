@@ -20,7 +20,7 @@ const paramsFor = date => [date, date, date, date];
 /** What a day's undelivered orders take of each product, against stock, shortages first. */
 export const dayNeeds = (db, { date, limit, offset = 0 }) =>
   db.all(
-    `SELECT needs.*, needed - short AS covered, p.code, p.name, p.unit
+    `SELECT needs.*, needed - short AS covered, p.code, p.name, p.spec, p.unit
      FROM (${NEEDS}) needs CROSS JOIN products p ON p.id = needs.id
      ORDER BY 1.0 * short / needed DESC, p.name, p.id LIMIT ? OFFSET ?`,
     [...paramsFor(date), limit, offset],

@@ -64,15 +64,16 @@ export function FixSheet({ fix, session, onClose }) {
   const picker = {
     visible: true,
     suggestedIds: fix.candidates?.map(record => record.id),
-    initialText: fix.search,
     onPick: record => session.choose(fix.fileIndex, fix.key, record.id),
     onClose,
   };
   switch (fix.type) {
     case 'client':
+      // An unknown client is mostly a new one, whose form takes the name from the search.
       return (
         <ClientPicker
           {...picker}
+          initialText={fix.search}
           type={session.kind.isForCustomers ? 'customer' : undefined}
         />
       );

@@ -1,3 +1,4 @@
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { useRecyclingState } from '@shopify/flash-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
@@ -26,14 +27,14 @@ function SheetRow({ row: { fileIndex, value }, onAsk }) {
   return ownName ? (
     <ListRow
       flat
-      title={product.name}
+      title={nameWithSize(product)}
       subtitle={t('imports.preview.ownName', { text: ownName.text })}
       value={quantity}
       leading={<Icon icon={Pencil} tone="active" size={16} />}
       onPress={() => onAsk({ type: 'product', key: ownName.key, fileIndex })}
     />
   ) : (
-    <KeyValue label={product.name} value={quantity} />
+    <KeyValue label={nameWithSize(product)} value={quantity} />
   );
 }
 

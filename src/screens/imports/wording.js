@@ -1,3 +1,4 @@
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { amountOf } from '@dalguji/core/amounts.js';
 import {
   formatDate,
@@ -38,6 +39,13 @@ const standingOf = ({ id }) =>
 
 const wonIn = (field, won) => `${fieldName(field)} ${formatWon(won)}`;
 
+/** The first of some [field, won] stands out, with its name; a second one follows in small print. */
+const amountsOf = ([[field, won], second]) => ({
+  value: formatWon(won),
+  valueNote: fieldName(field),
+  subtitle: second && wonIn(...second),
+});
+
 /** How a good row of each kind but orders is listed. */
 export const RECORD_ROWS = {
   products: product => ({
@@ -59,22 +67,23 @@ export const RECORD_ROWS = {
     valueNote: t(`common.clientTypes.${client.type}`),
   }),
   prices: ({ client, product, unitPrices }) => ({
-    title: joinParts(client.name, product.name),
-    subtitle: joinParts(
-      ...Object.entries(unitPrices).map(([field, won]) => wonIn(field, won)),
-    ),
+    title: joinParts(client.name, nameWithSize(product)),
+    ...amountsOf(Object.entries(unitPrices)),
   }),
   stock: ({ product, qty, unitCost }) => ({
-    title: product.name,
+    title: nameWithSize(product),
     subtitle: joinParts(product.code, wonIn('unitCost', unitCost)),
     value: formatQuantity(qty, product.unit),
     valueNote: formatWon(amountOf(qty, unitCost)),
   }),
-  balances: ({ client, date, entries }) => ({
-    title: client.name,
-    subtitle: joinParts(
-      ...entries.map(({ direction, amount }) => wonIn(direction, amount)),
-    ),
-    valueNote: date && formatDate(date),
-  }),
+  balances: ({ client, date, entries }) => {
+    const amounts = amountsOf(
+      entries.map(entry => [entry.direction, entry.amount]),
+    );
+    return {
+      title: client.name,
+      ...amounts,
+      subtitle: joinParts(date && formatDate(date), amounts.subtitle),
+    };
+  },
 };

@@ -1,3 +1,4 @@
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, ProgressBar } from '../../components/index.js';
@@ -9,7 +10,7 @@ export function NeedCard({ need }) {
   const amount = field => ({ qty: formatQuantity(need[field], need.unit) });
   return (
     <ListRow
-      title={need.name}
+      title={nameWithSize(need)}
       chip={
         need.short > 0 && {
           tone: 'error',

@@ -1,3 +1,4 @@
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,7 @@ export function OrderFormLines({ entry }) {
         {entry.rows.map(row => (
           <LineRow
             key={row.id}
-            name={row.name}
+            name={nameWithSize(row)}
             detail={priceDetail(row)}
             tags={[stockTag(row)]}
             qty={row.qty}

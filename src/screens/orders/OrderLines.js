@@ -1,10 +1,11 @@
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, ListRow } from '../../components/index.js';
 import { TotalsCard } from '../../components/lines/TotalsCard.js';
 import { formatQuantity, formatWon, joinParts } from '../../i18n/format.js';
 
 function OrderLine({
-  line: { name, unit, qty, orderedQty, unitPrice, taxType, supply },
+  line: { name, spec, unit, qty, orderedQty, unitPrice, taxType, supply },
 }) {
   const { t } = useTranslation();
   const difference =
@@ -14,7 +15,7 @@ function OrderLine({
   return (
     <ListRow
       flat
-      title={name}
+      title={nameWithSize({ name, spec })}
       chip={qty !== orderedQty && { label: difference, tone: 'warning' }}
       subtitle={joinParts(
         `${formatQuantity(qty, unit)} × ${formatWon(unitPrice)}`,

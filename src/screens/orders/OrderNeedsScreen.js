@@ -1,3 +1,4 @@
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { fromQty } from '@dalguji/core/amounts.js';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,7 @@ function useNeedsExport(date) {
       args: { date },
       columns: [
         [t('imports.fields.productCode'), need => need.code],
-        [t('imports.fields.product'), need => need.name],
+        [t('imports.fields.product'), nameWithSize],
         [t('imports.fields.unit'), need => need.unit],
         [t('orders.needs.columns.needed'), need => fromQty(need.needed)],
         [t('orders.needs.columns.stock'), need => fromQty(need.onHand)],
