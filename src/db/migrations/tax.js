@@ -18,10 +18,10 @@ export const statements = [
     filedAt TEXT,
     cancelledAt TEXT
   )`,
-  'CREATE INDEX taxInvoicesByDate ON taxInvoices (date, issuedAt, clientId)',
-  'CREATE INDEX taxInvoicesByClient ON taxInvoices (clientId, date, issuedAt)',
+  'CREATE INDEX taxInvoicesByDate ON taxInvoices (date, issuedAt, number, clientId)',
+  'CREATE INDEX taxInvoicesByClient ON taxInvoices (clientId, date, issuedAt, number)',
   `CREATE INDEX taxInvoicesToFile
-    ON taxInvoices (date, issuedAt, clientId, supplyTotal, vatTotal, state, filedAt)
+    ON taxInvoices (date, issuedAt, number, clientId, supplyTotal, vatTotal, state, filedAt)
     WHERE state = 'issued' AND filedAt IS NULL`,
   `CREATE INDEX taxInvoicesByAmended ON taxInvoices (amendsId)
     WHERE amendsId IS NOT NULL`,

@@ -16,7 +16,7 @@ export async function taxInvoiceList(db, { limit, offset, ...filter }) {
        i.supplyTotal + i.vatTotal AS total,
        i.parties ->> '$.client.name' AS clientName
      FROM taxInvoices i WHERE ${sql}
-     ORDER BY i.date DESC, i.issuedAt DESC LIMIT ? OFFSET ?`,
+     ORDER BY i.date DESC, i.issuedAt DESC, i.number DESC LIMIT ? OFFSET ?`,
     [...params, limit, offset],
   );
 }
@@ -60,7 +60,7 @@ export async function invoicesForHometax(db, { ids, terms }) {
       : await conditionFor(db, { toFile: true, terms });
   const invoices = await db.rows(
     'taxInvoices',
-    `SELECT i.* FROM taxInvoices i WHERE ${sql} ORDER BY i.date, i.issuedAt`,
+    `SELECT i.* FROM taxInvoices i WHERE ${sql} ORDER BY i.date, i.issuedAt, i.number`,
     params,
   );
   return completed(db, invoices);

@@ -51,3 +51,19 @@ test("a representative entered after the issue reaches Hometax's sheet", async (
   const [invoice] = await invoicesForHometax(shop.db, { ids: [] });
   expect(invoice.parties.client.representative).toBe('박대표');
 });
+
+test('invoices that were issued together are listed by number', async () => {
+  await shop.issue(await shop.sell(1));
+  const [invoice] = await shop.invoices();
+  for (const number of ['20270131-002', '20270131-003', '20270131-001']) {
+    await shop.add('taxInvoices', { ...invoice, id: number, number });
+  }
+
+  const rows = await taxInvoiceList(shop.db, { limit: 3, offset: 0 });
+
+  expect(rows.map(row => row.number)).toEqual([
+    '20270131-003',
+    '20270131-002',
+    '20270131-001',
+  ]);
+});
