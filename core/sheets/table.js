@@ -49,6 +49,12 @@ function tableAt(rows, index, table, { meaningOf, needs, subject }) {
   return isHeader ? { columns, header: row.cells } : null;
 }
 
+// Longer than the '12곳' that a total might put in such a column.
+const hasContactDetails = ({ address, phone, mobile, regNo }) =>
+  [address, phone, mobile, regNo].some(
+    cell => cell?.text.length >= 7 && !saysTotal(cell),
+  );
+
 function isTotal({ row, cells }, { subject }, isName) {
   const captions = subject.some(field => cells[field])
     ? [row.cells.find(Boolean), ...Object.values(cells)]
@@ -101,9 +107,9 @@ export function readTable({ rows }, { headerRow, columns }, kind, isName) {
       table = started;
       return { type: 'header', row, labels: [] };
     }
-    // A product with a day of its own is ordered, even by a client called 월계.
+    // A client may be called 월계, but no total has a day of its own or an address.
     const isDated = hasKnownSubject && cells.date && !cells.date.isMerged;
-    if (!isDated && isTotal(line, kind, isName)) {
+    if (!isDated && !hasContactDetails(cells) && isTotal(line, kind, isName)) {
       return { type: 'total', row, labels: [] };
     }
     if (hasKnownSubject && Object.values(cells).some(cell => !cell.isMerged)) {

@@ -38,3 +38,15 @@ test('a lone quantity that adds nothing up is a line', () => {
 test('the order of a new client whose name sounds like a total is not lost', () => {
   expect(lineNumbersOf(RICE, ['월계', 'PORK', 1, DAY])).toEqual([2, 3]);
 });
+
+test('a client list keeps a client whose name sounds like a total', () => {
+  const sheet = [
+    ['거래처명', '전화번호'],
+    ['월계', '02-555-0100'],
+    ['합계', '1곳'],
+  ];
+
+  const { ready } = previewOf(sheet, { kind: 'clients' });
+
+  expect(ready.map(row => row.number)).toEqual([2]);
+});
