@@ -8,13 +8,13 @@ const RECENT_EVENTS = 6;
 
 /**
  * The day's orders by how far they have got. Each counts once, at its furthest:
- * one that failed and went out again is on the way.
+ * one that failed and went out again is with a driver.
  */
 export const deliveryProgress = (db, { today }) =>
   db.first(
     `SELECT
        count(*) FILTER (WHERE stage = 3) AS delivered,
-       count(*) FILTER (WHERE stage = 2) AS onTheWay,
+       count(*) FILTER (WHERE stage = 2) AS withDriver,
        count(*) FILTER (WHERE stage = 1) AS failed,
        count(*) FILTER (WHERE stage = 0) AS noDriver,
        count(*) AS planned

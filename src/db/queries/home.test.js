@@ -46,7 +46,7 @@ test("the donut counts the day's orders by how far they have got", async () => {
 
   expect(await progress()).toEqual({
     delivered: 1,
-    onTheWay: 1,
+    withDriver: 1,
     noDriver: 1,
     failed: 0,
     planned: 3,
@@ -65,13 +65,13 @@ test('a failed order is not also counted as having no driver', async () => {
   });
 });
 
-test('an order that failed and went out again is on the way', async () => {
+test('an order that failed and went out again is with a driver', async () => {
   const order = await business.add('orders', { state: 'assigned' });
   await addStop('failed', { order });
   await addStop('pending', { order });
 
   expect(await progress()).toMatchObject({
-    onTheWay: 1,
+    withDriver: 1,
     failed: 0,
     planned: 1,
   });

@@ -16,7 +16,7 @@ import { useToDos } from './useToDos.js';
 
 const STAGE_TONES = {
   delivered: 'done',
-  onTheWay: 'active',
+  withDriver: 'active',
   noDriver: 'warning',
   failed: 'error',
 };
