@@ -46,6 +46,8 @@ export function createFakeStore() {
       return epoch ? { id, epoch, version } : null;
     },
 
+    findSession: parts.sessions.find,
+
     findUser: async (businessId, userId) =>
       businesses.get(businessId)?.store.get('users', userId) ?? null,
   };

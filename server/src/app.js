@@ -41,9 +41,9 @@ export function createApp({ trustProxy = 0, rates = RATES, ...given }) {
 
   // A business's users. Large bodies are read from nobody else.
   app.use(requireMember(deps));
+  app.use(syncRoutes(deps));
   app.use(inviteRoutes(deps), fileRoutes(deps), backupRoutes(deps));
   app.use(jsonBody, roadRoutes(deps));
-  app.use(syncRoutes(deps));
 
   app.use((_req, _res, next) => next(notFound()));
   app.use(replyToError(deps.logger));

@@ -50,7 +50,7 @@ async function refusalOf(store, claims) {
 /** `{token, email, user}` while the token is good, and a 401 after. */
 export async function resumeSession({ store, clock, secret }, token) {
   const claims = claimsIn(secret, token);
-  const session = claims && (await store.sessions.find(hashOf(token)));
+  const session = claims && (await store.findSession(hashOf(token)));
   if (!session || session.expiresAt <= timeNow(clock)) {
     throw await refusalOf(store, claims);
   }

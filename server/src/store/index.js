@@ -8,6 +8,9 @@ import { inTransaction, SNAPSHOT, WRITE } from './transaction.js';
 
 const HEAD = 'select id, epoch, version from businesses where id = ?';
 
+const SESSION = `select token_hash as "tokenHash", email, user_id as "userId",
+  expires_at as "expiresAt" from sessions where token_hash = ?`;
+
 async function findBusiness(query, sql, id) {
   const [head] = await query(sql, [id]);
   if (!head) {
@@ -73,6 +76,12 @@ export function createPostgresStore(knex) {
     async headOf(id) {
       const [head = null] = await queryAlone(HEAD, [id]);
       return head;
+    },
+
+    // Every request asks these two, so they skip knex's builder.
+    async findSession(tokenHash) {
+      const [session = null] = await queryAlone(SESSION, [tokenHash]);
+      return session;
     },
 
     findUser: (businessId, userId) =>

@@ -5,6 +5,7 @@ import { validate } from '@dalguji/core/validate.js';
 import compression from 'compression';
 import { Router } from 'express';
 import { z } from 'zod';
+import { jsonBody } from '../http/jsonBody.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 
@@ -35,7 +36,7 @@ const cursor = z.object({
 export function syncRoutes(deps) {
   const router = Router();
 
-  router.post('/sync/push', async (req, res) => {
+  router.post('/sync/push', jsonBody, async (req, res) => {
     const { rows } = validate(pushBody, req.body);
     const now = deps.clock.now().toISOString();
     const timed = rows.map(row => ({ ...row, at: row.at ?? now }));

@@ -31,9 +31,6 @@ export const createSessions = knex => ({
     await knex('sessions').insert(toColumns(session));
   },
 
-  find: tokenHash =>
-    firstRecord(knex('sessions').where({ token_hash: tokenHash })),
-
   async extend(tokenHash, expiresAt) {
     await knex('sessions')
       .where({ token_hash: tokenHash })
