@@ -1,4 +1,4 @@
-import { mapColors } from './mapColors.js';
+import { mapColors } from '../../theme/mapColors.js';
 
 /** The colour in which the map draws the route at this index. */
 export const routeColor = index =>

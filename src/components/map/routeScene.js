@@ -1,6 +1,6 @@
 import { isLocated, pointOf } from '@dalguji/core/routing/isLocated.js';
 import { decodeShape } from '@dalguji/core/routing/shape.js';
-import { mapColors } from './mapColors.js';
+import { mapColors } from '../../theme/mapColors.js';
 import { routeColor } from './routeColor.js';
 import { splitAtDriven } from './splitAtDriven.js';
 

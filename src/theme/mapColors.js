@@ -1,4 +1,4 @@
-import { colors, tones } from '../../theme/tokens.js';
+import { colors, tones } from './tokens.js';
 
 /** What is drawn over the streets. */
 export const mapColors = {
