@@ -37,8 +37,8 @@ export async function runAction(side, { id, op, payload, at }) {
       at,
     });
 
-  const runAs = (user, row) => runAction({ ...side, user }, row);
-  const context = { ...side, actionId: id, at, flag, runAs };
+  const runWith = (changes, row) => runAction({ ...side, ...changes }, row);
+  const context = { ...side, actionId: id, at, flag, runWith };
   const result = await action.run(context, validate(action.payload, payload));
   await side.store.insert('attention', flags);
   return result ?? null;

@@ -5,6 +5,12 @@ import { Problem } from '../Problem.js';
 import { OFFICE, OWNER } from '../roles.js';
 import { canBeApplied, mayDismiss } from './rules.js';
 
+/** A document that a restore took away comes back under its number, which may be on paper. */
+const numberingFor = (entry, nextNumber) => async (series, day) =>
+  series === 'documents' && entry.details?.formerNumber
+    ? entry.details.formerNumber
+    : nextNumber(series, day);
+
 /**
  * Runs a refused action after all. It stays its author's, of the time he did it,
  * but has the owner's rights. If it still cannot be done, the entry stays open.
@@ -14,7 +20,7 @@ const applyAttention = {
   collection: 'attention',
   roles: OWNER,
   payload: z.object({ id: field.rowId }),
-  async run({ store, user, runAs }, { id }) {
+  async run({ store, user, nextNumber, runWith }, { id }) {
     const entry = await requireRow(store, 'attention', id);
     if (entry.state === 'applied') {
       return null;
@@ -25,7 +31,11 @@ const applyAttention = {
     await store.update('attention', [
       { id, state: 'applied', resolvedBy: user.id },
     ]);
-    return runAs({ id: entry.userId, role: user.role }, entry);
+    const author = { id: entry.userId, role: user.role };
+    return runWith(
+      { user: author, nextNumber: numberingFor(entry, nextNumber) },
+      entry,
+    );
   },
 };
 

@@ -86,6 +86,23 @@ onBothStores(server => {
     ]);
   });
 
+  test('a sale that a restore has undone is applied under the number it had', async () => {
+    const { owner, clerk, sell, backUp, restore } = await aSyncedTeam(server);
+    const backupId = await backUp();
+    await sell(clerk);
+    await clerk.sync(losesReply).catch(() => {});
+    await restore(backupId);
+    await syncAll(clerk, owner);
+    const [{ id }] = await owner.find('attention');
+
+    await owner.perform('applyAttention', { id });
+    await owner.sync();
+
+    expect(await owner.find('documents')).toMatchObject([
+      { number: expect.stringMatching(/-001$/) },
+    ]);
+  });
+
   test('a resent row that the backup already holds cannot be applied twice', async () => {
     const { owner, clerk, sell, backUp, restore } = await aSyncedTeam(server);
     await sell(clerk);

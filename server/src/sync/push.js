@@ -47,11 +47,14 @@ async function run(business, userId, row) {
 
 /** Gives a row its one outcome: the one it already has, or else `decide`'s. */
 async function answerOnce(business, userId, row, decide) {
-  // Before the id, since a restore may have undone what the log calls done.
-  if ((row.epoch ?? business.epoch) !== business.epoch) {
-    return park(business, userId, row, new Problem('sync.beforeRestore'));
-  }
   const known = await business.outcomeOf(row.id);
+  // The epoch counts first, since a restore may have undone what the log calls done.
+  if ((row.epoch ?? business.epoch) !== business.epoch) {
+    const problem = new Problem('sync.beforeRestore', {
+      formerNumber: known?.number,
+    });
+    return park(business, userId, row, problem);
+  }
   if (known) {
     return known;
   }
