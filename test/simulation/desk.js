@@ -7,7 +7,10 @@ export function deskOf(phone, chance) {
   const date = dayOf(phone.clock.now());
 
   async function some(collection, where, most) {
-    const rows = chance.some(await phone.find(collection, where), most);
+    // Users' ids are random, so their order would differ between runs of one seed.
+    const orderBy = collection === 'users' ? ['displayName'] : ['id'];
+    const found = await phone.db.store.find(collection, where, { orderBy });
+    const rows = chance.some(found, most);
     if (rows.length === 0) {
       throw new Problem('common.notFound');
     }

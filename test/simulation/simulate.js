@@ -39,7 +39,7 @@ async function hireTeam(run) {
     const member = {
       businessId: owner.businessId,
       email: anEmail(),
-      displayName: role,
+      displayName: `${role} ${team.length}`,
       role,
     };
     team.push(await anEmployee(run, await addEmployee(run.server, member)));
