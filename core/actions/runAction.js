@@ -38,7 +38,7 @@ export async function runAction(side, { id, op, payload, at }) {
     });
 
   const runWith = (changes, row) => runAction({ ...side, ...changes }, row);
-  const context = { ...side, actionId: id, at, flag, runWith };
+  const context = { actionId: id, at, flag, runWith, ...side };
   const result = await action.run(context, validate(action.payload, payload));
   await side.store.insert('attention', flags);
   return result ?? null;

@@ -66,13 +66,13 @@ async function enterInLedger(context, account, { document, client }) {
   const { id, kind, clientId, date, at, listId, originalId } = document;
   const common = { clientId, direction: DIRECTION_OF[kind], date, docId: id };
   const dueDate = dueDateOf(date, client);
-  account.add({ ...common, id, kind, at, amount: document.total, dueDate });
+  account.add({ id, kind, at, amount: document.total, dueDate, ...common });
 
   const paymentId = spotPaymentIdOf(id);
   if (document.paidAmount !== 0) {
     await enterPayment(context, account, {
-      ...common,
       id: paymentId,
+      ...common,
       amount: document.paidAmount,
       method: document.paidMethod,
       previousBalance: document.previousBalance + document.total,
@@ -99,9 +99,9 @@ export async function postDocument(context, { lines, payment, ...fields }) {
   const account = await Account.open(store, { clientId, direction }, id);
 
   const document = {
+    status: 'posted',
     ...fields,
     ...totalsOf(await withProductNames(store, lines)),
-    status: 'posted',
     number: await context.nextNumber('documents', date),
     parties: await partiesOf(store, client),
     previousBalance: fields.previousBalance ?? account.balance,

@@ -27,8 +27,8 @@ export const saleFields = documentFields.extend({
 /** Posts a sale, made in the office or at the door. */
 export async function recordSale(context, sale) {
   const document = await postDocument(context, {
-    ...sale,
     kind: 'sale',
+    ...sale,
     lines: sale.lines.map(priceLine),
   });
   await flagDriverPrices(context, document);
@@ -59,11 +59,11 @@ export const postSale = {
     keepPrices: z.array(field.id).max(field.MAX_LINES).default([]),
   }),
   async run(context, { draftId, correctsId, keepPrices, ...sale }) {
-    const stop = await stopCorrectedBy(context.store, { ...sale, correctsId });
+    const stop = await stopCorrectedBy(context.store, { correctsId, ...sale });
     const document = await recordSale(context, {
-      ...sale,
       orderId: stop?.orderId,
       listId: stop?.listId,
+      ...sale,
     });
     if (stop) {
       await replaceSaleOf(context.store, stop, document.id);

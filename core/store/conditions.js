@@ -28,14 +28,16 @@ function testsOf(wanted) {
  * A `where` of `store.find` as a flat list of {field, test, value}. The tests
  * are equals, not, in, inOrNull, isNull, notNull, gt, gte, lt and lte.
  */
-export const conditionsOf = (collection, where) =>
-  Object.entries(where).flatMap(([field, wanted]) =>
-    testsOf(wanted).map(([test, value]) => ({
-      field: knownField(collection, field),
-      test,
-      value: value ?? null,
-    })),
-  );
+export function conditionsOf(collection, where) {
+  const conditions = [];
+  for (const name of Object.keys(where)) {
+    const field = knownField(collection, name);
+    for (const [test, value] of testsOf(where[field])) {
+      conditions.push({ field, test, value: value ?? null });
+    }
+  }
+  return conditions;
+}
 
 /** An `orderBy` as a list of {field, descending} in which ties break by id. */
 export function orderOf(collection, orderBy = []) {

@@ -51,7 +51,7 @@ export class Account {
   }
 
   add(fields) {
-    const entry = { ...fields, paid: 0 };
+    const entry = { paid: 0, ...fields };
     entry.state = stateOf(entry);
     this.entries.set(entry.id, entry);
     this.added.add(entry);

@@ -28,7 +28,7 @@ export async function openSession({ store, clock, secret }, { email, user }) {
 /** The user that an account or a token names, with the role that they have now. */
 async function userOf(store, { businessId, userId }) {
   const user = userId && (await store.findUser(businessId, userId));
-  return user ? { ...user, businessId } : null;
+  return user ? { businessId, ...user } : null;
 }
 
 export async function userWithEmail(store, email) {

@@ -17,13 +17,12 @@ function throwExplained(error) {
 // A named statement is parsed once for each connection instead of every time.
 const statements = new Map();
 
-function statementFor(sql) {
-  if (!statements.has(sql)) {
-    let position = 0;
-    const text = sql.replaceAll('?', () => `$${(position += 1)}`);
-    statements.set(sql, { name: `store${statements.size}`, text });
-  }
-  return statements.get(sql);
+function nameStatement(sql) {
+  let position = 0;
+  const text = sql.replaceAll('?', () => `$${(position += 1)}`);
+  const statement = { name: `store${statements.size}`, text };
+  statements.set(sql, statement);
+  return statement;
 }
 
 /**
@@ -31,7 +30,7 @@ function statementFor(sql) {
  * statements, so they go straight to pg and skip knex's builder.
  */
 export const queryOn = connection => (sql, values) => {
-  const { name, text } = statementFor(sql);
+  const { name, text } = statements.get(sql) ?? nameStatement(sql);
   return connection
     .query({ name, text, values })
     .then(result => result.rows, throwExplained);

@@ -38,6 +38,22 @@ function sortTerm(table, { field, descending }) {
   return field === 'id' ? `id ${direction}` : `${name} ${direction} ${nulls}`;
 }
 
+// Rows travel as one array for each column, so any number is one statement.
+const namesOf = columns => ['version', ...columns.map(({ name }) => name)];
+const arraysOf = columns =>
+  `unnest(?::bigint[], ${columns.map(({ type }) => `?::${type}[]`)})`;
+
+function insertInto(table) {
+  const columns = Object.values(table.columns);
+  const sql = `insert into ${table.name} (business_id, ${namesOf(columns)})
+    select ?, * from ${arraysOf(columns)}`;
+  return { sql, columns };
+}
+
+const INSERTS = Object.fromEntries(
+  Object.entries(tables).map(([name, table]) => [name, insertInto(table)]),
+);
+
 /**
  * The store that actions run against, on one business's rows in PostgreSQL.
  * Every row that it writes takes `nextVersion()`.
@@ -60,17 +76,10 @@ export function createRowStore(query, businessId, nextVersion) {
       : query(`${sql} limit ?`, [businessId, ...params, limit]);
   }
 
-  // Rows travel as one array for each column, so any number is one statement.
-  const asArrays = (columns, rows) => ({
-    names: ['version', ...columns.map(column => column.name)],
-    source: `unnest(?::bigint[], ${columns.map(({ type }) => `?::${type}[]`)})`,
-    params: [
-      rows.map(nextVersion),
-      ...columns.map(({ field, encode }) =>
-        rows.map(row => encode(row[field])),
-      ),
-    ],
-  });
+  const asArrays = (columns, rows) => [
+    rows.map(nextVersion),
+    ...columns.map(({ field, encode }) => rows.map(row => encode(row[field]))),
+  ];
 
   return {
     find,
@@ -80,30 +89,25 @@ export function createRowStore(query, businessId, nextVersion) {
       if (rows.length === 0) {
         return;
       }
-      const table = tables[collection];
-      const given = asArrays(Object.values(table.columns), rows);
-      await query(
-        `insert into ${table.name} (business_id, ${given.names})
-         select ?, * from ${given.source}`,
-        [businessId, ...given.params],
-      );
+      const { sql, columns } = INSERTS[collection];
+      await query(sql, [businessId, ...asArrays(columns, rows)]);
     },
 
     async update(collection, patches) {
       const table = tables[collection];
       for (const { fields, rows } of groupPatches(collection, patches)) {
         const columns = fields.map(field => table.columns[field]);
-        const given = asArrays([table.columns.id, ...columns], rows);
+        const given = [table.columns.id, ...columns];
         const assignments = columns.map(
           ({ name }) => `${name} = given.${name}`,
         );
         await query(
           `update ${table.name} as target
            set version = given.version, ${assignments}
-           from ${given.source} as given (${given.names})
+           from ${arraysOf(given)} as given (${namesOf(given)})
            where target.business_id = ? and target.id = given.id
              and target.id = any(?)`,
-          [...given.params, businessId, rows.map(row => row.id)],
+          [...asArrays(given, rows), businessId, rows.map(row => row.id)],
         );
       }
     },
