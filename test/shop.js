@@ -75,6 +75,14 @@ export async function aShop(business) {
         qty: toQty(qty),
         reason: '실사',
       }),
+    count: ({ difference, earlierCounts }) =>
+      perform('adjustStock', {
+        id: anId(),
+        productId: product.id,
+        qty: toQty(difference),
+        earlierCounts: toQty(earlierCounts),
+        reason: '실사',
+      }),
 
     lots,
     lotsLeft: async () => (await lots()).map(lot => fromQty(lot.qtyLeft)),

@@ -30,3 +30,19 @@ test('a voided purchase is not the latest cost', async () => {
 test('an adjustment of nothing is refused', async () => {
   await expect(shop.adjust(0)).rejects.toThrow('common.notPositive');
 });
+
+test('one count entered on two offline phones applies once', async () => {
+  await shop.count({ difference: -1, earlierCounts: 0 });
+
+  await shop.count({ difference: -1, earlierCounts: 0 });
+
+  expect(await shop.lotsLeft()).toEqual([1, 2]);
+});
+
+test('a later count that knows of the first applies in full', async () => {
+  await shop.count({ difference: -1, earlierCounts: 0 });
+
+  await shop.count({ difference: -1, earlierCounts: -1 });
+
+  expect(await shop.lotsLeft()).toEqual([0, 2]);
+});

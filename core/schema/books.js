@@ -19,7 +19,7 @@ export const bookCollections = {
     lineNo: 'int',
     date: 'day', // the document's, also when a later action moves its goods
     at: 'time',
-    cause: 'text', // post, void, recost
+    cause: 'text', // post, count, void, recost
     reason: 'text',
   },
   documents: {

@@ -43,6 +43,7 @@ export async function up(knex) {
     create index on moves (business_id, version);
     create index on moves (business_id, ref_id);
     create index on moves (business_id, lot_id);
+    create index on moves (business_id, product_id) where cause = 'count';
 
     create table documents (
       business_id uuid not null,

@@ -1,3 +1,4 @@
+import { changeByCounts } from '@dalguji/core/books/adjustments.js';
 import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
@@ -8,7 +9,7 @@ import {
   TextField,
 } from '../../components/index.js';
 import { newId } from '../../db/newId.js';
-import { usePerform } from '../../hooks/usePerform.js';
+import { useDb } from '../../hooks/useDb.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
 import { formatQuantity } from '../../i18n/format.js';
 import { adjustmentRules, changeOf, MODES } from './adjustment.js';
@@ -17,7 +18,7 @@ const USUAL_REASONS = ['damaged', 'expired', 'lost', 'counted'];
 
 export function AdjustSheet({ product, onClose }) {
   const { t } = useTranslation();
-  const perform = usePerform();
+  const db = useDb();
   const { id: productId, onHand, unit } = product;
   const form = useZodForm(adjustmentRules(onHand), {
     mode: 'out',
@@ -39,11 +40,15 @@ export function AdjustSheet({ product, onClose }) {
 
   async function save(fields) {
     const qty = changeOf(fields, onHand);
-    await perform('adjustStock', {
+    await db.perform('adjustStock', {
       id: newId(),
       productId,
       qty,
       reason: fields.reason,
+      earlierCounts:
+        fields.mode === 'count'
+          ? await changeByCounts(db.store, productId)
+          : null,
     });
     onClose();
     showToast(t('inventory.adjust.saved'));
