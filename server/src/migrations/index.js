@@ -7,6 +7,7 @@ import * as catalog from './catalog.js';
 import * as deliveries from './deliveries.js';
 import * as files from './files.js';
 import * as orders from './orders.js';
+import * as replacedOrders from './replacedOrders.js';
 import * as tax from './tax.js';
 import * as team from './team.js';
 
@@ -23,6 +24,7 @@ const migrations = {
   accounts,
   files,
   addresses,
+  replacedOrders,
 };
 
 async function down() {

@@ -8,6 +8,7 @@ import { statements as geocoding } from './geocoding.js';
 import { statements as local } from './local.js';
 import { statements as orders } from './orders.js';
 import { statements as paper } from './paper.js';
+import { statements as replacedOrders } from './replacedOrders.js';
 import { statements as tax } from './tax.js';
 import { statements as team } from './team.js';
 
@@ -28,4 +29,5 @@ export const migrations = [
   paper,
   geocoding,
   clientRhythms,
+  replacedOrders,
 ];

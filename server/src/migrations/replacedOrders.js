@@ -1,0 +1,3 @@
+export async function up(knex) {
+  await knex.raw('alter table imports add column replaced json');
+}

@@ -1,0 +1,1 @@
+export const statements = ['ALTER TABLE imports ADD COLUMN replaced TEXT'];
