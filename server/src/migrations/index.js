@@ -6,6 +6,7 @@ import * as businesses from './businesses.js';
 import * as catalog from './catalog.js';
 import * as deliveries from './deliveries.js';
 import * as files from './files.js';
+import * as neighbourhoodSpots from './neighbourhoodSpots.js';
 import * as orders from './orders.js';
 import * as replacedOrders from './replacedOrders.js';
 import * as tax from './tax.js';
@@ -25,6 +26,7 @@ const migrations = {
   files,
   addresses,
   replacedOrders,
+  neighbourhoodSpots,
 };
 
 async function down() {
