@@ -41,10 +41,6 @@ export function createRemote({ name, device, controls, mountApp }) {
       mountApp();
     },
 
-    async setLanguage(language) {
-      await i18n.changeLanguage(language);
-    },
-
     perform: (op, payload) => remote.app.db.perform(op, payload),
   };
   return remote;

@@ -8,9 +8,9 @@ import { chooseScenes } from './chooseScenes.js';
 import { shoot } from './shoot.js';
 
 const USAGE =
-  'Usage: npm run screenshots -- DIR [--only AREA[/SCENE],…] [--scale 2]';
+  'Usage: npm run screenshots -- DIR [--only AREA[/SCENE],…] [--language ko] [--scale 2]';
 
-/** The scenes of one area and one business share a world. */
+/** The scenes of one area and one business share a world in each language. */
 const byWorld = areas =>
   areas
     .flatMap(scenes => [
@@ -28,7 +28,11 @@ async function screensWithoutScene(host, scenes) {
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { only: { type: 'string' }, scale: { type: 'string' } },
+  options: {
+    only: { type: 'string' },
+    language: { type: 'string' },
+    scale: { type: 'string' },
+  },
 });
 const areas = await chooseScenes(values.only);
 const all = areas.flat();
@@ -41,9 +45,12 @@ await preparePreview();
 const host = await startHost();
 const folder = path.resolve(process.env.INIT_CWD ?? '.', positionals[0]);
 const scale = Number(values.scale ?? 1);
+const languages = values.language ? [values.language] : ['ko', 'en'];
 let failures = 0;
 for (const scenes of byWorld(areas)) {
-  failures += await shoot(scenes, { host, folder, scale });
+  for (const language of languages) {
+    failures += await shoot(scenes, { host, folder, language, scale });
+  }
 }
 const missing = values.only ? [] : await screensWithoutScene(host, all);
 await host.close();

@@ -16,7 +16,6 @@ export function appCalls(page) {
     first: (...query) => run(args => remote.app.db.first(...args), ...query),
     sync: () => run(() => remote.app.sync.syncNow()),
     t: (...key) => run(args => remote.i18n.t(...args), ...key),
-    setLanguage: to => run(args => remote.setLanguage(...args), to),
   };
 }
 

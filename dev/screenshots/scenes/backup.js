@@ -7,18 +7,18 @@ export const scenes = [
     screen,
     async act(phone) {
       await phone.tap('Back up now');
-      await phone.tap(/Manual/);
+      await phone.tap('Manual');
     },
   },
   {
     name: 'restore',
     screen,
     async act(phone) {
-      await phone.tap(/Manual/);
+      await phone.tap('Manual');
       await phone.tap('Restore this backup');
     },
   },
-  { name: 'list', screen, act: phone => phone.see(/Manual/) },
+  { name: 'list', screen, act: phone => phone.see('Manual') },
   {
     name: 'offline',
     screen,

@@ -31,7 +31,7 @@ export const scenes = [
   { name: 'supplier', screen: 'Client', params: aSupplier },
   { name: 'details', ...page, act: tapping('Details') },
   { name: 'prices', ...page, act: tapping('Price list') },
-  { name: 'price', ...page, act: tapping('Price list', /^Usually/) },
+  { name: 'price', ...page, act: tapping('Price list', 'Usually *') },
   {
     name: 'product-picker',
     ...page,

@@ -10,11 +10,11 @@ const listUnderWay = phone =>
 async function optimise(phone) {
   await phone.tap('Choose all');
   await phone.tap('Optimise route');
-  await phone.see(/By road|Approximate/);
+  await phone.see('By road');
 }
 
 async function plan(phone) {
-  await phone.tap(/^Plan \d+ orders/);
+  await phone.tap('Plan * orders');
   await phone.see('Start again');
 }
 

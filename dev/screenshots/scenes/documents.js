@@ -19,7 +19,7 @@ const saleToRegular = phone => saleTo(phone);
 
 async function addUsualProducts(phone, count) {
   for (let added = 0; added < count; added += 1) {
-    await phone.tap(/^Add (?!product)/);
+    await phone.tap(/^Add (?!product)|. 담기$/);
   }
 }
 
@@ -51,7 +51,7 @@ export const scenes = [
       saleTo(phone, 'clientId IN (SELECT id FROM clients WHERE creditLimit)'),
     async act(phone) {
       await addUsualProducts(phone, 1);
-      await phone.tap(/^Edit /);
+      await phone.tap('Edit *');
       await phone.fill('Quantity', '900');
       await phone.tap('Done');
     },
@@ -62,7 +62,7 @@ export const scenes = [
     params: saleToRegular,
     async act(phone) {
       await addUsualProducts(phone, 1);
-      await phone.tap(/^Edit /);
+      await phone.tap('Edit *');
       await phone.fill('Unit price', '19500');
     },
   },
@@ -95,7 +95,7 @@ export const scenes = [
       kind: 'saleReturn',
       originalId: (await latestSale(phone)).id,
     }),
-    act: phone => phone.tap(/^More: /),
+    act: phone => phone.tap('More: *'),
   },
   {
     name: 'return-original',

@@ -20,7 +20,7 @@ export const scenes = [
     screen,
     async act(phone) {
       await phone.tap('Invite an employee');
-      await phone.fill(/Who is it for/, '오태식');
+      await phone.fill('Who is it for? (optional)', '오태식');
       await phone.tap('Make invite code');
       await phone.see('Withdraw');
     },

@@ -1,5 +1,7 @@
 const scrollTo = (phone, text) =>
-  phone.page.getByText(text).evaluate(element => element.scrollIntoView());
+  phone.page
+    .getByText(phone.worded(text))
+    .evaluate(element => element.scrollIntoView());
 
 export const scenes = [
   { name: 'owner', screen: 'Home' },

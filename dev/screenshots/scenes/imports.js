@@ -19,6 +19,16 @@ const badRows = day => [
   ['카페 온도', '우유 1L', 24, '2027-02-30'],
 ];
 
+const revisedRows = day => [
+  HEADER,
+  ['소나무식당', 'VG-015', 2, day],
+  ['소나무식당', 'MT-020', 10, day],
+  ['소나무식당', 'RC-020', 1, day],
+  ['달빛분식', 'FZ-002', 12, day],
+  ['달빛분식', 'FZ-011', 6, day],
+  ['바다횟집', 'VG-080', 2, day],
+];
+
 const UNKNOWN_WORDS = [
   ['받는곳', '물건', '얼마나', '비고'],
   ['소나무식당', '쌀 20kg', 2, '뒷문으로'],
@@ -55,7 +65,8 @@ const choosing =
       await phone.tap(label);
     }
     await phone.seeNo('Choose files');
-    await phone.seeNo(/^(Reading|Saving)/);
+    await phone.seeNo('Reading *');
+    await phone.seeNo('Saving…');
   };
 
 const scene = (name, act, kind = 'orders') => ({
@@ -66,6 +77,10 @@ const scene = (name, act, kind = 'orders') => ({
 });
 
 const goodSheet = day => ({ '발주서_0108.xlsx': goodRows(day) });
+const revisedSheet = day => ({ '발주서_0108_수정.xlsx': revisedRows(day) });
+const thirdSheet = day => ({
+  '발주서_최종.xlsx': [HEADER, ['달빛분식', 'FZ-002', 20, day]],
+});
 const badSheet = day => ({
   '발주서_0108.xlsx': [...goodRows(day), ...badRows(day)],
 });
@@ -73,7 +88,7 @@ const badSheet = day => ({
 export const scenes = [
   scene('to-fix', choosing(badSheet)),
   scene('fixing', choosing(badSheet, 'Enter quantity')),
-  scene('orders', choosing(badSheet, 'Orders (3)')),
+  scene('orders', choosing(badSheet, /^(Orders|주문) \(3\)/)),
   scene(
     'columns',
     choosing(() => ({ '주문.xlsx': UNKNOWN_WORDS }), 'Point out the columns'),
@@ -86,8 +101,30 @@ export const scenes = [
       '빈 파일.csv': new Uint8Array(),
     })),
   ),
-  scene('done', choosing(goodSheet, 'Create 3 orders', '3 orders created')),
+  scene('done', choosing(goodSheet, 'Create * orders', '* orders created')),
   scene('repeated', choosing(goodSheet)),
+  scene('revised', choosing(revisedSheet)),
+  scene(
+    'replacing',
+    choosing(revisedSheet, 'Replace all', "Show the sheet's rows"),
+  ),
+  scene(
+    'further',
+    choosing(thirdSheet, 'Further order', 'Create * order', '* order created'),
+  ),
+  scene(
+    'two-earlier',
+    choosing(
+      day => ({
+        '달빛 수정.xlsx': [
+          HEADER,
+          ['달빛분식', 'FZ-002', 10, day],
+          ['달빛분식', 'FZ-011', 6, day],
+        ],
+      }),
+      'Replace',
+    ),
+  ),
   scene('start'),
   scene(
     'products',

@@ -23,8 +23,8 @@ const SCRIBBLE = [
 ];
 
 async function sign(phone) {
-  await phone.tap(/^Sign/);
-  const pad = phone.page.getByLabel('Signature pad');
+  await phone.tap('Sign');
+  const pad = phone.page.getByLabel(phone.worded('Signature pad'));
   const { width, height } = await pad.boundingBox();
   const [start, ...rest] = SCRIBBLE.map(([x, y]) => ({
     x: x * width,
@@ -82,6 +82,9 @@ export const scenes = [
     name: 'out-of-paper',
     screen: 'Document',
     params: aSale,
-    act: printWith('outOfPaper', /out of paper/),
+    act: printWith(
+      'outOfPaper',
+      'The printer is out of paper. Put in a new roll and try again.',
+    ),
   },
 ];

@@ -20,7 +20,7 @@ export const scenes = [
     async act(phone) {
       await askForCode(phone, 'wrong@example.com');
       await phone.fill('Code', '000000');
-      await phone.see(/4 tries left/);
+      await phone.see("That code isn't right. You have * tries left.");
     },
   },
   {

@@ -72,7 +72,7 @@ const reloadScene = (name, login, fate) => ({
       role: 'office',
     });
     await phone.tap('Sync now');
-    await phone.see(/[1-9]\d?% done/);
+    await phone.see(/^[1-9]\d?%/);
   },
 });
 

@@ -31,7 +31,7 @@ export const scenes = [
     shows: 'TaxInvoice',
     params: withRegNo,
     async act(phone) {
-      await phone.tap(/^Issue$/);
+      await phone.tap('Issue');
       await phone.see('Share PDF');
       await phone.sync();
     },
@@ -41,7 +41,9 @@ export const scenes = [
     screen: 'TaxInvoice',
     params: latestInvoice,
     act: phone =>
-      phone.page.getByText('Cancel invoice').scrollIntoViewIfNeeded(),
+      phone.page
+        .getByText(phone.worded('Cancel invoice'))
+        .scrollIntoViewIfNeeded(),
   },
   { name: 'month-end', screen: 'TaxMonthEnd' },
   {
@@ -49,8 +51,8 @@ export const scenes = [
     screen: 'TaxMonthEnd',
     shows: 'TaxInvoices',
     async act(phone) {
-      await phone.tap(/^Issue [1-9]/);
-      await phone.tap(/^Issue$/);
+      await phone.tap('Issue * invoices');
+      await phone.tap('Issue');
       await phone.see('Hometax sheets');
       await phone.sync();
     },
