@@ -38,6 +38,7 @@ export async function anInvoicingBusiness(create = aBusiness) {
   return {
     ...business,
     buyer,
+    lineOf,
     sell: (count, fields) =>
       post('postSale', { lines: [lineOf(count)], ...fields }),
     takeBack: (count, fields) =>

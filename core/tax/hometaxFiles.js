@@ -1,5 +1,4 @@
 import { hometaxColumns } from './hometaxColumns.js';
-import { inBatches } from './inBatches.js';
 import { partsOf } from './invoiceLines.js';
 import { FORM_NAMES } from './wording.js';
 
@@ -30,8 +29,30 @@ function sheetOf(formName, entries) {
   return { name: SHEET_NAME, rows: [...topRows(formName), headings, ...rows] };
 }
 
+const fileSentOf = (invoice, part) => invoice.sentIn?.[part.taxType];
+
+/** A mixed invoice has been sent only when both of its files have. */
+export const wasSent = invoice =>
+  partsOf(invoice).every(part => fileSentOf(invoice, part));
+
+// What was sent together stays together, and nothing joins it. Uploading a newer
+// file then issues nothing twice.
+function batchesOf(entries) {
+  const batches = [];
+  const filling = new Map();
+  for (const entry of entries) {
+    const file = fileSentOf(entry.invoice, entry.part);
+    if (!filling.has(file) || filling.get(file).length === INVOICES_IN_FILE) {
+      filling.set(file, []);
+      batches.push(filling.get(file));
+    }
+    filling.get(file).push(entry);
+  }
+  return batches;
+}
+
 /**
- * The upload files for these invoices, each {name, taxType, count, sheet()}.
+ * The upload files for these invoices, each {name, taxType, invoiceIds, sent, sheet()}.
  * Taxable and exempt goods go in separate files, so a mixed invoice is in two.
  */
 export function hometaxFiles(invoices) {
@@ -40,11 +61,15 @@ export function hometaxFiles(invoices) {
   );
   return Object.entries(FORM_NAMES).flatMap(([taxType, formName]) => {
     const ofType = entries.filter(({ part }) => part.taxType === taxType);
-    return inBatches(ofType, INVOICES_IN_FILE).map((batch, index) => ({
-      name: `${formName}_${batch[0].invoice.date}_${index + 1}.xlsx`,
-      taxType,
-      count: batch.length,
-      sheet: () => sheetOf(formName, batch),
-    }));
+    return batchesOf(ofType).map((batch, index) => {
+      const [{ invoice, part }] = batch;
+      return {
+        name: `${formName}_${invoice.date}_${index + 1}.xlsx`,
+        taxType,
+        invoiceIds: batch.map(entry => entry.invoice.id),
+        sent: Boolean(fileSentOf(invoice, part)),
+        sheet: () => sheetOf(formName, batch),
+      };
+    });
   });
 }

@@ -98,6 +98,8 @@ test('a mixed invoice is in both kinds of file', () => {
 
 test('a file holds at most a hundred invoices', () => {
   expect(
-    hometaxFiles(Array(230).fill(anInvoice())).map(file => file.count),
+    hometaxFiles(Array(230).fill(anInvoice())).map(
+      file => file.invoiceIds.length,
+    ),
   ).toEqual([100, 100, 30]);
 });

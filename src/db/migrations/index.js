@@ -5,6 +5,7 @@ import { statements as catalog } from './catalog.js';
 import { statements as clientRhythms } from './clientRhythms.js';
 import { statements as deliveries } from './deliveries.js';
 import { statements as geocoding } from './geocoding.js';
+import { statements as hometaxExports } from './hometaxExports.js';
 import { statements as local } from './local.js';
 import { statements as orders } from './orders.js';
 import { statements as paper } from './paper.js';
@@ -30,4 +31,5 @@ export const migrations = [
   geocoding,
   clientRhythms,
   replacedOrders,
+  hometaxExports,
 ];

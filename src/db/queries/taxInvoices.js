@@ -1,5 +1,6 @@
 import { businessOf } from '@dalguji/core/team/business.js';
 import { clientCondition } from './clientCondition.js';
+import { withExports } from './hometaxExports.js';
 
 const TO_FILE = "i.state = 'issued' AND i.filedAt IS NULL";
 
@@ -63,7 +64,7 @@ export async function invoicesForHometax(db, { ids, terms }) {
     `SELECT i.* FROM taxInvoices i WHERE ${sql} ORDER BY i.date, i.issuedAt, i.number`,
     params,
   );
-  return completed(db, invoices);
+  return completed(db, await withExports(db, invoices));
 }
 
 /** An invoice with its documents and its amendments. */

@@ -12,12 +12,12 @@ import {
   NumberBadge,
   Row,
   Sheet,
-  showToast,
-  useConfirm,
 } from '../../components/index.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { BuyerDetailsSheet } from './BuyerDetailsSheet.js';
+import { CancelledAfterExport } from './CancelledAfterExport.js';
 import { useHometaxFiles } from './useHometaxFiles.js';
+import { useMarkFiled } from './useMarkFiled.js';
 
 const Step = ({ number, text }) => (
   <Row gap="md">
@@ -29,28 +29,17 @@ const Step = ({ number, text }) => (
 function Steps({ selection, onFiled }) {
   const { t } = useTranslation();
   const upload = useHometaxFiles(selection);
-  const confirm = useConfirm();
+  const markFiled = useMarkFiled(onFiled);
   const buyerSheet = useSheet();
   if (!upload) {
     return <Loading />;
   }
-  const count = upload.unfiledIds.length;
-
-  async function markFiled() {
-    const question = {
-      title: t('taxInvoices.hometax.confirmTitle'),
-      message: t('taxInvoices.hometax.confirmMessage'),
-      confirmLabel: t('taxInvoices.hometax.confirm'),
-    };
-    if (await confirm(question)) {
-      await upload.markFiled();
-      onFiled();
-      showToast(t('taxInvoices.hometax.marked', { count }));
-    }
-  }
+  const count = upload.sentIds.length;
+  const sentChip = { label: t('taxInvoices.hometax.sent'), tone: 'done' };
 
   return (
     <>
+      <CancelledAfterExport />
       {upload.incompleteClients.map(client => (
         <Notice
           key={client.id}
@@ -74,8 +63,9 @@ function Steps({ selection, onFiled }) {
           key={file.name}
           leading={<IconBadge icon={FileSpreadsheet} tone="done" />}
           title={t(`taxInvoices.hometax.files.${file.taxType}`, {
-            count: file.count,
+            count: file.invoiceIds.length,
           })}
+          chip={file.sent ? sentChip : null}
           subtitle={file.name}
           trailing={<Icon icon={Share2} tone="active" />}
           onPress={() => upload.share(file)}
@@ -85,13 +75,18 @@ function Steps({ selection, onFiled }) {
       {upload.hasAmendments && (
         <Notice tone="active" message={t('taxInvoices.hometax.amendments')} />
       )}
-      {count > 0 && (
+      {upload.unfiledCount > 0 && (
         <>
           <Step number={3} text={t('taxInvoices.hometax.comeBack')} />
           <Button
             variant="secondary"
-            label={t('taxInvoices.hometax.markFiled', { count })}
-            onPress={markFiled}
+            label={
+              count > 0
+                ? t('taxInvoices.hometax.markFiled', { count })
+                : t('taxInvoices.markFiled')
+            }
+            disabled={count === 0}
+            onPress={() => markFiled(upload.sentIds)}
           />
         </>
       )}

@@ -1,4 +1,3 @@
-import { MAX_LINES } from '@dalguji/core/fields.js';
 import {
   writeWorkbook,
   XLSX_TYPE,
@@ -6,11 +5,12 @@ import {
 import {
   hometaxFiles,
   isReadyForHometax,
+  wasSent,
 } from '@dalguji/core/tax/hometaxFiles.js';
-import { inBatches } from '@dalguji/core/tax/inBatches.js';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { recordExport } from '../../db/queries/hometaxExports.js';
 import { invoicesForHometax } from '../../db/queries/taxInvoices.js';
-import { usePerform } from '../../hooks/usePerform.js';
+import { useDb } from '../../hooks/useDb.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useShareFile } from '../../hooks/useShareFile.js';
 
@@ -23,44 +23,32 @@ function incompleteClientsOf(invoices) {
   return [...names].map(([id, name]) => ({ id, name }));
 }
 
-const uploadOf = invoices => ({
-  files: hometaxFiles(invoices),
-  unfiledIds: invoices.filter(row => !row.filedAt).map(row => row.id),
-  filedCount: invoices.filter(row => row.filedAt).length,
-  hasAmendments: invoices.some(row => row.amendReason),
-});
+function uploadOf(invoices) {
+  const ready = invoices.filter(isReadyForHometax);
+  const unfiled = ready.filter(invoice => !invoice.filedAt);
+  return {
+    files: hometaxFiles(ready),
+    sentIds: unfiled.filter(wasSent).map(invoice => invoice.id),
+    unfiledCount: unfiled.length,
+    filedCount: ready.length - unfiled.length,
+    hasAmendments: ready.some(invoice => invoice.amendReason),
+    incompleteClients: incompleteClientsOf(invoices),
+  };
+}
 
-/** The upload files for a selection, {ids, terms}, and what can be done with them. */
+/** The upload files for a selection, {ids, terms}, and `share(file)`. */
 export function useHometaxFiles(selection) {
-  const { data: invoices } = useQuery(invoicesForHometax, selection);
-  const perform = usePerform();
+  const db = useDb();
   const shareFile = useShareFile();
-  const latest = useMemo(
-    () => invoices && uploadOf(invoices.filter(isReadyForHometax)),
-    [invoices],
-  );
-  // Once a file has left the phone, a sync must not change what is marked filed.
-  const [sent, setSent] = useState(null);
-  const upload = sent ?? latest;
+  const { data: invoices } = useQuery(invoicesForHometax, selection);
+  const upload = useMemo(() => invoices && uploadOf(invoices), [invoices]);
 
-  async function share({ name, sheet }) {
-    setSent(upload);
-    await shareFile({
-      name,
-      bytes: await writeWorkbook([sheet()]),
-      type: XLSX_TYPE,
-    });
-  }
-
-  async function markFiled() {
-    for (const ids of inBatches(upload.unfiledIds, MAX_LINES)) {
-      await perform('markTaxInvoicesFiled', { ids });
+  async function share(file) {
+    const bytes = await writeWorkbook([file.sheet()]);
+    if (await shareFile({ name: file.name, bytes, type: XLSX_TYPE })) {
+      await recordExport(db, file);
     }
   }
 
-  if (!invoices) {
-    return null;
-  }
-  const incompleteClients = incompleteClientsOf(invoices);
-  return { ...upload, incompleteClients, share, markFiled };
+  return upload && { ...upload, share };
 }
