@@ -1,7 +1,7 @@
 import { codeFields } from '@dalguji/core/team/signIn.js';
 import { validate } from '@dalguji/core/validate.js';
 
-// Until there is a business to open, the token is not the app's session yet.
+// For a token that is not the app's session: a newcomer's, or one that was left.
 const as = ({ token }) => ({ headers: { Authorization: `Bearer ${token}` } });
 
 export async function requestCode(api, { email, language }) {
@@ -22,6 +22,10 @@ export async function createBusiness(api, session, fields) {
 export async function joinBusiness(api, session, fields) {
   const { data } = await api.post('/join', fields, as(session));
   return data;
+}
+
+export async function endSession(api, session) {
+  await api.post('/auth/sign-out', {}, as(session));
 }
 
 export async function deleteAccountOf(api, session) {

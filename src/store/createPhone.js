@@ -1,12 +1,13 @@
 import { configureStore } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
-import { call } from 'redux-saga/effects';
+import { all, call } from 'redux-saga/effects';
 import { createApi } from '../api/createApi.js';
 import { jobs as appJobs } from '../sync/jobs.js';
 import { sessionReducer, sessionRefused } from './session.js';
 import { sessionSaga } from './sessionSaga.js';
 import { settingsReducer } from './settings.js';
 import { keepSettings } from './settingsSaga.js';
+import { signOutSaga } from './signOutSaga.js';
 import {
   cameToForeground,
   syncReducer,
@@ -38,7 +39,7 @@ function* rootSaga(phone) {
   const settings = yield* keepSettings(phone.device);
   const stopWatching = watchDevice(phone.device, phone.store.dispatch);
   try {
-    yield call(sessionSaga, phone);
+    yield all([call(signOutSaga, phone), call(sessionSaga, phone)]);
   } finally {
     stopWatching();
     yield call(settings.close);

@@ -7,6 +7,9 @@ export const signedIn = createAction('session/signedIn');
 /** The user leaves. With {forget: true} the phone also deletes his data. */
 export const signOut = createAction('session/signOut');
 
+/** The session with this token was left, and is to be ended on the server. */
+export const sessionLeft = createAction('session/left');
+
 /** The server answered 401 or 403, with this problem code. */
 export const sessionRefused = createAction('session/refused');
 

@@ -9,8 +9,10 @@ import {
 } from 'redux-saga/effects';
 import { dbNameOf, openDb } from '../db/openDb.js';
 import { countUnsent } from '../sync/outbox.js';
+import { readSecret } from './readSecret.js';
 import {
   sessionClosed,
+  sessionLeft,
   sessionOpened,
   sessionRefused,
   signedIn,
@@ -23,22 +25,6 @@ const KEYCHAIN_KEY = 'session';
 
 // What Sign in says about the last session, also after the app is reopened.
 const PARTING_SETTING = 'lastSession';
-
-// The phone forgets the token either way, so a server out of reach is no obstacle.
-function endOnServer(api, token) {
-  const headers = { Authorization: `Bearer ${token}` };
-  api.post('/auth/sign-out', {}, { headers }).catch(() => {});
-}
-
-// A keychain can lose its key, say in a move to a new phone. Signing in mends that.
-async function savedSession({ keychain, crashes }) {
-  try {
-    return JSON.parse((await keychain.get(KEYCHAIN_KEY)) ?? null);
-  } catch (error) {
-    crashes.report(error);
-    return null;
-  }
-}
 
 const erasesData = ({ left, refusal }) =>
   left?.payload?.forget || refusal?.payload === 'signIn.businessDeleted';
@@ -56,7 +42,7 @@ function* closeSession({ db, device }, ending) {
 
 /** One user's time in the app, from opening his database to closing it. */
 function* runSession(phone, { token, user }) {
-  const { device, clock, api } = phone;
+  const { device, clock } = phone;
   const db = yield call(openDb, { database: device.database, clock }, user);
   phone.db = db;
   let ending;
@@ -68,12 +54,12 @@ function* runSession(phone, { token, user }) {
       refusal: take(sessionRefused.type),
       never: call(syncSaga, phone),
     });
+    if (ending.left) {
+      yield put(sessionLeft(token));
+    }
     yield call(closeSession, phone, ending);
   } finally {
     yield call(db.close);
-  }
-  if (ending.left) {
-    endOnServer(api, token);
   }
   if (erasesData(ending)) {
     yield call([device.database, 'remove'], dbNameOf(user));
@@ -84,7 +70,7 @@ function* runSession(phone, { token, user }) {
 export function* sessionSaga(phone) {
   const { keychain } = phone.device;
   const signIns = yield actionChannel(signedIn.type, buffers.sliding(1));
-  const saved = yield call(savedSession, phone.device);
+  const saved = yield call(readSecret, phone.device, KEYCHAIN_KEY);
   if (saved) {
     yield call(runSession, phone, saved);
   } else {

@@ -1,3 +1,4 @@
+import { Problem } from '@dalguji/core/Problem.js';
 import { eventually } from '../../dev/world/eventually.js';
 import { dbNameOf } from '../../src/db/openDb.js';
 import { signOut } from '../../src/store/session.js';
@@ -77,14 +78,46 @@ test('the next user of a phone neither sees nor sends the last one’s work', as
   expect(await productsOf(next)).toEqual([]);
 });
 
+/** The status of the first request with this token that the server turns down. */
+async function refusalOf(person) {
+  const pull = () => server.as(person).get('/sync/pull');
+  await eventually('the token to be refused', async () => !(await pull()).ok);
+  return (await pull()).status;
+}
+
+async function signedOutOffline() {
+  const app = await anOwnersApp(server);
+  app.device.network.set(false);
+  const post = jest.spyOn(app.phone.api, 'post');
+  post.mockRejectedValue(new Problem('common.offline'));
+  app.dispatch(signOut());
+  await eventually('a try at signing out', () => post.mock.lastCall);
+  post.mockRestore();
+  return app;
+}
+
 test('signing out ends the session on the server', async () => {
   const app = await anOwnersApp(server);
 
   app.dispatch(signOut());
 
-  const pull = () => server.as(app.owner).get('/sync/pull');
-  await eventually('the token to be refused', async () => !(await pull()).ok);
-  expect((await pull()).status).toBe(401);
+  expect(await refusalOf(app.owner)).toBe(401);
+});
+
+test('signing out offline ends the session when the network is back', async () => {
+  const app = await signedOutOffline();
+
+  app.device.network.set(true);
+
+  expect(await refusalOf(app.owner)).toBe(401);
+});
+
+test('signing out offline ends the session when the app is next opened', async () => {
+  const app = await signedOutOffline();
+
+  await app.relaunch();
+
+  expect(await refusalOf(app.owner)).toBe(401);
 });
 
 test('a user who asks to be forgotten leaves no data on the phone', async () => {
