@@ -1,5 +1,6 @@
 import { rememberSheets } from './memory.js';
-import { importOrders, undoImport } from './orderImports.js';
+import { importOrders } from './orders/importOrders.js';
+import { undoImport } from './orders/undoImport.js';
 import { importRecords } from './recordImports.js';
 
 export const actions = [

@@ -31,6 +31,9 @@ export const orderFields = z.object({
   note: field.optional(field.text(MAX_NOTE_LENGTH)),
 });
 
+const productIdsIn = orders =>
+  orders.flatMap(order => order.lines.map(line => line.productId));
+
 /** Stores new orders. A client did order them, so a deleted client or product comes back. */
 export async function insertOrders({ store, at, user }, orders) {
   await reviveRows(
@@ -38,14 +41,20 @@ export async function insertOrders({ store, at, user }, orders) {
     'clients',
     orders.map(order => order.clientId),
   );
-  await reviveRows(
-    store,
-    'products',
-    orders.flatMap(order => order.lines.map(line => line.productId)),
-  );
+  await reviveRows(store, 'products', productIdsIn(orders));
   await store.insert(
     'orders',
     orders.map(order => ({ ...order, createdAt: at, createdBy: user.id })),
+  );
+}
+
+/** Gives orders new lines and notes, by hand or from the sheet called `fileName`. */
+export async function editOrders(context, edits, fileName) {
+  await reviveRows(context.store, 'products', productIdsIn(edits));
+  await context.store.update('orders', edits);
+  await recordOrderEvents(
+    context,
+    edits.map(({ id }) => ({ orderId: id, kind: 'edited', detail: fileName })),
   );
 }
 
@@ -71,12 +80,6 @@ export const editOrder = {
     if (!isOpen(order)) {
       throw new Problem(whyClosed(order));
     }
-    await reviveRows(
-      context.store,
-      'products',
-      changes.lines.map(line => line.productId),
-    );
-    await context.store.update('orders', [changes]);
-    await recordOrderEvents(context, [{ orderId: order.id, kind: 'edited' }]);
+    await editOrders(context, [changes]);
   },
 };

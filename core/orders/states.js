@@ -48,6 +48,17 @@ async function change(context, orders, { kind, detail, fieldsFor }) {
   );
 }
 
+export const stateOffList = ({ state }) =>
+  state === 'assigned' ? 'confirmed' : state;
+
+/** Cancels open orders, by hand or in favour of the sheet called `fileName`. */
+export const markCancelled = (context, orders, fileName) =>
+  change(context, orders, {
+    kind: 'cancelled',
+    detail: fileName,
+    fieldsFor: () => ({ state: 'cancelled' }),
+  });
+
 export const confirmOrders = {
   op: 'confirmOrders',
   collection: 'orders',
@@ -71,10 +82,7 @@ export const cancelOrders = {
   async run(context, { ids }) {
     const orders = await selectedOrders(context, ids);
     const live = orders.filter(order => order.state !== 'cancelled');
-    await change(context, stillOpen(context, live), {
-      kind: 'cancelled',
-      fieldsFor: () => ({ state: 'cancelled' }),
-    });
+    await markCancelled(context, stillOpen(context, live));
   },
 };
 
@@ -105,10 +113,7 @@ export const moveOrders = {
     await change(context, stillOpen(context, moving), {
       kind: 'moved',
       detail: deliveryDate,
-      fieldsFor: ({ state }) => ({
-        deliveryDate,
-        state: state === 'assigned' ? 'confirmed' : state,
-      }),
+      fieldsFor: order => ({ deliveryDate, state: stateOffList(order) }),
     });
   },
 };

@@ -26,7 +26,7 @@ export const orderCollections = {
     at: 'time',
     userId: 'text',
     undone: 'bool',
-    replaced: 'json', // [{id, lines, note, state?}]: what undoing it puts back
+    replaced: 'json', // what undoing it puts back: [{id, lines, note} or {id, state}]
   },
   // Columns that a user pointed out, by the header they belong to.
   sheetLayouts: {

@@ -3,7 +3,7 @@
 // {today, clients, products}, and prints what it would import.
 import { fromQty } from '@dalguji/core/amounts.js';
 import { dayOf } from '@dalguji/core/days.js';
-import { groupOrders } from '@dalguji/core/imports/groupOrders.js';
+import { groupOrders } from '@dalguji/core/imports/orders/groupOrders.js';
 import { kinds } from '@dalguji/core/imports/kinds/index.js';
 import {
   prepareCatalog,
@@ -111,7 +111,7 @@ function resultOf(preview, kind, catalog) {
     product.code,
     fromQty(qty),
   ]);
-  return { orders: groupOrders(preview).orders.length, errorRows, lines };
+  return { orders: groupOrders(preview).length, errorRows, lines };
 }
 
 function tryImport(sheetPath, catalogPath, kind) {

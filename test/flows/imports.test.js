@@ -86,11 +86,11 @@ test('a client that is new can be added from its row', async () => {
 });
 
 test('columns pointed out on one phone are known on another', async () => {
-  const sheetFor = qty => [
+  const sheetFor = client => [
     ['거래처', '물건', '수량', '납품일'],
-    ['솔밭식당', '쌀 20kg', qty, day],
+    [client, '쌀 20kg', 2, day],
   ];
-  await chooseSheets(phone, sheetFor(2));
+  await chooseSheets(phone, sheetFor('솔밭식당'));
   await phone.tap('Point out the columns');
   await phone.tap(/^Column B/);
   await phone.tap('Product name');
@@ -99,7 +99,7 @@ test('columns pointed out on one phone are known on another', async () => {
   await phone.sync();
 
   const other = await desk.open('Import', { kind: 'orders' });
-  await chooseSheets(other, sheetFor(5));
+  await chooseSheets(other, sheetFor('고향집'));
 
   await other.see('Create 1 order');
 });
@@ -133,19 +133,47 @@ test('a damaged file among several is named and the others are imported', async 
   ]);
 });
 
-test('a sheet imported again is warned about and adds only what is new', async () => {
+test('a sheet imported again adds only what is new', async () => {
   const sheet = [ORDER_HEADER, ['솔밭식당', 'RICE-20', 1, day]];
   await chooseSheets(phone, sheet);
   await confirm('Create 1 order');
 
   await importAgain([...sheet, ['고향집', 'MILK-1', 2, day]]);
-  await phone.see('1 order was imported before');
+  await phone.see('Already there (1)');
   await confirm('Create 1 order');
 
   expect(await orderedLines(phone)).toEqual([
     '솔밭식당 RICE-20 1',
     '고향집 MILK-1 2',
   ]);
+});
+
+describe('a revised sheet', () => {
+  beforeEach(async () => {
+    await desk.addOrder({ deliveryDate: day });
+    await phone.sync();
+    await chooseSheets(phone, [ORDER_HEADER, ['솔밭식당', 'RICE-20', 5, day]]);
+    await phone.see('3 포 → 5 포');
+  });
+
+  test('replaces the earlier order', async () => {
+    await phone.tap('Replace');
+    await confirm('Save 1 order');
+    await phone.sync();
+
+    expect(await orderedLines(phone)).toEqual(['솔밭식당 RICE-20 5']);
+  });
+
+  test('can be a further order instead', async () => {
+    await phone.tap('Further order');
+    await confirm('Create 1 order');
+    await phone.sync();
+
+    expect(await orderedLines(phone)).toEqual([
+      '솔밭식당 RICE-20 3',
+      '솔밭식당 RICE-20 5',
+    ]);
+  });
 });
 
 test('an import can be undone from the recent imports', async () => {

@@ -82,11 +82,23 @@ export const anOrder = async ({ any, date, someLines }) => ({
   lines: await someLines(),
 });
 
-const anImport = async desk => ({
-  id: newId(),
-  fileName: '발주서.xlsx',
-  orders: [await anOrder(desk), await anOrder(desk), await anOrder(desk)],
-});
+// One order revises an earlier one, and one is taken to be its client's first that day.
+async function anImport(desk) {
+  const { id, clientId, deliveryDate, lines } = await desk.any('orders', {
+    deleted: false,
+  });
+  const earlier = [{ id, lines, isReplaced: true }];
+  return {
+    id: newId(),
+    fileName: '발주서.xlsx',
+    orders: [
+      { ...(await anOrder(desk)), clientId, deliveryDate, earlier },
+      { ...(await anOrder(desk)), earlier: [] },
+      await anOrder(desk),
+      await anOrder(desk),
+    ],
+  };
+}
 
 const editedOrder = async ({ any, someLines }) => ({
   id: (await any('orders', WAITING)).id,

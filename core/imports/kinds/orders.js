@@ -115,6 +115,6 @@ export const orders = defineKind({
   /** The order that a row with a problem would join, as far as that can be told. */
   placeOf: line => ({
     clientId: attempt(() => clientOf(line)).value?.id,
-    date: attempt(() => deliveryDayOf(line)).value,
+    deliveryDate: attempt(() => deliveryDayOf(line)).value,
   }),
 });

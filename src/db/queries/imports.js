@@ -44,23 +44,45 @@ export async function importCatalog(db, { kind }) {
   };
 }
 
-/** The orders that a sheet's clients already have on its days. */
-export const ordersAlreadyThere = (db, { clientIds, from, to }) =>
-  db.rows(
+/** The orders that these [clientId, day] have already, oldest first, cancelled ones too. */
+export async function ordersAlreadyThere(db, { clientDays }) {
+  const orders = await db.rows(
     'orders',
-    `SELECT clientId, deliveryDate, lines FROM orders INDEXED BY ordersByClient
-     WHERE clientId IN (SELECT value FROM json_each(?)) AND deliveryDate BETWEEN ? AND ?
-       AND deleted = 0 AND state <> 'cancelled'`,
-    [JSON.stringify(clientIds), from, to],
+    `SELECT o.id, o.clientId, o.deliveryDate, o.lines, o.note, o.state, o.createdAt,
+       coalesce(
+         (SELECT detail FROM orderEvents WHERE orderId = o.id AND kind = 'edited'
+          ORDER BY at DESC LIMIT 1),
+         (SELECT fileName FROM imports WHERE id = o.importId)
+       ) AS fileName,
+       (SELECT lines FROM documents WHERE id = o.saleDocId) AS soldLines,
+       EXISTS (
+         SELECT 1 FROM stops
+         WHERE orderId = o.id AND result = 'pending' AND loadedLines IS NOT NULL
+       ) AS isInVan
+     FROM json_each(?) day CROSS JOIN orders o INDEXED BY ordersByClient
+       ON o.clientId = day.value ->> 0 AND o.deliveryDate = day.value ->> 1
+     WHERE o.deleted = 0 GROUP BY o.id ORDER BY o.createdAt, o.id`,
+    [JSON.stringify(clientDays)],
   );
+  return orders.map(order => ({
+    ...order,
+    soldLines: JSON.parse(order.soldLines),
+  }));
+}
 
+/** The latest imports of orders. One that `isAssigned` can no longer be undone. */
 export const recentImports = (db, { limit, offset = 0 }) =>
   db.rows(
     'imports',
-    `SELECT imports.*, EXISTS (
-       SELECT 1 FROM orders INDEXED BY ordersByImport
-       WHERE importId = imports.id AND state IN ('assigned', 'delivered')
-     ) AS isAssigned
+    `SELECT id, fileName, orderCount, at, undone, replaced IS NOT NULL AS hasReplaced,
+       EXISTS (
+         SELECT 1 FROM orders INDEXED BY ordersByImport
+         WHERE importId = imports.id AND state IN ('assigned', 'delivered')
+       ) OR EXISTS (
+         SELECT 1 FROM json_each(imports.replaced) earlier
+         CROSS JOIN orders ON orders.id = earlier.value ->> 'id'
+         WHERE state = 'delivered'
+       ) AS isAssigned
      FROM imports ORDER BY at DESC LIMIT ? OFFSET ?`,
     [limit, offset],
   );

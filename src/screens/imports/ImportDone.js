@@ -35,7 +35,13 @@ export function ImportDone({ title, kindName, outcome, onAnother }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const undo = useUndoImport();
-  const { count, skippedCount, undoable, firstDay: date } = outcome;
+  const {
+    count,
+    replacingCount,
+    skippedCount,
+    undoable,
+    firstDay: date,
+  } = outcome;
   const wording = name => t(`imports.kinds.${kindName}.${name}`, { count });
 
   async function undoThis() {
@@ -72,7 +78,14 @@ export function ImportDone({ title, kindName, outcome, onAnother }) {
         </>
       }
     >
-      <SuccessTick title={wording('done')} message={wording('next')} />
+      {replacingCount > 0 ? (
+        <SuccessTick
+          title={t('imports.revised.done', { count })}
+          message={t('imports.revised.next', { count: replacingCount })}
+        />
+      ) : (
+        <SuccessTick title={wording('done')} message={wording('next')} />
+      )}
       {skippedCount > 0 && (
         <Notice message={t('imports.done.skipped', { count: skippedCount })} />
       )}

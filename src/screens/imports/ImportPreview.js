@@ -14,8 +14,10 @@ import { usePress } from '../../hooks/usePress.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { FileCard } from './FileCard.js';
 import { FixSheet } from './FixSheet.js';
+import { ComparedOrderCard } from './orders/ComparedOrderCard.js';
+import { NewOrderCard } from './orders/NewOrderCard.js';
+import { ChangedNotice, RepeatedNotice } from './orders/TabNotices.js';
 import { PreviewFooter } from './PreviewFooter.js';
-import { PreviewOrderCard } from './PreviewOrderCard.js';
 import { PreviewSummary } from './PreviewSummary.js';
 import { ProblemCard } from './ProblemCard.js';
 import { afterPaint } from './useImportFiles.js';
@@ -50,14 +52,19 @@ export function ImportPreview({ title, session, onSaved }) {
   const tabs = [
     { value: 'toFix', name: t('imports.preview.toFix'), rows: preview.toFix },
     {
-      value: 'ready',
-      name: t(`imports.kinds.${kindName}.name`),
-      rows: plan.items,
+      value: 'changed',
+      name: t('imports.preview.changed'),
+      rows: plan.changed,
     },
     {
-      value: 'repeats',
+      value: 'ready',
+      name: t(`imports.kinds.${kindName}.name`),
+      rows: plan.fresh,
+    },
+    {
+      value: 'repeated',
       name: t('imports.preview.repeated'),
-      rows: plan.keepRepeats ? [] : plan.repeats,
+      rows: plan.repeated,
     },
   ]
     .filter(({ rows }) => rows.length > 0)
@@ -66,15 +73,27 @@ export function ImportPreview({ title, session, onSaved }) {
       label: t('imports.preview.tab', { name, total: tab.rows.length }),
     }));
   const shown = tabs.find(tab => tab.value === chosenTab) ?? tabs[0];
+  // With every row good, the figures would only push a question off a small screen.
+  const hasSummary =
+    preview.toFix.length > 0 ||
+    (preview.ready.length > 0 && plan.changed.length === 0);
 
   function renderRow(item) {
     if (item.problem) {
       return <ProblemCard row={item} session={session} onAsk={asking.open} />;
     }
-    return plan.isOrders ? (
-      <PreviewOrderCard order={item} onAsk={asking.open} />
+    if (kindName !== 'orders') {
+      return <ListRow {...RECORD_ROWS[kindName](item.value)} />;
+    }
+    return item.standing === 'new' ? (
+      <NewOrderCard order={item} onAsk={asking.open} />
     ) : (
-      <ListRow {...RECORD_ROWS[kindName](item.value)} />
+      <ComparedOrderCard
+        order={item}
+        products={session.catalog.products}
+        onAnswer={answer => plan.answer([item], answer)}
+        onAsk={asking.open}
+      />
     );
   }
 
@@ -105,12 +124,12 @@ export function ImportPreview({ title, session, onSaved }) {
                 session={session}
               />
             ))}
-            {preview.files.some(file => file.state === 'read') && (
-              <PreviewSummary preview={preview} plan={plan} />
-            )}
+            {hasSummary && <PreviewSummary preview={preview} />}
             {shown && (
               <Tabs tabs={tabs} value={shown.value} onChange={setTab} />
             )}
+            {shown?.value === 'changed' && <ChangedNotice plan={plan} />}
+            {shown?.value === 'repeated' && <RepeatedNotice plan={plan} />}
           </>
         }
       />

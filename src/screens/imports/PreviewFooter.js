@@ -7,13 +7,23 @@ export function PreviewFooter({ session, plan, onSave }) {
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
   const { files, toFix } = session.preview;
-  const count = plan.items.length;
+  const { count, replacingCount, undecidedCount } = plan;
   const losses = Object.entries({
+    undecided: undecidedCount,
     skipped: toFix.length,
-    leftIncomplete: plan.orders.filter(order => order.isIncomplete).length,
+    leftIncomplete: plan.incompleteCount,
     filesSkipped:
       count > 0 ? files.filter(file => file.state !== 'read').length : 0,
   }).filter(([, lost]) => lost > 0);
+
+  function saveLabel() {
+    if (count === 0 || undecidedCount > 0) {
+      return t('imports.preview.nothing');
+    }
+    return replacingCount > 0
+      ? t('imports.revised.confirm', { count })
+      : t(`imports.kinds.${session.kindName}.confirm`, { count });
+  }
 
   async function cancel() {
     if (!session.hasAnswers || (await confirmDiscard())) {
@@ -47,12 +57,8 @@ export function PreviewFooter({ session, plan, onSave }) {
           onPress={cancel}
         />
         <Button
-          label={
-            count > 0
-              ? t(`imports.kinds.${session.kindName}.confirm`, { count })
-              : t('imports.preview.nothing')
-          }
-          disabled={count === 0 || plan.loading}
+          label={saveLabel()}
+          disabled={count === 0 || undecidedCount > 0 || plan.loading}
           onPress={onSave}
         />
       </ButtonRow>

@@ -7,11 +7,15 @@ export function useUndoImport() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const perform = usePerform();
-  return async ({ id, fileName, orderCount }) => {
+  return async ({ id, fileName, orderCount, hasReplaced }) => {
+    const wording = hasReplaced ? 'revised.undo' : 'undo';
     const isSure = await confirm({
       title: t('imports.undo.title'),
-      message: t('imports.undo.message', { count: orderCount, name: fileName }),
-      confirmLabel: t('imports.undo.confirm'),
+      message: t(`imports.${wording}.message`, {
+        count: orderCount,
+        name: fileName,
+      }),
+      confirmLabel: t(`imports.${wording}.confirm`),
       cancelLabel: t('orders.ask.keep'),
       danger: true,
     });

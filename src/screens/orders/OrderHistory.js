@@ -11,8 +11,12 @@ const TONES = {
   cancelled: 'error',
 };
 
+// What these are called when a revised sheet, named in their detail, did them.
+const BY_SHEET = { edited: 'revised', cancelled: 'superseded' };
+
 function Step({ event: { kind, detail, at, userName }, isLast }) {
   const { t } = useTranslation();
+  const name = (detail && BY_SHEET[kind]) || kind;
   const backgroundColor = tones[TONES[kind] ?? 'brand'].fill;
   return (
     <Row gap="md" align="stretch">
@@ -21,7 +25,7 @@ function Step({ event: { kind, detail, at, userName }, isLast }) {
         {!isLast && <View style={styles.line} />}
       </View>
       <Stack gap="none" grow style={!isLast && styles.spaced}>
-        <AppText>{t(`orders.history.${kind}`, { detail })}</AppText>
+        <AppText>{t(`orders.history.${name}`, { detail })}</AppText>
         <AppText variant="secondary">
           {joinParts(formatDayTime(at), userName)}
         </AppText>

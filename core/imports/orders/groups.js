@@ -1,0 +1,15 @@
+/** The items by key, each list in their order. */
+export function groupsOf(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+export const clientDayOf = ({ clientId, deliveryDate }) =>
+  `${deliveryDate} ${clientId}`;
