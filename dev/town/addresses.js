@@ -5,13 +5,11 @@ import { toLatLng } from './plan.js';
 export const CITY = '가람시';
 
 /** Every building of the made-up town, as {address, district, lat, lng}. */
-export const townAddresses = buildings.map(
-  ({ district, road, number, centre }) => ({
-    address: `${CITY} ${district} ${road} ${number}`,
-    district,
-    ...toLatLng(centre),
-  }),
-);
+const townAddresses = buildings.map(({ district, road, number, centre }) => ({
+  address: `${CITY} ${district} ${road} ${number}`,
+  district,
+  ...toLatLng(centre),
+}));
 
 export const WHOLESALER = townAddresses.find(
   ({ address }) => address === '가람시 중구 시장로 12',

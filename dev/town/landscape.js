@@ -44,4 +44,6 @@ export const placeNames = [
   { tags: { place: 'borough', name: '서구' }, at: { x: 6, y: 18 } },
   { tags: { place: 'borough', name: '동구' }, at: { x: 26, y: 18 } },
   { tags: { place: 'borough', name: '남구' }, at: { x: 18, y: 2 } },
+  { tags: { place: 'quarter', name: '솔빛동' }, at: { x: 7.5, y: 22.5 } },
+  { tags: { place: 'quarter', name: '별마루동' }, at: { x: 22.5, y: 3.5 } },
 ];

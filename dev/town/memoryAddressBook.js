@@ -1,20 +1,20 @@
-async function byRoad(source, rows) {
-  const roads = new Map();
+async function groupedBy(field, source, rows) {
+  const groups = new Map();
   for await (const row of rows) {
-    if (!roads.has(row.road)) {
-      roads.set(row.road, []);
+    if (!groups.has(row[field])) {
+      groups.set(row[field], []);
     }
-    roads.get(row.road).push({ ...row, source });
+    groups.get(row[field]).push({ ...row, source });
   }
-  return roads;
+  return groups;
 }
 
 /** The server's address book with no database behind it. */
 export function createMemoryAddressBook() {
   const sources = new Map();
-  const find = (kind, roads) =>
+  const find = (kind, names) =>
     [...sources.values()].flatMap(entries =>
-      [...new Set(roads)].flatMap(road => entries[kind].get(road) ?? []),
+      [...new Set(names)].flatMap(name => entries[kind].get(name) ?? []),
     );
 
   return {
@@ -23,10 +23,13 @@ export function createMemoryAddressBook() {
       lines: find('lines', roads),
     }),
 
-    async replace(source, { buildings, lines = [] }) {
+    spotsIn: async neighbourhoods => find('spots', neighbourhoods),
+
+    async replace(source, { buildings, lines = [], spots = [] }) {
       sources.set(source, {
-        buildings: await byRoad(source, buildings),
-        lines: await byRoad(source, lines),
+        buildings: await groupedBy('road', source, buildings),
+        lines: await groupedBy('road', source, lines),
+        spots: await groupedBy('neighbourhood', source, spots),
       });
     },
   };

@@ -34,6 +34,7 @@ export function anExtract() {
     node(point, { 'addr:street': street, 'addr:housenumber': number, ...tags });
 
   return {
+    node,
     way,
     relation,
     road,

@@ -26,6 +26,7 @@ const ADMITTED = {
   'GET /files/:id': MEMBERS,
   'POST /route': MEMBERS,
   'POST /geocode': MEMBERS,
+  'POST /geocode/neighbourhood': MEMBERS,
   'POST /geocode/batch': OFFICE,
   'POST /plan': OFFICE,
   'DELETE /business': OWNER,

@@ -40,6 +40,7 @@ test('no spoilt form gives a server error', async () => {
     'POST /route': trip,
     'POST /plan': { ...trip, drivers: [{ id: 'kim' }] },
     'POST /geocode': { address: shop.address },
+    'POST /geocode/neighbourhood': { address: shop.address },
     'POST /geocode/batch': { addresses: [shop.address] },
     'POST /auth/code': { email: 'kim@example.com', language: 'ko' },
     'POST /auth/verify': { email: 'kim@example.com', code: '123456' },

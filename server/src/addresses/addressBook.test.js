@@ -1,6 +1,6 @@
 import { createMemoryAddressBook } from '../../../dev/town/memoryAddressBook.js';
 import { aDatabase } from '../../../test/postgres.js';
-import { building, line } from '../../../test/roads/streets.js';
+import { building, line, spot } from '../../../test/roads/streets.js';
 import { createPostgresAddressBook } from './postgresAddressBook.js';
 
 let database;
@@ -8,7 +8,9 @@ beforeAll(async () => {
   database = await aDatabase();
 });
 afterAll(() => database.drop());
-afterEach(() => database.knex.raw('truncate addresses, road_lines'));
+afterEach(() =>
+  database.knex.raw('truncate addresses, road_lines, neighbourhood_spots'),
+);
 
 const numbered = (...mains) => ({
   buildings: mains.map(main => building(main, [0, 0])),
@@ -39,6 +41,17 @@ describe.each([
       buildings: [{ ...house, source: 'osm' }],
       lines: [{ ...street, source: 'osm' }],
     });
+  });
+
+  test('gives back the spots of the neighbourhoods asked for', async () => {
+    const book = open();
+    const lot = spot('다동', [0, 0], { lot: '31-5' });
+    await book.replace('osm', {
+      buildings: [],
+      spots: [lot, spot('정동', [500, 0])],
+    });
+
+    expect(await book.spotsIn(['다동'])).toEqual([{ ...lot, source: 'osm' }]);
   });
 
   test('an import replaces only what its own source gave', async () => {

@@ -37,7 +37,7 @@ export const TOP_AREA = new RegExp(
 const TELLS_NOTHING =
   /^(?!(?:안동|하동|영동|구리)$)(?:대한민국|한국|우?[\d-]*|.+[읍면동리가])$/;
 
-export const levelOf = area => area.split(':')[0];
+const levelOf = area => area.split(':')[0];
 const nameOf = area => area.split(':')[1];
 
 /** The areas that a word names. One with no suffix, such as 수원, may be of any level. */

@@ -1,3 +1,4 @@
+import { placeOfLot } from './neighbourhoods.js';
 import { parseAddress } from './parseAddress.js';
 import { placeNumber } from './placeNumber.js';
 import { streetIn } from './streetIn.js';
@@ -11,8 +12,7 @@ function parentOf(road) {
 
 const exists = ({ buildings, lines }) => buildings.length + lines.length > 0;
 
-/** Where an address is, as {lat, lng, exact}, or null if that is not known for sure. */
-export async function geocode(addressBook, text) {
+async function placeOnRoad(addressBook, text) {
   const address = parseAddress(text);
   if (!address) {
     return null;
@@ -40,3 +40,7 @@ export async function geocode(addressBook, text) {
     parentLines: named(parentOf(road)).lines,
   });
 }
+
+/** Where an address is, as {lat, lng, exact}, or null if that is not known for sure. */
+export const geocode = async (addressBook, text) =>
+  (await placeOnRoad(addressBook, text)) ?? placeOfLot(addressBook, text);

@@ -4,6 +4,7 @@ import { createMemoryAddressBook } from '../../../dev/town/memoryAddressBook.js'
 import { scratchFolder } from '../../../test/roads/scratchFolder.js';
 import { geocode } from './geocode.js';
 import { importGovernmentList } from './importGovernmentList.js';
+import { neighbourhoodOf } from './neighbourhoods.js';
 
 const inScratch = scratchFolder();
 const asCp949 = createMultibyteEncoder('euc-kr');
@@ -31,6 +32,25 @@ test('an imported entrance is found at its latitude and longitude', async () => 
     lng: 127.5,
     exact: true,
   });
+});
+
+test.each(['태평로1가', '명동'])(
+  'an entrance shows where %s is',
+  async name => {
+    await importRows([aRow()]);
+
+    expect(await neighbourhoodOf(addressBook, `서울 중구 ${name} 31`)).toEqual({
+      name,
+      lat: 38,
+      lng: 127.5,
+    });
+  },
+);
+
+test("an entrance's number is not taken for a lot's", async () => {
+  await importRows([aRow({ main: 110 })]);
+
+  expect(await geocode(addressBook, '서울 중구 태평로1가 110')).toBeNull();
 });
 
 test('X counts eastward', async () => {

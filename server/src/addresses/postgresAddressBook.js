@@ -1,6 +1,7 @@
 const BATCH_ROWS = 5000;
 
-async function insertAll(trx, table, source, rows) {
+async function replaceRows(trx, table, source, rows) {
+  await trx(table).where({ source }).delete();
   const insert = batch =>
     trx.raw(
       'insert into ?? select * from json_populate_recordset(null::??, ?)',
@@ -16,8 +17,9 @@ async function insertAll(trx, table, source, rows) {
 }
 
 /**
- * Known buildings {road, areas, underground, main, sub, lat, lng, surveyed} and centre
- * lines {road, areas, points}. They belong to the region, not to any business.
+ * Known buildings {road, areas, underground, main, sub, lat, lng, surveyed}, centre
+ * lines {road, areas, points} and spots {neighbourhood, lot, areas, lat, lng}.
+ * They belong to the region, not to any business.
  */
 export const createPostgresAddressBook = knex => ({
   lookUp: async roads => ({
@@ -25,15 +27,19 @@ export const createPostgresAddressBook = knex => ({
     lines: await knex('road_lines').whereIn('road', roads),
   }),
 
-  /** Swaps what one source gave for `buildings` and `lines`, all or nothing. */
-  replace: (source, { buildings, lines = [] }) =>
+  spotsIn: neighbourhoods =>
+    knex('neighbourhood_spots').whereIn('neighbourhood', neighbourhoods),
+
+  /** Swaps what one source gave for these, all or nothing. The spots are read last. */
+  replace: (source, { buildings, lines = [], spots = [] }) =>
     knex.transaction(async trx => {
       // Look-ups go on meanwhile; only another import has to wait.
       await trx.raw('lock table addresses in exclusive mode');
-      await trx('addresses').where({ source }).delete();
-      await trx('road_lines').where({ source }).delete();
-      await insertAll(trx, 'addresses', source, buildings);
-      await insertAll(trx, 'road_lines', source, lines);
-      await trx.raw('analyze addresses (road), road_lines (road)');
+      await replaceRows(trx, 'addresses', source, buildings);
+      await replaceRows(trx, 'road_lines', source, lines);
+      await replaceRows(trx, 'neighbourhood_spots', source, spots);
+      await trx.raw(
+        'analyze addresses (road), road_lines (road), neighbourhood_spots (neighbourhood)',
+      );
     }),
 });

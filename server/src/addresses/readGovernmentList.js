@@ -6,18 +6,21 @@ import { TextDecoderStream } from '@exodus/bytes/encoding.js';
 import proj4 from 'proj4';
 import { contains } from '../region/box.js';
 import { RegionError } from '../region/RegionError.js';
+import { nameKey } from './addressText.js';
 import { areasNamed } from './areas.js';
-import { isRoadName, roadKey } from './parseAddress.js';
+import { isRoadName } from './parseAddress.js';
 
 const COLUMN_COUNT = 18;
 const COLUMN = {
   code: 0,
   province: 3,
   district: 4,
+  neighbourhood: 5,
   road: 7,
   underground: 8,
   main: 9,
   sub: 10,
+  administeredBy: 15,
   x: 16,
   y: 17,
 };
@@ -36,7 +39,7 @@ function entryOf(cells) {
   ]);
   const [lng, lat] = point.map(degrees => Number(degrees.toFixed(6)));
   const building = {
-    road: roadKey(cell('road')),
+    road: nameKey(cell('road')),
     areas: areasNamed(cell('province'), cell('district')),
     underground: cell('underground') === '1',
     main: Number(cell('main')),
@@ -45,10 +48,14 @@ function entryOf(cells) {
     lng,
     surveyed: true,
   };
-  // Some entrances have no coordinates, or zeros.
   return {
     provinceCode: cell('code').slice(0, 2),
     building,
+    // The 법정동 and the 행정동: people write either.
+    neighbourhoods: [cell('neighbourhood'), cell('administeredBy')]
+      .map(nameKey)
+      .filter(Boolean),
+    // Some entrances have no coordinates, or zeros.
     isLocated: contains(KOREA, point),
   };
 }
@@ -59,7 +66,7 @@ const isReadable = ({ provinceCode, building: { road, areas, main, sub } }) =>
   areas.length > 0 &&
   [main, sub].every(number => /^\d{1,5}$/.test(number));
 
-/** The rows of one file, each as {provinceCode, building, isLocated}. */
+/** The rows of one file, each as {provinceCode, building, neighbourhoods, isLocated}. */
 export async function* readGovernmentList(file) {
   const bytes = Readable.toWeb(createReadStream(file));
   // In the Encoding Standard, this label means all of CP949.

@@ -1,13 +1,12 @@
 import path from 'node:path';
+import { nameKey } from '../addresses/addressText.js';
 import { areasNamed } from '../addresses/areas.js';
-import {
-  isRoadName,
-  parseBuildingNumber,
-  roadKey,
-} from '../addresses/parseAddress.js';
+import { isRoadName, parseBuildingNumber } from '../addresses/parseAddress.js';
+import { SpotSample } from '../addresses/SpotSample.js';
 import { AreaMap } from './AreaMap.js';
 import { boxAround } from './box.js';
 import { jsonLinesWriter, readJsonLines } from './jsonLines.js';
+import { neighbourhoodsOf } from './neighbourhoodsOf.js';
 
 // Mappers put a district in addr:city as often as a city, so only suffixes are trusted.
 const AREA_TAGS = [
@@ -18,6 +17,8 @@ const AREA_TAGS = [
 ];
 const BOUNDARY_LEVELS = ['4', '5', '6', '7'];
 
+const areasTagged = tags => areasNamed(...AREA_TAGS.map(tag => tags[tag]));
+
 function centreOf(points) {
   const [west, south, east, north] = boxAround(points);
   return [(west + east) / 2, (south + north) / 2].map(degrees =>
@@ -25,17 +26,18 @@ function centreOf(points) {
   );
 }
 
-/** Gathers an extract's numbered buildings and named roads for the address book. */
+/** Gathers an extract's numbered buildings, named roads and neighbourhoods for the address book. */
 export function addressCollector(scratchDir) {
   const areaMap = new AreaMap();
   let count = 0;
   const buildings = jsonLinesWriter(path.join(scratchDir, 'buildings'));
   const lines = jsonLinesWriter(path.join(scratchDir, 'lines'));
+  const spots = new SpotSample();
 
   function addBuilding({ type, tags, points }) {
-    const areas = areasNamed(...AREA_TAGS.map(tag => tags[tag]));
+    const areas = areasTagged(tags);
     const [lng, lat] = centreOf(points);
-    const road = roadKey(tags['addr:street'] ?? '');
+    const road = nameKey(tags['addr:street'] ?? '');
     const number = parseBuildingNumber(tags['addr:housenumber'] ?? '');
     areaMap.addTagged(areas, [lng, lat]);
     if (number && isRoadName(road)) {
@@ -56,13 +58,17 @@ export function addressCollector(scratchDir) {
     if (tags['addr:housenumber'] || tags['addr:city']) {
       addBuilding(shape);
     }
+    for (const place of neighbourhoodsOf(shape)) {
+      const [lng, lat] = centreOf(points);
+      spots.add({ ...place, areas: areasTagged(tags), lat, lng });
+    }
     if (
       type === 'way' &&
       tags.highway &&
       points.length > 1 &&
-      isRoadName(roadKey(tags.name ?? ''))
+      isRoadName(nameKey(tags.name ?? ''))
     ) {
-      lines.write({ road: roadKey(tags.name), areas: [], points });
+      lines.write({ road: nameKey(tags.name), areas: [], points });
     }
     if (
       tags.boundary === 'administrative' &&
@@ -73,11 +79,10 @@ export function addressCollector(scratchDir) {
   }
 
   // Boundaries come last in an extract, so areas are filled in afterwards.
-  async function copyWithAreas(draft, file, onRow = () => {}) {
+  async function copyWithAreas(rows, file, onRow = () => {}) {
     const final = jsonLinesWriter(file);
     let copied = 0;
-    draft.flush();
-    for await (const row of readJsonLines(draft.file)) {
+    for await (const row of rows) {
       const areas = areaMap.complete(
         row.areas,
         row.points ?? [[row.lng, row.lat]],
@@ -89,11 +94,16 @@ export function addressCollector(scratchDir) {
     final.flush();
   }
 
-  /** Writes the region's two address files and gives the number of addresses. */
+  /** Writes the region's address files and gives the number of addresses. */
   async function write(paths, onProgress) {
-    await copyWithAreas(lines, paths.lines);
-    await copyWithAreas(buildings, paths.buildings, copied =>
-      onProgress(copied / count),
+    lines.flush();
+    buildings.flush();
+    await copyWithAreas(spots, paths.spots);
+    await copyWithAreas(readJsonLines(lines.file), paths.lines);
+    await copyWithAreas(
+      readJsonLines(buildings.file),
+      paths.buildings,
+      copied => onProgress(copied / count),
     );
     onProgress(1);
     return count;

@@ -9,7 +9,7 @@ import { surveyExtract } from './surveyExtract.js';
 import { writeMapPage } from './writeMapPage.js';
 
 // The summary goes last: a folder that has one holds a whole region.
-const PARTS = ['graph', 'map', 'buildings', 'lines', 'summary'];
+const PARTS = ['graph', 'map', 'buildings', 'lines', 'spots', 'summary'];
 
 async function roadsFileOf({ file, box, scratchDir, step }) {
   if (!box) {

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { OSM } from '../addresses/sources.js';
 import { readJsonLines } from './jsonLines.js';
 import { regionPaths } from './regionPaths.js';
@@ -8,5 +9,7 @@ export function loadAddresses(addressBook, regionDir) {
   return addressBook.replace(OSM, {
     buildings: readJsonLines(paths.buildings),
     lines: readJsonLines(paths.lines),
+    // A region built by 1.0.0 has none.
+    spots: existsSync(paths.spots) ? readJsonLines(paths.spots) : [],
   });
 }

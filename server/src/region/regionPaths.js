@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-export const defaultRegionDir = () =>
+const defaultRegionDir = () =>
   process.env.REGION_DIR ||
   fileURLToPath(new URL('../../../region', import.meta.url));
 
@@ -15,5 +15,6 @@ export function regionPaths(regionDir = defaultRegionDir()) {
     map: inside('map'),
     buildings: inside('buildings.ndjson'),
     lines: inside('lines.ndjson'),
+    spots: inside('spots.ndjson'),
   };
 }

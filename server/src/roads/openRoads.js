@@ -3,6 +3,7 @@ import { planRoutes } from '@dalguji/core/routing/planRoutes.js';
 import { routeStops } from '@dalguji/core/routing/routeStops.js';
 import pLimit from 'p-limit';
 import { geocode } from '../addresses/geocode.js';
+import { neighbourhoodOf } from '../addresses/neighbourhoods.js';
 import { HttpProblem } from '../http/HttpProblem.js';
 import { regionPaths } from '../region/regionPaths.js';
 import { loadValhalla } from './loadValhalla.js';
@@ -66,5 +67,6 @@ export async function openRoads({
   return {
     ...(await openRouting(graph, await loadEngine(), logger)),
     geocode: address => geocode(addressBook, address),
+    neighbourhoodOf: address => neighbourhoodOf(addressBook, address),
   };
 }

@@ -29,6 +29,11 @@ export function roadRoutes({ roads, clock }) {
     res.json(await roads.geocode(address));
   });
 
+  router.post('/geocode/neighbourhood', async (req, res) => {
+    const { address } = validate(oneAddress, req.body);
+    res.json(await roads.neighbourhoodOf(address));
+  });
+
   router.post('/geocode/batch', allow(OFFICE), async (req, res) => {
     const { addresses } = validate(manyAddresses, req.body);
     const places = [];

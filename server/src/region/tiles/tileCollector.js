@@ -59,15 +59,10 @@ export function tileCollector(scratchDir) {
 
     const tiles = [];
     for (const [index, sheet] of [...sheets.values()].entries()) {
-      for (const { name, bytes } of cutTiles(
-        await featuresOf(sheet),
-        sheet,
-        bounds,
-      )) {
-        await save(
-          name,
-          `REGION.loaded['${name}'] = '${Buffer.from(bytes).toString('base64')}';\n`,
-        );
+      const features = await featuresOf(sheet);
+      for (const { name, bytes } of cutTiles(features, sheet, bounds)) {
+        const base64 = Buffer.from(bytes).toString('base64');
+        await save(name, `REGION.loaded['${name}'] = '${base64}';\n`);
         tiles.push(name);
       }
       onProgress((index + 1) / sheets.size);
