@@ -2,7 +2,7 @@ import { Problem } from '../Problem.js';
 import { columnName, isErrorCell } from '../sheets/cells.js';
 
 /** What is wrong with a row: the cause, the cell, and the kind of answer that mends it. */
-export class RowProblem extends Problem {
+class RowProblem extends Problem {
   constructor(code, details, { field, address, fix }) {
     super(code, details);
     Object.assign(this, { field, address, fix });

@@ -1,5 +1,6 @@
 import { addDays } from '@dalguji/core/days.js';
 import { writeWorkbook } from '@dalguji/core/sheets/writeWorkbook.js';
+import { randomUUID } from 'node:crypto';
 
 const HEADER = ['거래처', '품목코드', '수량', '납품일'];
 
@@ -69,6 +70,19 @@ const choosing =
     await phone.seeNo('Saving…');
   };
 
+/** Enters the first line of the first imported order once more, by hand. */
+async function orderByPhone(phone) {
+  const { lines, ...order } = await phone.first(
+    `SELECT clientId, deliveryDate, lines FROM orders
+     WHERE importId = (SELECT id FROM imports ORDER BY at DESC) ORDER BY id`,
+  );
+  await phone.perform('addOrder', {
+    ...order,
+    id: randomUUID(),
+    lines: JSON.parse(lines).slice(0, 1),
+  });
+}
+
 const scene = (name, act, kind = 'orders') => ({
   name,
   screen: 'Import',
@@ -78,9 +92,6 @@ const scene = (name, act, kind = 'orders') => ({
 
 const goodSheet = day => ({ '발주서_0108.xlsx': goodRows(day) });
 const revisedSheet = day => ({ '발주서_0108_수정.xlsx': revisedRows(day) });
-const thirdSheet = day => ({
-  '발주서_최종.xlsx': [HEADER, ['달빛분식', 'FZ-002', 20, day]],
-});
 const badSheet = day => ({
   '발주서_0108.xlsx': [...goodRows(day), ...badRows(day)],
 });
@@ -108,23 +119,10 @@ export const scenes = [
     'replacing',
     choosing(revisedSheet, 'Replace all', "Show the sheet's rows"),
   ),
-  scene(
-    'further',
-    choosing(thirdSheet, 'Further order', 'Create * order', '* order created'),
-  ),
-  scene(
-    'two-earlier',
-    choosing(
-      day => ({
-        '달빛 수정.xlsx': [
-          HEADER,
-          ['달빛분식', 'FZ-002', 10, day],
-          ['달빛분식', 'FZ-011', 6, day],
-        ],
-      }),
-      'Replace',
-    ),
-  ),
+  scene('two-earlier', async (phone, world) => {
+    await orderByPhone(phone);
+    await choosing(revisedSheet)(phone, world);
+  }),
   scene('start'),
   scene(
     'products',

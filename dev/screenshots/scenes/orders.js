@@ -1,4 +1,5 @@
 import { addDays } from '@dalguji/core/days.js';
+import { randomUUID } from 'node:crypto';
 
 const tomorrow = (phone, world) => ({ date: addDays(world.today, 1) });
 
@@ -16,6 +17,21 @@ const anOrderThatIs = state => async phone => ({
 async function aRegular(phone, world) {
   const { clientId } = await latestOrder(phone, 'delivered');
   return { clientId, date: addDays(world.today, 3) };
+}
+
+async function aDayWithShortages(phone, world) {
+  const { clientId, date } = await aRegular(phone, world);
+  const lines = await phone.query(
+    `SELECT productId, onHand + 20000 AS qty FROM stockLevels
+     WHERE onHand > 0 ORDER BY onHand LIMIT 6`,
+  );
+  await phone.perform('addOrder', {
+    id: randomUUID(),
+    clientId,
+    deliveryDate: date,
+    lines,
+  });
+  return { date };
 }
 
 export const scenes = [
@@ -56,5 +72,21 @@ export const scenes = [
     params: anOrderThatIs('delivered'),
   },
   { name: 'needs', screen: 'OrderNeeds', params: tomorrow },
+  {
+    name: 'needs-suppliers',
+    screen: 'OrderNeeds',
+    params: aDayWithShortages,
+    act: phone => phone.tap('Record purchase'),
+  },
+  {
+    name: 'needs-purchase',
+    screen: 'OrderNeeds',
+    shows: 'DocumentForm',
+    params: aDayWithShortages,
+    async act(phone) {
+      await phone.tap('Record purchase');
+      await phone.tap('Everything from one supplier');
+    },
+  },
   { name: 'empty', screen: 'Orders', business: 'empty' },
 ];

@@ -1,8 +1,10 @@
+import { dequal } from 'dequal';
+
 export const halfEnteredKey = (collection, id) => `${collection}:${id}`;
 
 const fits = (values, params) =>
   Object.keys(params).every(
-    name => !params[name] || params[name] === values[name],
+    name => !params[name] || dequal(params[name], values[name]),
   );
 
 /**

@@ -33,3 +33,29 @@ export const dayNeedCounts = (db, { date }) =>
      FROM (${NEEDS})`,
     paramsFor(date),
   );
+
+const LAST_SUPPLIER = `
+  SELECT d.clientId FROM lots INDEXED BY lotsByProduct
+  CROSS JOIN documents d ON d.id = lots.purchaseId
+  WHERE lots.productId = needs.id AND d.kind = 'purchase' AND d.status = 'posted'
+  ORDER BY lots.receivedAt DESC, lots.id DESC LIMIT 1`;
+
+/**
+ * What a day is short of, as {clientId, clientName, products} for each supplier who last
+ * brought some of it. What has no supplier comes last, with no client.
+ */
+export async function shortagesBySupplier(db, { date }) {
+  const purchases = await db.all(
+    `SELECT c.id AS clientId, c.name AS clientName, json_group_array(
+       json_object('productId', p.id, 'name', p.name, 'qty', short) ORDER BY p.name
+     ) AS products
+     FROM (${NEEDS}) needs CROSS JOIN products p ON p.id = needs.id
+     LEFT JOIN clients c ON c.id = (${LAST_SUPPLIER}) AND c.archived = 0
+     WHERE short > 0 GROUP BY c.id ORDER BY c.name NULLS LAST`,
+    paramsFor(date),
+  );
+  return purchases.map(purchase => ({
+    ...purchase,
+    products: JSON.parse(purchase.products),
+  }));
+}

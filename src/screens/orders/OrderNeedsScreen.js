@@ -1,5 +1,5 @@
-import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { fromQty } from '@dalguji/core/amounts.js';
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,6 +15,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { NeedCard } from './NeedCard.js';
 import { OrderDays } from './OrderDays.js';
+import { PurchaseButton } from './PurchaseButton.js';
 
 function useNeedsExport(date) {
   const { t } = useTranslation();
@@ -55,12 +56,7 @@ export function OrderNeedsScreen({ navigation, route }) {
               label={t('common.export')}
               onPress={exportNeeds}
             />
-            <Button
-              label={t('orders.needs.buy')}
-              onPress={() =>
-                navigation.push('DocumentForm', { kind: 'purchase' })
-              }
-            />
+            <PurchaseButton date={date} />
           </ButtonRow>
         )
       }

@@ -149,6 +149,21 @@ test('the copy of a sale paid on the spot warns against entering that money twic
   expect(await screen.findByText(/^The ₩700 paid on/)).toBeTruthy();
 });
 
+test('a purchase opened for a shortage has its quantity at the buy price', async () => {
+  await renderScreen(DocumentFormScreen, {
+    language: 'en',
+    async seed(business) {
+      const { product } = await aShop(business);
+      return {
+        kind: 'purchase',
+        wanted: [{ productId: product.id, qty: 3000 }],
+      };
+    },
+  });
+
+  expect(await screen.findByText('1 item · ₩3,300')).toBeTruthy();
+});
+
 test('a double tap saves one sale', async () => {
   const app = await openDraft();
   const button = await screen.findByLabelText('Save sale');

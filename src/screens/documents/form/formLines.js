@@ -29,7 +29,7 @@ export function withProduct(lines, product) {
     : withChange(lines, index, { qty: lines[index].qty + ONE });
 }
 
-export const hasOwnPrice = line => line.unitPrice !== line.usualPrice;
+const hasOwnPrice = line => line.unitPrice !== line.usualPrice;
 
 /** The lines at the prices of `products`, one for each. A price that was typed in stays. */
 export const repriced = (lines, products) =>

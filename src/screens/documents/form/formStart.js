@@ -18,17 +18,21 @@ async function stillPaidOn({ store }, { id, paidAmount }) {
   return (await store.get('payments', reversalId)) ? 0 : paidAmount;
 }
 
-async function copiedFrom(db, source) {
+/** A form's lines for some [{productId, qty}], at the usual price unless they name one. */
+async function formLinesFor(db, { kind, clientId }, lines) {
   const products = await productsByIds(db, {
-    ids: source.lines.map(line => line.productId),
-    clientId: source.clientId,
-    priceKind: priceKindOf(source.kind),
+    ids: lines.map(line => line.productId),
+    clientId,
+    priceKind: priceKindOf(kind),
   });
-  const lines = source.lines.map(({ qty, unitPrice }, index) => ({
+  return lines.map(({ qty, unitPrice }, index) => ({
     ...lineOf(products[index]),
     qty,
-    unitPrice,
+    unitPrice: unitPrice ?? products[index].unitPrice,
   }));
+}
+
+async function copiedFrom(db, source) {
   // A draft that was not given a date is dated the day it is posted.
   const isUndated =
     source.status === 'draft' && source.date === dayOf(source.at);
@@ -36,22 +40,28 @@ async function copiedFrom(db, source) {
     clientId: source.clientId,
     ...(!isUndated && { date: source.date }),
     note: source.note,
-    lines,
+    lines: await formLinesFor(db, source, source.lines),
     paidBefore: await stillPaidOn(db, source),
   };
 }
 
-/** A sale or purchase starts where it was left, as a copy of a draft or voided document, or blank. */
-export async function documentStart(db, params) {
+async function freshStart(db, params) {
   const sourceId = params.draftId ?? params.copyOf;
   const source = sourceId && (await db.store.get('documents', sourceId));
-  return (
-    (await halfEntered(db, 'documents', params)) ?? {
-      ...params,
-      ...(source && (await copiedFrom(db, source))),
-    }
-  );
+  return source
+    ? copiedFrom(db, source)
+    : { lines: await formLinesFor(db, params, params.wanted ?? []) };
 }
+
+/**
+ * A sale or purchase starts where it was left, as a copy of a draft or voided
+ * document, with the lines `wanted`, or blank.
+ */
+export const documentStart = async (db, params) =>
+  (await halfEntered(db, 'documents', params)) ?? {
+    ...params,
+    ...(await freshStart(db, params)),
+  };
 
 /** An original brings its client and all its lines, at zero. */
 export async function returningFrom(db, originalId) {
