@@ -16,13 +16,14 @@ export const MAX_DAYS_LATE = 60;
 /** The weekdays that had an order at least half of the times that they came round. */
 function usualWeekdaysOf(days) {
   const span = daysBetween(days[0], days[days.length - 1]);
+  const weekdays = days.map(weekdayOf);
   const usual = WEEKDAYS.filter(weekday => {
-    const firstOffset = (weekday - weekdayOf(days[0]) + 7) % 7;
+    const firstOffset = (weekday - weekdays[0] + 7) % 7;
     const chances = Math.floor((span - firstOffset) / 7) + 1;
-    const orders = days.filter(day => weekdayOf(day) === weekday).length;
+    const orders = weekdays.filter(other => other === weekday).length;
     return orders >= 2 && orders >= chances / 2;
   });
-  const onUsualDays = days.filter(day => usual.includes(weekdayOf(day)));
+  const onUsualDays = weekdays.filter(weekday => usual.includes(weekday));
   return onUsualDays.length >= 0.7 * days.length ? usual : [];
 }
 
