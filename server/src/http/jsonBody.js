@@ -3,7 +3,7 @@ import { Problem } from '@dalguji/core/Problem.js';
 import { MAX_FORM_BYTES, MAX_JSON_BYTES, MAX_JSON_DEPTH } from '../limits.js';
 
 /** JSON.parse takes any depth, but JSON.stringify and PostgreSQL overflow on it. */
-export function isTooDeep(value, depthLeft = MAX_JSON_DEPTH) {
+function isTooDeep(value, depthLeft = MAX_JSON_DEPTH) {
   if (value === null || typeof value !== 'object') {
     return false;
   }

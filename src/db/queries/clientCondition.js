@@ -1,6 +1,4 @@
-import { matching } from './search.js';
-
-const FEW = 100;
+import { EVERYTHING, matching } from './search.js';
 
 /**
  * A WHERE condition, as {sql, params, isFew}, for the rows whose `column` names a
@@ -9,21 +7,15 @@ const FEW = 100;
  */
 export async function clientCondition(db, column, terms) {
   if (!terms?.text) {
-    return { sql: 'true', params: [], isFew: false };
+    return EVERYTHING;
   }
-  const match = await matching(db, 'clients', terms, 'found');
-  const clients = `SELECT id FROM clients found WHERE ${match.sql}`;
-  const first = await db.all(`${clients} LIMIT ${FEW}`, match.params);
-  if (first.length < FEW) {
-    return {
-      sql: `${column} IN (SELECT value FROM json_each(?))`,
-      params: [JSON.stringify(first.map(client => client.id))],
-      isFew: true,
-    };
-  }
+  const { sql, params, isFew } = await matching(db, 'clients', terms, 'found');
+  const clients = `SELECT id FROM clients found WHERE ${sql}`;
   return {
-    sql: `EXISTS (${clients} AND found.id = ${column})`,
-    params: match.params,
-    isFew: false,
+    sql: isFew
+      ? `${column} IN (${clients})`
+      : `EXISTS (${clients} AND found.id = ${column})`,
+    params,
+    isFew,
   };
 }

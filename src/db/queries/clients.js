@@ -8,11 +8,13 @@ const FILTERS = {
   archived: 'archived = 1',
 };
 
+const IN_A_LIST = 'c.id, c.code, c.name, c.type, c.address, c.phone, c.lat';
+
 /** Clients in the order of `ids`, each with what it owes and is owed. */
-export const clientsByIds = (db, { ids }) =>
+export const clientsByIds = (db, { ids, columns = 'c.*' }) =>
   db.rows(
     'clients',
-    `SELECT c.*, coalesce(b.receivable, 0) AS receivable, coalesce(b.payable, 0) AS payable,
+    `SELECT ${columns}, coalesce(b.receivable, 0) AS receivable, coalesce(b.payable, 0) AS payable,
        coalesce(b.receivable, 0) - c.creditLimit AS overLimit
      FROM json_each(?) wanted
      CROSS JOIN clients c ON c.id = wanted.value
@@ -21,13 +23,15 @@ export const clientsByIds = (db, { ids }) =>
     [JSON.stringify(ids)],
   );
 
-export async function findClients(db, { filter = 'all', ...page }) {
-  const ids = await searchPage(db, 'clients', {
-    ...page,
-    where: FILTERS[filter],
-  });
-  return clientsByIds(db, { ids });
-}
+const idsFound = (db, { filter = 'all', ...page }) =>
+  searchPage(db, 'clients', { ...page, where: FILTERS[filter] });
+
+/** A page of clients, with only what a list shows of them. */
+export const findClients = async (db, search) =>
+  clientsByIds(db, { ids: await idsFound(db, search), columns: IN_A_LIST });
+
+export const clientsToExport = async (db, search) =>
+  clientsByIds(db, { ids: await idsFound(db, search) });
 
 export const clientById = (db, { clientId }) =>
   clientId ? db.store.get('clients', clientId) : null;

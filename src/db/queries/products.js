@@ -29,7 +29,7 @@ export async function productsByIds(
     priceKind === 'buy'
       ? { unitPrice: product.buyPrice, source: 'product' }
       : priceFor(product, product);
-  return products.map(product => ({ ...product, ...priceOf(product) }));
+  return products.map(product => Object.assign(product, priceOf(product)));
 }
 
 export async function findProducts(

@@ -112,17 +112,47 @@ test('names that begin with the text come first', async () => {
   expect(await productsFor('무')).toEqual(['무 20kg', '단무지 1kg']);
 });
 
-test('a name that begins with a half-typed word comes first', async () => {
+async function listedAmong(names, text) {
   const business = await aPhoneBusiness();
-  const clients = ['가람달빛', '달빛분식'].map(name => aClient({ name }));
+  const clients = names.map(name => aClient({ name }));
   await business.perform('saveClients', { clients });
+  return namesOf(
+    await findClients(business.db, { terms: { text }, limit: 10 }),
+  );
+}
+
+test.each([
+  ['a half-typed word', '달비', '달빛분식', '가람달빛'],
+  ['a capital letter', 'gs', 'GS25', 'Big GS'],
+  ['a small letter', 'GS', 'gs마트', 'Big GS'],
+  ['a digit', '7', '7번가', '27번가'],
+  ['a bracket', '(주', '(주)한빛', '(가람)(주)'],
+])('a name that begins with %s comes first', async (_, text, first, other) => {
+  expect(await listedAmong([other, first], text)).toEqual([first, other]);
+});
+
+test('a lone syllable is listed before those that it may become', async () => {
+  expect(await listedAmong(['가문식당', '나무식당'], '무')).toEqual([
+    '나무식당',
+    '가문식당',
+  ]);
+});
+
+test('an archived name does not hide one that is still being typed', async () => {
+  const business = await aPhoneBusiness();
+  const clients = ['달비상회', '달빛분식'].map(name => aClient({ name }));
+  await business.perform('saveClients', { clients });
+  await business.perform('archiveClient', {
+    id: clients[0].id,
+    archived: true,
+  });
 
   const found = await findClients(business.db, {
     terms: { text: '달비' },
     limit: 10,
   });
 
-  expect(namesOf(found)).toEqual(['달빛분식', '가람달빛']);
+  expect(namesOf(found)).toEqual(['달빛분식']);
 });
 
 test('suggested products lead the list and are not repeated', async () => {

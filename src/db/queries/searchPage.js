@@ -1,12 +1,28 @@
-import { matching } from './search.js';
-import { wordsOf } from './searchPatterns.js';
+import { EVERYTHING, findStrictest, hasId } from './search.js';
+import { namesBeginningLike, wordsOf } from './searchPatterns.js';
 
-const BY_NAME = 'name, id LIMIT ?';
+/**
+ * Conditions that sort a reading's rows into groups, best first: names that begin
+ * with the text, names that have a lone syllable as it stands (무 before 문), the rest.
+ */
+function ranksOf({ pattern }, text) {
+  if (!pattern) {
+    return [EVERYTHING];
+  }
+  const begins = {
+    sql: 'name >= ? AND name < ? AND searchKey GLOB ?',
+    params: [...namesBeginningLike(text), `${pattern}*`],
+  };
+  const asItStands = { sql: 'instr(name, ?)', params: [text] };
+  return text.length === 1
+    ? [begins, asItStands, EVERYTHING]
+    : [begins, EVERYTHING];
+}
 
 /**
  * The ids on one page of the products or clients that `terms` finds and `where`
- * allows. Those of `firstIds` lead, in that order; then names that begin with
- * the text; then the rest by name. Only the name index is read to choose them.
+ * allows. Those of `firstIds` lead, in that order. Each rank is a walk along the
+ * name index that stops as soon as the page is full.
  */
 export async function searchPage(
   db,
@@ -15,38 +31,31 @@ export async function searchPage(
 ) {
   const end = offset + limit;
   const text = wordsOf(terms?.text ?? '').join('');
-  const found = await matching(db, table, terms);
-  const isFound = `deleted = 0 AND ${where} AND ${found.sql}`;
 
-  async function idsWhere(sql, params) {
-    const rows = await db.all(`SELECT id FROM ${table} WHERE ${sql}`, params);
+  async function idsOf(rank, reading, count) {
+    const rows = await db.all(
+      `SELECT id FROM ${table}
+       WHERE ${rank.sql} AND ${reading.sql} AND deleted = 0 AND ${where}
+       ORDER BY name, id LIMIT ?`,
+      [...rank.params, ...reading.params, count],
+    );
     return rows.map(row => row.id);
   }
 
-  async function favoured() {
-    const ids = await idsWhere(
-      `id IN (SELECT value FROM json_each(?)) AND ${isFound}`,
-      [JSON.stringify(firstIds), ...found.params],
-    );
+  async function favoured(reading) {
+    const ids = await idsOf(hasId(table, firstIds), reading, firstIds.length);
     return firstIds.filter(id => ids.includes(id));
   }
 
-  // This walks the index in its own order, and stops as soon as the page is full.
-  const beginning = await idsWhere(
-    `searchKey GLOB ? AND ${isFound} ORDER BY ${BY_NAME}`,
-    [`${found.pattern ?? ''}*`, ...found.params, end],
-  );
-  const rest = () =>
-    idsWhere(`${isFound} ORDER BY instr(searchKey, ?) = 0, ${BY_NAME}`, [
-      ...found.params,
-      text,
-      end,
-    ]);
+  async function pageOf(reading) {
+    const page = new Set(firstIds.length > 0 ? await favoured(reading) : []);
+    for (const rank of ranksOf(reading, text)) {
+      const ids = page.size < end ? await idsOf(rank, reading, end) : [];
+      ids.forEach(id => page.add(id));
+    }
+    return [...page];
+  }
 
-  const ids = new Set([
-    ...(firstIds.length > 0 ? await favoured() : []),
-    ...beginning,
-    ...(beginning.length < end ? await rest() : []),
-  ]);
-  return [...ids].slice(offset, end);
+  const { ids } = await findStrictest(db, { table, terms }, pageOf);
+  return ids.slice(offset, end);
 }

@@ -6,6 +6,7 @@ import {
   combineCharacter,
   disassemble,
   disassembleCompleteCharacter,
+  getChoseong,
 } from 'es-hangul';
 
 const MAX_TEXT = 60;
@@ -58,4 +59,18 @@ export function unfinishedPatternOf(word) {
   }
   const longestVowel = canBeJungseong(`${vowel}ㅣ`) ? `${vowel}ㅣ` : vowel;
   return `[${syllables(initial, vowel, longestVowel)}]`;
+}
+
+const letterAfter = letter => String.fromCodePoint(letter.codePointAt(0) + 1);
+
+/** The stretch of sorted names, as [from, before], that has all those which may begin with the text. */
+export function namesBeginningLike(text) {
+  const [letter] = text;
+  const initial = getChoseong(letter);
+  return canBeChoseong(initial)
+    ? [
+        combineCharacter(initial, 'ㅏ'),
+        letterAfter(combineCharacter(initial, 'ㅣ', 'ㅎ')),
+      ]
+    : [letter.toUpperCase(), letterAfter(letter)];
 }

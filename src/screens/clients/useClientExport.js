@@ -1,6 +1,6 @@
 import { formatRegNo } from '@dalguji/core/regNo.js';
 import { useTranslation } from 'react-i18next';
-import { findClients } from '../../db/queries/clients.js';
+import { clientsToExport } from '../../db/queries/clients.js';
 import { useExcelExport } from '../../hooks/useExcelExport.js';
 
 /** Returns a function that shares the clients of a {filter, terms} as an Excel file. */
@@ -15,7 +15,7 @@ export function useClientExport() {
   return args =>
     exportList({
       name: t('clients.imports.clients'),
-      query: findClients,
+      query: clientsToExport,
       args,
       columns: [
         ...asStored('code', 'name'),
