@@ -44,8 +44,13 @@ export const cancelTaxInvoice = {
     if (invoice.amendsId) {
       throw new Problem('taxInvoices.amendmentStays');
     }
-    const amendments = await store.find('taxInvoices', { amendsId: id });
-    const live = [invoice, ...amendments].filter(row => row.state === 'issued');
+    // An offset stays: it answers a cancelled amendment that Hometax still has.
+    const amendments = await store.find('taxInvoices', {
+      amendsId: id,
+      state: 'issued',
+      amendReason: { not: 'cancel' },
+    });
+    const live = [invoice, ...amendments];
     await markCancelled(context, live);
     await freeDocuments(
       store,

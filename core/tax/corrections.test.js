@@ -103,3 +103,17 @@ test('a filed mark made by mistake can be taken back', async () => {
 
   expect(await shop.invoices()).toMatchObject([{ filedAt: null }]);
 });
+
+test('cancelling an invoice keeps the offset of an amendment that Hometax has', async () => {
+  const sale = await shop.sell(3);
+  const id = await shop.issue(sale);
+  await shop.voidDocument(await shop.takeBack(1, { originalId: sale }));
+  const [, amendment] = await shop.invoices();
+  await shop.file(amendment.id);
+
+  await shop.cancel(id);
+
+  expect(
+    await shop.store.find('taxInvoices', { state: 'issued' }),
+  ).toMatchObject([{ amendReason: 'cancel', supplyTotal: 1000 }]);
+});
