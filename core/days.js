@@ -43,3 +43,8 @@ export const isDay = text =>
   /^\d{4}-\d{2}-\d{2}$/.test(text) &&
   !Number.isNaN(Date.parse(text)) &&
   dayOf(text) === text;
+
+/** The first of some days, or of some times. */
+export const earliest = days => days.reduce((a, b) => (a < b ? a : b));
+
+export const latest = days => days.reduce((a, b) => (a > b ? a : b));

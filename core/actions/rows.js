@@ -1,4 +1,6 @@
+import { withFreeCodes } from '../catalog/codes.js';
 import { Problem } from '../Problem.js';
+import { searchKeyOf } from '../searchKey.js';
 
 /** A row that a request needs, refusing the request if it is gone. */
 export async function requireRow(store, collection, id) {
@@ -9,20 +11,33 @@ export async function requireRow(store, collection, id) {
   return row;
 }
 
+// Its code may have gone to another record while it was deleted.
+async function bringBack(context, collection, deleted) {
+  const rows = await withFreeCodes(context, collection, deleted);
+  await context.store.update(
+    collection,
+    rows.map(({ id, name, code, barcode, phone }) => ({
+      id,
+      code,
+      searchKey: searchKeyOf(name, code, barcode, phone),
+      deleted: false,
+    })),
+  );
+}
+
 /**
  * The rows that a fact names, as a Map by id. A fact is never refused for stale
  * state, so one that names a deleted client or product brings it back.
  */
-export async function reviveRows(store, collection, ids) {
-  const rows = await store.getMany(collection, [...new Set(ids)]);
+export async function reviveRows(context, collection, ids) {
+  const rows = await context.store.getMany(collection, [...new Set(ids)]);
   if (ids.some(id => !rows.has(id))) {
     throw new Problem('common.notFound');
   }
   const deleted = [...rows.values()].filter(row => row.deleted);
-  await store.update(
-    collection,
-    deleted.map(({ id }) => ({ id, deleted: false })),
-  );
+  if (deleted.length > 0) {
+    await bringBack(context, collection, deleted);
+  }
   return rows;
 }
 

@@ -12,6 +12,7 @@ import { actionsByOp } from './index.js';
  *   user        {id, role} of the row's author
  *   nextNumber  (series, day) gives the next document number, or null on a phone
  *   keepsStock  false on a driver's phone, which holds no lots
+ *   arrivedAt   when the row reached the server; a phone leaves it out
  */
 export async function runAction(side, { id, op, payload, at }) {
   const action = actionsByOp.get(op);

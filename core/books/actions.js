@@ -1,4 +1,5 @@
 import { adjustStock } from './adjustments.js';
+import { countStock } from './counts.js';
 import { discardDraft, saveDraft } from './drafts.js';
 import { openBalances, openStock } from './opening.js';
 import { recordPayment, reversePayment } from './payments.js';
@@ -17,6 +18,7 @@ export const actions = [
   recordPayment,
   reversePayment,
   adjustStock,
+  countStock,
   openStock,
   openBalances,
 ];

@@ -18,53 +18,58 @@ export const adjustmentFields = z.object({
     .refine(qty => qty !== 0, 'common.notPositive')
     .refine(qty => Math.abs(qty) <= field.MAX_QTY, 'common.tooLarge'),
   reason: field.text(200),
-  // Only for a stock count: `changeByCounts` as the counting phone knew it.
+  // Version 1.0.0 sends a count as its difference from the phone's stock, with
+  // what the counts that it knew of had added.
   earlierCounts: field.optional(z.int().min(-MAX_COUNTED).max(MAX_COUNTED)),
 });
-
-/** What all of a product's stock counts have added to it. */
-export const changeByCounts = async (store, productId) =>
-  sumOf(await store.find('moves', { productId, cause: 'count' }), 'qty');
 
 /** Two phones that count one shelf find the same difference, which is entered once. */
 async function changeStillDue(store, { productId, qty, earlierCounts }) {
   if (earlierCounts === null) {
     return qty;
   }
-  return qty - ((await changeByCounts(store, productId)) - earlierCounts);
+  const counts = await store.find('moves', { productId, cause: 'count' });
+  return qty - (sumOf(counts, 'qty') - earlierCounts);
 }
 
 /** Goods that are gone leave the oldest lots; goods found come in at the latest cost. */
+export async function changeStock(context, { id, qty, ...fields }) {
+  if (qty === 0) {
+    return;
+  }
+  const { at } = context;
+  const room = await Stockroom.open(context, [fields.productId], id);
+  const line = {
+    ...fields,
+    kind: 'adjust',
+    refId: id,
+    lineNo: 1,
+    date: dayOf(at),
+  };
+  if (qty < 0) {
+    room.take(line, -qty);
+  } else {
+    const unitCost = await latestCostOf(room, line.productId);
+    const value = amountOf(qty, unitCost);
+    room.receive(line, { qty, value, unitCost, receivedAt: at });
+  }
+  await room.save();
+}
+
 export const adjustStock = {
   op: 'adjustStock',
   collection: 'moves',
   roles: OFFICE,
   payload: adjustmentFields,
   async run(context, adjustment) {
-    const { store, at } = context;
     const { id, productId, reason, earlierCounts } = adjustment;
-    await reviveRows(store, 'products', [productId]);
-    const qty = await changeStillDue(store, adjustment);
-    if (qty === 0) {
-      return;
-    }
-    const room = await Stockroom.open(context, [productId], id);
-    const line = {
+    await reviveRows(context, 'products', [productId]);
+    await changeStock(context, {
+      id,
       productId,
-      kind: 'adjust',
-      cause: earlierCounts === null ? 'post' : 'count',
-      refId: id,
-      lineNo: 1,
-      date: dayOf(at),
       reason,
-    };
-    if (qty < 0) {
-      room.take(line, -qty);
-    } else {
-      const unitCost = await latestCostOf(room, productId);
-      const value = amountOf(qty, unitCost);
-      room.receive(line, { qty, value, unitCost, receivedAt: at });
-    }
-    await room.save();
+      qty: await changeStillDue(context.store, adjustment),
+      cause: earlierCounts === null ? 'post' : 'count',
+    });
   },
 };

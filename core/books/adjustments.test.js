@@ -31,7 +31,7 @@ test('an adjustment of nothing is refused', async () => {
   await expect(shop.adjust(0)).rejects.toThrow('common.notPositive');
 });
 
-test('one count entered on two offline phones applies once', async () => {
+test('one count sent by two phones of version 1.0.0 applies once', async () => {
   await shop.count({ difference: -1, earlierCounts: 0 });
 
   await shop.count({ difference: -1, earlierCounts: 0 });
@@ -39,7 +39,7 @@ test('one count entered on two offline phones applies once', async () => {
   expect(await shop.lotsLeft()).toEqual([1, 2]);
 });
 
-test('a later count that knows of the first applies in full', async () => {
+test('a later count of version 1.0.0 that knows of the first applies in full', async () => {
   await shop.count({ difference: -1, earlierCounts: 0 });
 
   await shop.count({ difference: -1, earlierCounts: -1 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { reviveRows } from '../actions/rows.js';
 import * as field from '../fields.js';
+import { businessOf } from '../team/business.js';
 import { DIRECTION_OF } from './kinds.js';
 import { Account } from './ledger/Account.js';
 import { dueDateOf } from './ledger/aging.js';
@@ -45,7 +46,7 @@ export const partyOf = party => ({
 });
 
 async function partiesOf(store, client) {
-  const [business] = await store.find('business', {}, { limit: 1 });
+  const business = await businessOf(store);
   return {
     business: { ...partyOf(business), bankAccount: business.bankAccount },
     client: partyOf(client),
@@ -53,9 +54,9 @@ async function partiesOf(store, client) {
 }
 
 /** The lines with the names that their products have today, to keep for good. */
-export async function withProductNames(store, lines) {
+export async function withProductNames(context, lines) {
   const productIds = lines.map(line => line.productId);
-  const products = await reviveRows(store, 'products', productIds);
+  const products = await reviveRows(context, 'products', productIds);
   return lines.map(line => {
     const { code, name, spec, unit } = products.get(line.productId);
     return { code, name, spec, unit, ...line };
@@ -94,14 +95,16 @@ async function enterInLedger(context, account, { document, client }) {
 export async function postDocument(context, { lines, payment, ...fields }) {
   const { store, user, at } = context;
   const { id, kind, clientId, date } = fields;
-  const client = (await reviveRows(store, 'clients', [clientId])).get(clientId);
+  const client = (await reviveRows(context, 'clients', [clientId])).get(
+    clientId,
+  );
   const direction = DIRECTION_OF[kind];
   const account = await Account.open(store, { clientId, direction }, id);
 
   const document = {
     status: 'posted',
     ...fields,
-    ...totalsOf(await withProductNames(store, lines)),
+    ...totalsOf(await withProductNames(context, lines)),
     number: await context.nextNumber('documents', date),
     parties: await partiesOf(store, client),
     previousBalance: fields.previousBalance ?? account.balance,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { requireRow, saveRows } from '../actions/rows.js';
+import { reviveRows, saveRows } from '../actions/rows.js';
 import * as field from '../fields.js';
 import { Problem } from '../Problem.js';
 import { OFFICE } from '../roles.js';
@@ -14,7 +14,7 @@ async function findDraft(store, id) {
   return document;
 }
 
-export const draftFields = documentFields
+const draftFields = documentFields
   .pick({ id: true, clientId: true, date: true, lines: true, note: true })
   .extend({ kind: field.oneOf('sale', 'purchase') });
 
@@ -24,13 +24,14 @@ export const saveDraft = {
   collection: 'documents',
   roles: OFFICE,
   payload: draftFields,
-  async run({ store, user, at }, draft) {
+  async run(context, draft) {
+    const { store, user, at } = context;
     // Brought back, a draft that another phone has posted would be posted again.
     if ((await findDraft(store, draft.id))?.deleted) {
       throw new Problem('documents.draftGone');
     }
-    await requireRow(store, 'clients', draft.clientId);
-    const totals = priceLines(await withProductNames(store, draft.lines));
+    await reviveRows(context, 'clients', [draft.clientId]);
+    const totals = priceLines(await withProductNames(context, draft.lines));
     await saveRows(store, 'documents', [
       {
         ...draft,

@@ -54,7 +54,7 @@ export const openStock = {
   async run(context, { date, rows }) {
     const { store, actionId } = context;
     const productIds = rows.map(row => row.productId);
-    const products = await reviveRows(store, 'products', productIds);
+    const products = await reviveRows(context, 'products', productIds);
     const lots = rows.map(row => ({ ...row, id: openingLotId(row.productId) }));
     const repeat = await findRepeat(store, 'lots', lots);
     if (repeat) {
@@ -103,9 +103,10 @@ export const openBalances = {
     date: field.day,
     rows: field.listOf(openingBalanceFields),
   }),
-  async run({ store }, payload) {
+  async run(context, payload) {
+    const { store } = context;
     const clientIds = payload.rows.map(row => row.clientId);
-    const clients = await reviveRows(store, 'clients', clientIds);
+    const clients = await reviveRows(context, 'clients', clientIds);
     const entries = payload.rows.map(row => {
       const date = row.date ?? payload.date;
       return {

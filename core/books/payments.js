@@ -54,7 +54,7 @@ export const recordPayment = {
   payload: paymentFields,
   async run(context, payment) {
     await assertMayRecord(context, payment);
-    await reviveRows(context.store, 'clients', [payment.clientId]);
+    await reviveRows(context, 'clients', [payment.clientId]);
     const account = await Account.open(context.store, payment, payment.id);
     await enterPayment(context, account, payment);
     await account.save();

@@ -56,6 +56,7 @@ export const saveClients = {
       ...client,
       ...(hasMoved(client) && NOT_LOCATED),
       searchKey: searchKeyOf(client.name, client.code, client.phone),
+      deleted: false,
     }));
     await saveRows(context.store, 'clients', rows);
   },

@@ -31,14 +31,15 @@ export const setClientPrices = {
   collection: 'clientPrices',
   roles: OFFICE,
   payload: z.object({ prices: field.listOf(clientPriceFields) }),
-  async run({ store, at }, { prices }) {
+  async run(context, { prices }) {
+    const { store, at } = context;
     await reviveRows(
-      store,
+      context,
       'clients',
       prices.map(price => price.clientId),
     );
     await reviveRows(
-      store,
+      context,
       'products',
       prices.map(price => price.productId),
     );

@@ -29,6 +29,7 @@ export const saveProducts = {
     const rows = products.map(product => ({
       ...product,
       searchKey: searchKeyOf(product.name, product.code, product.barcode),
+      deleted: false,
     }));
     await saveRows(context.store, 'products', rows);
   },

@@ -35,13 +35,14 @@ const productIdsIn = orders =>
   orders.flatMap(order => order.lines.map(line => line.productId));
 
 /** Stores new orders. A client did order them, so a deleted client or product comes back. */
-export async function insertOrders({ store, at, user }, orders) {
+export async function insertOrders(context, orders) {
+  const { store, at, user } = context;
   await reviveRows(
-    store,
+    context,
     'clients',
     orders.map(order => order.clientId),
   );
-  await reviveRows(store, 'products', productIdsIn(orders));
+  await reviveRows(context, 'products', productIdsIn(orders));
   await store.insert(
     'orders',
     orders.map(order => ({ ...order, createdAt: at, createdBy: user.id })),
@@ -50,7 +51,7 @@ export async function insertOrders({ store, at, user }, orders) {
 
 /** Gives orders new lines and notes, by hand or from the sheet called `fileName`. */
 export async function editOrders(context, edits, fileName) {
-  await reviveRows(context.store, 'products', productIdsIn(edits));
+  await reviveRows(context, 'products', productIdsIn(edits));
   await context.store.update('orders', edits);
   await recordOrderEvents(
     context,

@@ -9,6 +9,7 @@ export const catalogCollections = {
     sellPrice: 'won',
     taxType: 'text', // taxable, exempt
     reorderLevel: 'qty',
+    countedAt: 'time', // of its latest stock count
     searchKey: 'text',
     archived: 'bool',
     deleted: 'bool',

@@ -1,11 +1,8 @@
 import { partyOf } from '../books/documents.js';
-import { monthOf, monthRange } from '../days.js';
+import { earliest, latest, monthOf, monthRange } from '../days.js';
 import { Problem } from '../Problem.js';
 import { invoiceAmounts } from './invoiceLines.js';
 import { amendmentForReturn } from './invoiceRows.js';
-
-const earliest = days => days.reduce((a, b) => (a < b ? a : b));
-const latest = days => days.reduce((a, b) => (a > b ? a : b));
 
 /** A month's total is dated its last day or, while the month runs, today. */
 function closingDay(supplyDate, today) {

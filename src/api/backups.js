@@ -17,6 +17,12 @@ export async function deleteBackup(api, backup) {
   await api.delete(backup.fileRef);
 }
 
+/** How many records of each kind a restore would undo. */
+export async function fetchLosses(api, backup) {
+  const { data } = await api.get(`${backup.fileRef}/losses`, PATIENTLY);
+  return data;
+}
+
 export async function restoreBackup(api, backup, confirmation) {
   await api.post(`${backup.fileRef}/restore`, { confirmation }, PATIENTLY);
 }

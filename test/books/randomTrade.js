@@ -1,10 +1,10 @@
-import { fromQty } from '@dalguji/core/amounts.js';
+import { fromQty, toQty } from '@dalguji/core/amounts.js';
 import { RETURN_OF } from '@dalguji/core/books/kinds.js';
 import { returnableLines } from '@dalguji/core/books/returnLines.js';
 import { returnsOf } from '@dalguji/core/books/returns.js';
 import { addDays } from '@dalguji/core/days.js';
 import fc from 'fast-check';
-import { TODAY } from '../builders.js';
+import { anId, TODAY } from '../builders.js';
 
 const choice = fc.nat(1000);
 const thousandths = fc.oneof(
@@ -17,6 +17,7 @@ const anyStep = fc.record({
   move: fc.constantFrom(
     ...['buy', 'buy', 'sell', 'sell', 'sell', 'takeBack', 'sendBack', 'adjust'],
     ...['returnPart', 'returnPart', 'void', 'void', 'pay', 'pay', 'reverse'],
+    'count',
   ),
   lines: fc.array(
     fc.record({
@@ -67,6 +68,15 @@ async function returnPart(shop, { which, lines: [{ qty, scrapped }] }) {
   }
 }
 
+// It is timed a few steps ahead, so those arrive late, as from an offline phone.
+async function count(shop, { which, lines: [{ productId, qty }] }) {
+  const [last] = await shop.store.find('moves', {}, { orderBy: ['-at'] });
+  const at =
+    last && new Date(Date.parse(last.at) + (which % 8) * 1000).toISOString();
+  const payload = { id: anId(), productId, qty: toQty(qty), reason: '실사' };
+  await shop.perform('countStock', payload, { at });
+}
+
 const MOVES = {
   buy: (shop, { lines, fields, payment }) =>
     shop.buy(lines, { ...fields, payment }),
@@ -75,6 +85,7 @@ const MOVES = {
   takeBack: (shop, { lines, fields }) => shop.takeBack(lines, fields),
   sendBack: (shop, { lines, fields }) => shop.sendBack(lines, fields),
   returnPart,
+  count,
   adjust: (shop, { lines: [{ qty, productId, scrapped }] }) =>
     shop.adjust(scrapped ? -qty : qty, productId),
   pay: (shop, step) =>

@@ -37,6 +37,7 @@ const ADMITTED = {
   'POST /backups': OWNER,
   'GET /backups/:id': OWNER,
   'DELETE /backups/:id': OWNER,
+  'GET /backups/:id/losses': OWNER,
   'POST /backups/:id/restore': OWNER,
 };
 

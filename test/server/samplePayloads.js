@@ -28,6 +28,7 @@ const books = ({ productId, clientId, document, ...day }) => ({
   voidDocument: { id: day.saleId },
   recordPayment: { id: anId(), ...day.payment },
   reversePayment: { id: day.paymentId },
+  countStock: { id: anId(), productId, qty: 1000, reason: '실사' },
   adjustStock: { id: anId(), productId, qty: 1000, reason: '실사' },
   openStock: { date: TODAY, rows: [{ productId, qty: 1000, unitCost: 900 }] },
   openBalances: {

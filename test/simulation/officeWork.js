@@ -51,6 +51,11 @@ const anAdjustment = async ({ any, chance }) => ({
   reason: '실사',
 });
 
+const aCount = async desk => ({
+  ...(await anAdjustment(desk)),
+  qty: desk.chance.below(9000),
+});
+
 export const aPayment = direction => async desk => ({
   ...desk.aPayment(),
   id: newId(),
@@ -139,6 +144,7 @@ export const OFFICE_WORK = [
   [1, 'recordPayment', aPayment('payable')],
   [2, 'reversePayment', idOfAny('payments', { reversesId: null })],
   [2, 'adjustStock', anAdjustment],
+  [2, 'countStock', aCount],
   [2, 'saveProducts', newProduct],
   [1, 'saveProducts', editedProduct],
   [2, 'saveClients', newClient],

@@ -1,6 +1,7 @@
 import { amountOf, ONE, shareOf, sumOf } from '../../amounts.js';
 import { drawsOf, upTo } from './draws.js';
 import { oldestFirst, takeInOrder } from './fifo.js';
+import { keepCounts } from './keepCounts.js';
 
 /**
  * The lots of some products, held in memory while one action moves goods and
@@ -144,6 +145,7 @@ export class Stockroom {
   }
 
   async save() {
+    keepCounts(this);
     await this.fillNegativeLots();
     const moved = new Set(this.moves.map(move => this.lots.get(move.lotId)));
     const changed = [...moved].filter(lot => !this.newLots.has(lot));

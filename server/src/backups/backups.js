@@ -5,6 +5,7 @@ import { businessOf, confirmationFields } from '@dalguji/core/team/business.js';
 import { validate } from '@dalguji/core/validate.js';
 import { MAX_MANUAL_BACKUPS } from '../limits.js';
 import { exportBusiness } from './exportBusiness.js';
+import { countLosses } from './losses.js';
 import { readBackupFile } from './readFile.js';
 import { assertMayRestore, blameBackupFor, replaceRecords } from './restore.js';
 import {
@@ -13,6 +14,7 @@ import {
   pagesOnShelf,
   requireBackup,
 } from './shelf.js';
+import { keepSurvivors } from './survivors.js';
 
 // A backup or restore holds connections for long. Two at a time leave the rest
 // of the pool to the phones.
@@ -63,6 +65,15 @@ export async function uploadBackup(deps, { id, businessId }, chunks) {
   return shelve(deps, { businessId, kind: 'uploaded', byUserId: id }, file);
 }
 
+/** What restoring a backup would undo. */
+export function lossesOf({ store }, { businessId }, backupId) {
+  async function compare(business, parts) {
+    const backup = await requireBackup(parts, businessId, backupId);
+    return countLosses(business.store, pagesOnShelf(parts, backup));
+  }
+  return inTurn(() => store.readBusiness(businessId, compare));
+}
+
 /**
  * One transaction under the business's lock: nothing can slip in between the
  * backup of what is there and its replacement, and a failure changes nothing.
@@ -87,6 +98,7 @@ export function restoreBackup({ store, clock }, user, backupId, typed) {
     const undo = await fillBackup(parts, clock, begun, pages);
 
     await replaceRecords(business, backup.header, pagesOnShelf(parts, backup));
+    await keepSurvivors(business.store, pagesOnShelf(parts, undo));
     await parts.refreshStatistics();
     return undo;
   }

@@ -7,18 +7,24 @@ import { FORMAT, FORMAT_VERSION, PAGE_ROWS, pageOf } from './format.js';
 // outlive the deletion of its account.
 const withoutEmail = user => ({ ...user, email: null });
 
+export async function* rowsByPage(store, collection) {
+  const rowsAfter = id =>
+    store.find(collection, { id: { gt: id } }, { limit: PAGE_ROWS });
+
+  let rows = await rowsAfter('');
+  while (rows.length > 0) {
+    yield rows;
+    rows = await rowsAfter(rows.at(-1).id);
+  }
+}
+
 async function* pagesOf(store) {
   for (const collection of Object.keys(collections)) {
-    const rowsAfter = id =>
-      store.find(collection, { id: { gt: id } }, { limit: PAGE_ROWS });
-
-    let rows = await rowsAfter('');
-    while (rows.length > 0) {
+    for await (const rows of rowsByPage(store, collection)) {
       yield pageOf(
         collection,
         collection === 'users' ? rows.map(withoutEmail) : rows,
       );
-      rows = await rowsAfter(rows.at(-1).id);
     }
   }
 }

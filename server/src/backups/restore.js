@@ -2,6 +2,7 @@ import { Problem } from '@dalguji/core/Problem.js';
 import { collections } from '@dalguji/core/schema/index.js';
 import { businessOf } from '@dalguji/core/team/business.js';
 import { rowsOf } from './format.js';
+import { insertMissing } from './insertMissing.js';
 
 const FROM_SIGNING_UP = ['business', 'users'];
 
@@ -37,17 +38,6 @@ export async function assertMayRestore(business, parts, header) {
   }
 }
 
-async function insertMissing(store, collection, rows) {
-  const known = await store.getMany(
-    collection,
-    rows.map(row => row.id),
-  );
-  await store.insert(
-    collection,
-    rows.filter(row => !known.has(row.id)),
-  );
-}
-
 // Users are not rewound. Those known only to the backup are added, inactive.
 const asFormerUser = user => ({ ...user, email: null, active: false });
 
@@ -64,27 +54,13 @@ function insertPage({ store, id }, page) {
 }
 
 /**
- * What phones handed in to Needs attention has no other copy, so it outlives a
- * restore. An entry that was applied waits again, since its effect is undone.
- */
-async function parkedWork(store) {
-  const entries = await store.find('attention', {
-    kind: 'refused',
-    state: ['open', 'applied'],
-  });
-  return entries.map(entry => ({ ...entry, state: 'open', resolvedBy: null }));
-}
-
-/**
  * Puts the backup's rows in place of the business's. The new epoch makes every
  * phone reload, and counters only rise, so no document number is given twice.
  */
 export async function replaceRecords(business, header, pages) {
-  const parked = await parkedWork(business.store);
   await business.startEpoch();
   await business.raiseCounters(header.counters);
   for await (const page of pages) {
     await insertPage(business, page);
   }
-  await insertMissing(business.store, 'attention', parked);
 }

@@ -7,7 +7,12 @@ import { validate } from '@dalguji/core/validate.js';
 import { allow } from '../http/allow.js';
 import { formBody } from '../http/jsonBody.js';
 import { MAX_BACKUP_BYTES } from '../limits.js';
-import { makeBackup, restoreBackup, uploadBackup } from './backups.js';
+import {
+  lossesOf,
+  makeBackup,
+  restoreBackup,
+  uploadBackup,
+} from './backups.js';
 import { backupTooLarge } from './fileValues.js';
 import { fileText } from './format.js';
 import { pagesOnShelf, requireBackup } from './shelf.js';
@@ -80,6 +85,10 @@ export function backupRoutes(deps) {
     const backup = await requireBackup(store, req.user.businessId, idIn(req));
     await store.backups.remove(backup.businessId, backup.id);
     res.status(204).end();
+  });
+
+  router.get('/backups/:id/losses', rationed, async (req, res) => {
+    res.json(await lossesOf(deps, req.user, idIn(req)));
   });
 
   router.post('/backups/:id/restore', rationed, formBody, async (req, res) => {

@@ -9,6 +9,7 @@ import * as files from './files.js';
 import * as neighbourhoodSpots from './neighbourhoodSpots.js';
 import * as orders from './orders.js';
 import * as replacedOrders from './replacedOrders.js';
+import * as stockCounts from './stockCounts.js';
 import * as tax from './tax.js';
 import * as team from './team.js';
 
@@ -27,6 +28,7 @@ const migrations = {
   addresses,
   replacedOrders,
   neighbourhoodSpots,
+  stockCounts,
 };
 
 async function down() {

@@ -41,7 +41,13 @@ async function run(business, userId, row) {
   if (!user.active) {
     throw new Problem('sync.deactivated');
   }
-  const side = { store, user, nextNumber, keepsStock: true };
+  const side = {
+    store,
+    user,
+    nextNumber,
+    keepsStock: true,
+    arrivedAt: row.arrivedAt,
+  };
   return accepted(row, await runAction(side, row));
 }
 

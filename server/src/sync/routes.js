@@ -39,7 +39,11 @@ export function syncRoutes(deps) {
   router.post('/sync/push', jsonBody, async (req, res) => {
     const { rows } = validate(pushBody, req.body);
     const now = deps.clock.now().toISOString();
-    const timed = rows.map(row => ({ ...row, at: row.at ?? now }));
+    const timed = rows.map(row => ({
+      ...row,
+      at: row.at ?? now,
+      arrivedAt: now,
+    }));
     res.json({ results: await push(deps, req.user, timed) });
   });
 

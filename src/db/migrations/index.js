@@ -10,6 +10,7 @@ import { statements as local } from './local.js';
 import { statements as orders } from './orders.js';
 import { statements as paper } from './paper.js';
 import { statements as replacedOrders } from './replacedOrders.js';
+import { statements as stockCounts } from './stockCounts.js';
 import { statements as tax } from './tax.js';
 import { statements as team } from './team.js';
 
@@ -32,4 +33,5 @@ export const migrations = [
   clientRhythms,
   replacedOrders,
   hometaxExports,
+  stockCounts,
 ];

@@ -28,15 +28,13 @@ const KIND_LOOKS = {
 
 export function BackupScreen() {
   const { t } = useTranslation();
-  const { list, catchUp, make, restore, remove } = useBackups();
+  const { list, comparing, lossesOf, make, restore, remove } = useBackups();
   const { transfer, shareFile, pickFile } = useBackupFiles();
   const backupSheet = useSheet();
   const restoreSheet = useSheet();
 
-  // What would be lost is counted on this phone, so it must be up to date.
   async function askToRestore(backup) {
-    await catchUp();
-    restoreSheet.open(backup);
+    restoreSheet.open({ ...backup, losses: await lossesOf(backup) });
   }
 
   async function restoreFromFile() {
@@ -73,7 +71,11 @@ export function BackupScreen() {
         </ButtonRow>
       }
     >
-      <BackupStatus latest={list.rows[0]} transfer={transfer} />
+      <BackupStatus
+        latest={list.rows[0]}
+        transfer={transfer}
+        comparing={comparing}
+      />
       <PagedList
         query={{ rows: list.rows, loading: list.loading }}
         empty={list.error ? unreachable : empty}

@@ -1,11 +1,14 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { Card, Notice, ProgressBar } from '../../components/index.js';
+import { Card, Loading, Notice, ProgressBar } from '../../components/index.js';
 import { formatAgo } from '../../i18n/format.js';
 
-export function BackupStatus({ latest, transfer }) {
+export function BackupStatus({ latest, transfer, comparing }) {
   const { t } = useTranslation();
 
+  if (comparing) {
+    return <Loading label={t('backup.comparing')} />;
+  }
   if (transfer) {
     const label = t(`backup.${transfer.direction}`);
     return (

@@ -2,18 +2,16 @@ import { dayOf } from '@dalguji/core/days.js';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { AppText, Notice, Sheet } from '../../components/index.js';
-import { enteredSince } from '../../db/queries/team.js';
-import { useQuery } from '../../hooks/useQuery.js';
 import { formatDate, formatTime, joinParts } from '../../i18n/format.js';
 import { TypedConfirmation } from '../settings/TypedConfirmation.js';
 
-function WhatIsLost({ time }) {
+function WhatIsLost({ backup: { createdAt, losses } }) {
   const { t } = useTranslation();
-  const { filings, ...counts } = useQuery(enteredSince, { time }).data ?? {};
-  const losses = Object.entries(counts)
+  const { filings, ...counts } = losses;
+  const lost = Object.entries(counts)
     .filter(([, count]) => count > 0)
     .map(([kind, count]) => t(`backup.restore.${kind}`, { count }));
-  const when = `${formatDate(dayOf(time))} ${formatTime(time)}`;
+  const when = `${formatDate(dayOf(createdAt))} ${formatTime(createdAt)}`;
   return (
     <>
       <AppText>{t('backup.restore.effect', { when })}</AppText>
@@ -21,7 +19,7 @@ function WhatIsLost({ time }) {
         tone="error"
         icon={TriangleAlert}
         title={t('backup.restore.lost')}
-        message={joinParts(...losses)}
+        message={joinParts(...lost)}
       />
       {filings > 0 && (
         <Notice message={t('backup.restore.filings', { count: filings })} />
@@ -41,7 +39,7 @@ export function RestoreSheet({ backup, onRestore, ...sheet }) {
 
   return (
     <Sheet title={t('backup.restore.title')} {...sheet}>
-      <WhatIsLost time={backup?.createdAt} />
+      <WhatIsLost backup={backup} />
       <TypedConfirmation
         label={t('backup.restore.submit')}
         onConfirm={restore}

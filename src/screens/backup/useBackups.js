@@ -1,7 +1,9 @@
 import { Problem } from '@dalguji/core/Problem.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   deleteBackup,
+  fetchLosses,
   listBackups,
   makeBackup,
   restoreBackup,
@@ -17,6 +19,7 @@ export function useBackups() {
   const confirm = useConfirm();
   const list = useServerList(listBackups);
   const { syncNow } = useSyncStatus();
+  const [comparing, setComparing] = useState(false);
 
   // The server makes each backup, so it must first have all that this phone holds.
   async function catchUp() {
@@ -30,6 +33,16 @@ export function useBackups() {
     await makeBackup(api);
     await list.reload();
     showToast(t('backup.made'));
+  }
+
+  async function lossesOf(backup) {
+    setComparing(true);
+    try {
+      await catchUp();
+      return await fetchLosses(api, backup);
+    } finally {
+      setComparing(false);
+    }
   }
 
   async function restore(backup, confirmation) {
@@ -55,5 +68,5 @@ export function useBackups() {
     }
   }
 
-  return { list, catchUp, make, restore, remove };
+  return { list, comparing, lossesOf, make, restore, remove };
 }

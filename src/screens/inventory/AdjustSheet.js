@@ -1,9 +1,10 @@
-import { changeByCounts } from '@dalguji/core/books/adjustments.js';
+import { stockKnownUntil } from '@dalguji/core/books/counts.js';
 import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
   FilterChips,
   FormSheet,
+  Notice,
   QtyField,
   showToast,
   TextField,
@@ -20,7 +21,7 @@ export function AdjustSheet({ product, onClose }) {
   const { t } = useTranslation();
   const db = useDb();
   const { id: productId, onHand, unit } = product;
-  const form = useZodForm(adjustmentRules(onHand), {
+  const form = useZodForm(adjustmentRules, {
     mode: 'out',
     qty: null,
     reason: '',
@@ -39,17 +40,14 @@ export function AdjustSheet({ product, onClose }) {
   );
 
   async function save(fields) {
-    const qty = changeOf(fields, onHand);
-    await db.perform('adjustStock', {
-      id: newId(),
-      productId,
-      qty,
-      reason: fields.reason,
-      earlierCounts:
-        fields.mode === 'count'
-          ? await changeByCounts(db.store, productId)
-          : null,
-    });
+    const entry = { id: newId(), productId, reason: fields.reason };
+    if (fields.mode === 'count') {
+      const knownUntil = await stockKnownUntil(db.store, productId);
+      await db.perform('countStock', { ...entry, qty: fields.qty, knownUntil });
+    } else {
+      const qty = changeOf(fields, onHand);
+      await db.perform('adjustStock', { ...entry, qty });
+    }
     onClose();
     showToast(t('inventory.adjust.saved'));
   }
@@ -68,6 +66,9 @@ export function AdjustSheet({ product, onClose }) {
         label={t('inventory.adjust.how')}
         options={modes}
       />
+      {values.mode === 'count' && (
+        <Notice tone="active" message={t('inventory.adjust.countVans')} />
+      )}
       <QtyField
         control={control}
         name="qty"

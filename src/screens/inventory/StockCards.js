@@ -58,6 +58,7 @@ export function MoveCard({ move, unit }) {
   const { docId, kind, qty } = move;
   const isIn = qty > 0;
   const isVoid = move.cause === 'void';
+  const lateNote = move.cause === 'count' && t('inventory.alreadyCounted');
   return (
     <ListRow
       leading={
@@ -68,7 +69,7 @@ export function MoveCard({ move, unit }) {
       }
       title={t([`inventory.kinds.${kind}`, `documents.kinds.${kind}`])}
       chip={isVoid && { label: t('documents.states.voided'), tone: 'error' }}
-      subtitle={move.clientName ?? move.reason}
+      subtitle={move.clientName ?? move.reason ?? lateNote}
       value={`${isIn ? '+' : ''}${formatQuantity(qty, unit)}`}
       valueTone={isIn ? 'done' : undefined}
       valueNote={formatDay(isVoid ? dayOf(move.at) : move.date)}

@@ -11,15 +11,14 @@ export const MODES = {
 
 export const changeOf = ({ mode, qty }, onHand) => MODES[mode](qty, onHand);
 
-export const adjustmentRules = onHand =>
-  z
-    .object({
-      mode: field.oneOf(...Object.keys(MODES)),
-      qty: field.wholeNumber(field.MAX_QTY),
-      reason: adjustmentFields.shape.reason,
-    })
-    .refine(values => changeOf(values, onHand) !== 0, {
-      error: ({ input }) =>
-        input.mode === 'count' ? 'inventory.sameCount' : 'common.notPositive',
-      path: ['qty'],
-    });
+// A count may be of nothing, or agree with a phone that has yet to sync.
+export const adjustmentRules = z
+  .object({
+    mode: field.oneOf(...Object.keys(MODES)),
+    qty: field.wholeNumber(field.MAX_QTY),
+    reason: adjustmentFields.shape.reason,
+  })
+  .refine(({ mode, qty }) => mode === 'count' || qty > 0, {
+    error: 'common.notPositive',
+    path: ['qty'],
+  });

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { reviveRows } from '../actions/rows.js';
+import { sumOf } from '../amounts.js';
+import { earliest, latest } from '../days.js';
+import * as field from '../fields.js';
+import { OFFICE } from '../roles.js';
+import { adjustmentFields, changeStock } from './adjustments.js';
+import { wasCountedAfter } from './stock/keepCounts.js';
+
+/** The time of the last thing that a phone knows of a product's stock, or null. */
+export async function stockKnownUntil(store, productId) {
+  const { countedAt } = await store.get('products', productId);
+  const [move] = await store.find(
+    'moves',
+    { productId },
+    { orderBy: ['-at'], limit: 1 },
+  );
+  const times = [countedAt, move?.at].filter(Boolean);
+  return times.length > 0 ? latest(times) : null;
+}
+
+async function stockAt(store, productId, time) {
+  const lots = await store.find('lots', { productId, qtyLeft: { not: 0 } });
+  const since = await store.find('moves', { productId, at: { gt: time } });
+  return sumOf(lots, 'qtyLeft') - sumOf(since, 'qty');
+}
+
+/**
+ * A count says what there was at that moment, whatever its phone believed. What
+ * happened later comes on top of it. For what happened earlier but arrives
+ * later, see stock/keepCounts.js.
+ */
+export const countStock = {
+  op: 'countStock',
+  collection: 'moves',
+  roles: OFFICE,
+  payload: z.object({
+    id: field.id,
+    productId: field.id,
+    qty: field.wholeNumber(field.MAX_QTY),
+    reason: adjustmentFields.shape.reason,
+    knownUntil: field.optional(field.time),
+  }),
+  async run(context, { id, productId, qty, reason, knownUntil }) {
+    const { store, at, arrivedAt = at } = context;
+    const products = await reviveRows(context, 'products', [productId]);
+    // However wrong its phone's clock, a count was made after all that the
+    // phone knew of, and before it reached the server.
+    const moment = latest([at, knownUntil ?? at]);
+    const countedAt = earliest([at, arrivedAt]);
+    if (wasCountedAfter(products.get(productId), moment)) {
+      return;
+    }
+    const change = qty - (await stockAt(store, productId, moment));
+    await store.update('products', [{ id: productId, countedAt }]);
+    await changeStock(
+      { store, at: countedAt },
+      { id, productId, qty: change, reason, cause: 'count' },
+    );
+  },
+};

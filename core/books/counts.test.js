@@ -1,0 +1,96 @@
+import { anId, TODAY } from '../../test/builders.js';
+import { aShop } from '../../test/shop.js';
+import { runAction } from '../actions/runAction.js';
+import { fromQty, sumOf, toQty } from '../amounts.js';
+import { timeAt } from '../days.js';
+import { stockKnownUntil } from './counts.js';
+
+const at = clock => ({ at: timeAt(TODAY, clock) });
+
+let shop;
+beforeEach(async () => {
+  shop = await aShop();
+  await shop.buy({ qty: 10, unitPrice: 1000 }, at('08:00'));
+});
+
+const aCount = units => ({
+  id: anId(),
+  productId: shop.product.id,
+  qty: toQty(units),
+  reason: '실사',
+});
+
+const count = (units, when) => shop.perform('countStock', aCount(units), when);
+
+const onHand = async () => fromQty(sumOf(await shop.lots(), 'qtyLeft'));
+
+test('a count stands although its phone had not heard of an earlier sale', async () => {
+  await shop.sell({ qty: 3 }, at('09:00'));
+
+  await count(6, at('10:00'));
+
+  expect(await onHand()).toBe(6);
+});
+
+test('a sale made after a count comes off it, even if the count arrives last', async () => {
+  await shop.sell({ qty: 3 }, at('11:00'));
+
+  await count(9, at('10:00'));
+
+  expect(await onHand()).toBe(6);
+});
+
+test('a sale made before a count but sent after it is not taken off twice', async () => {
+  await count(7, at('10:00'));
+
+  await shop.sell({ qty: 3 }, at('09:00'));
+
+  expect(await onHand()).toBe(7);
+});
+
+test('goods that a count missed stop being a write-off when their sale arrives', async () => {
+  await count(7, at('10:00'));
+
+  const sale = await shop.sell({ qty: 3 }, at('09:00'));
+
+  const adjustments = await shop.store.find('moves', { kind: 'adjust' });
+  expect(sumOf(adjustments, 'value')).toBe(0);
+  expect(await shop.costOf(sale)).toBe(3000);
+});
+
+test('a purchase made before a count but sent after it is not added twice', async () => {
+  await count(15, at('10:00'));
+
+  await shop.buy({ qty: 5 }, at('09:00'));
+
+  expect(await onHand()).toBe(15);
+});
+
+test('of two counts the later one stands, whichever arrives last', async () => {
+  await count(10, at('11:00'));
+
+  await count(8, at('10:00'));
+
+  expect(await onHand()).toBe(10);
+});
+
+test('a count on a slow clock still comes after the sales that its phone knew of', async () => {
+  await shop.sell({ qty: 3 }, at('09:00'));
+  const knownUntil = await stockKnownUntil(shop.store, shop.product.id);
+
+  await shop.perform('countStock', { ...aCount(7), knownUntil }, at('08:30'));
+
+  expect(await onHand()).toBe(7);
+});
+
+test('a count on a fast clock does not swallow the sales that follow it', async () => {
+  const { store, owner: user } = shop;
+  await runAction(
+    { store, user, arrivedAt: timeAt(TODAY, '10:00') },
+    { id: anId(), op: 'countStock', payload: aCount(9), ...at('18:00') },
+  );
+
+  await shop.sell({ qty: 3 }, at('11:00'));
+
+  expect(await onHand()).toBe(6);
+});

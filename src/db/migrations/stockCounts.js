@@ -1,0 +1,1 @@
+export const statements = ['ALTER TABLE products ADD countedAt TEXT'];
