@@ -9,10 +9,10 @@ export const catalogCollections = {
     sellPrice: 'won',
     taxType: 'text', // taxable, exempt
     reorderLevel: 'qty',
-    countedAt: 'time', // of its latest stock count
     searchKey: 'text',
     archived: 'bool',
     deleted: 'bool',
+    countedAt: 'time', // of its latest stock count
   },
   clients: {
     code: 'text',
