@@ -1,5 +1,7 @@
 import { Problem } from '../Problem.js';
 import { columnName, isErrorCell } from '../sheets/cells.js';
+import { isDash } from '../sheets/numbers.js';
+import { validate } from '../validate.js';
 
 /** What is wrong with a row: the cause, the cell, and the kind of answer that mends it. */
 class RowProblem extends Problem {
@@ -27,17 +29,22 @@ export function attempt(read) {
  * it will look for the user's answer next time. Rows with one mistake share a key.
  */
 export class Line {
-  constructor({ row, cells, table, above }, sheet) {
+  constructor({ row, cells, table, namedAbove }, sheet) {
     this.row = row;
     this.cells = cells;
     this.table = table;
-    this.above = above;
+    this.namedAbove = namedAbove;
     this.sheet = sheet;
   }
 
-  /** Whether the field has something in it. A dash is how people write "nothing". */
   has(field) {
-    return this.cells[field] !== undefined && this.cells[field].text !== '-';
+    return Boolean(this.cells[field]) && !isDash(this.cells[field]);
+  }
+
+  /** What the header says over a field, or '' if it has no column. */
+  titleOf(field) {
+    const { header, columns } = this.table;
+    return header[columns[field]]?.text ?? '';
   }
 
   ownKey(field) {
@@ -59,7 +66,7 @@ export class Line {
     );
   }
 
-  /** The user's answer if there is one, or else what `parse` makes of the cell. */
+  /** The user's answer if there is one, or else what `parse` makes of the cell, held to `fix.rule`. */
   read(field, fix, parse) {
     const answer = this.sheet.fixes[fix.key ?? this.ownKey(field)];
     if (answer !== undefined) {
@@ -72,7 +79,8 @@ export class Line {
       throw this.problem(field, 'imports.errorCell', fix);
     }
     try {
-      return parse(this.cells[field]);
+      const value = parse(this.cells[field]);
+      return fix.rule ? validate(fix.rule, value) : value;
     } catch (error) {
       throw error instanceof Problem
         ? this.problem(field, error.code, fix, error.details)

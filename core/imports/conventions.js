@@ -5,14 +5,29 @@ import { hasFixedDecimals, wonUnitIn } from '../sheets/numbers.js';
 // Fewer empty quantities than this may have been forgotten.
 const MIN_UNFILLED = 5;
 
-const titlesOf = ({ rows }, { headerRow }) =>
-  rows
-    .filter(row => row.number < headerRow)
-    .flatMap(row => row.cells.flatMap(cell => cell?.text ?? []));
+const textsIn = rows =>
+  rows.flatMap(row => row.cells.flatMap(cell => cell?.text ?? []));
 
-/** The unit of a report's amounts, if it says '(단위: 천원)' above its table. */
-export const statedWonUnit = (grid, layout) =>
-  wonUnitIn(/단 ?위.*/.exec(titlesOf(grid, layout).join(' '))?.[0]);
+const WITH_VAT =
+  /(vat|부가(가치)?세)[가를는]?[ :]*포함|incl\w*[ .]*vat|vat[ -]incl/i;
+const DENIAL = /포함 ?(여부|안|[되하]지|되어 ?있지)|\bnot\b/i;
+
+export const saysWithVat = text => WITH_VAT.test(text) && !DENIAL.test(text);
+
+/** What the titles and remarks around a table say about its amounts. */
+export function statementsOf({ rows }, { headerRow }, entries) {
+  const title = textsIn(rows.filter(row => row.number < headerRow)).join(' ');
+  const lineNumbers = new Set(entries.map(entry => entry.row.number));
+  const headerTexts = entries[0].table.header.map(cell => cell?.text);
+  const remarks = textsIn(
+    rows.filter(row => !lineNumbers.has(row.number)),
+  ).filter(text => !headerTexts.includes(text));
+  return {
+    title,
+    wonUnit: wonUnitIn(/단 ?위.*/.exec(title)?.[0]),
+    isWithVat: remarks.some(saysWithVat),
+  };
+}
 
 /** What the lines as a whole say about how to read each of them. */
 export function conventionsOf(entries) {

@@ -84,7 +84,7 @@ function fillLine(line, { above, runsOn, statedClient, statedDate, habits }) {
       habits.writesDateOnce || (isSameClient && habits.writesDateOncePerClient);
     cells.date = statedDate ?? (follows ? above?.date : undefined);
   }
-  return { row: line.row, table: line.table, cells, above };
+  return { row: line.row, table: line.table, cells };
 }
 
 /** A row that gives only the client and the day of the lines under it. */
@@ -94,11 +94,15 @@ const introduces = ({ cells }, next) =>
   [...PRODUCT_FIELDS, 'qty'].every(field => !cells[field]) &&
   (!clientText(next.cells) || Boolean(next.cells.client?.isMerged));
 
-/** The lines of all blocks, each with the client and day that the sheet means for it. */
+/**
+ * The lines of all blocks, each with the client and day that the sheet means for it.
+ * One that is left with no client has the nearest line that has one, as `namedAbove`.
+ */
 export function fillDown(blocks) {
   const habits = habitsOf(blocks.flatMap(block => block.lines));
   const filled = [];
   let above;
+  let namedAbove;
   for (const block of blocks) {
     const namesClients = block.lines.some(line => clientText(line.cells));
     const statedClient = namesClients ? null : block.client;
@@ -112,8 +116,9 @@ export function fillDown(blocks) {
         statedDate: block.date,
       });
       above = complete.cells;
+      namedAbove = clientText(above) ? complete : runsOn && namedAbove;
       if (!introduces(line, block.lines[index + 1])) {
-        filled.push(complete);
+        filled.push({ ...complete, namedAbove });
       }
     });
   }

@@ -4,7 +4,7 @@ import { looksLikeDay } from '../sheets/dates.js';
 import { isRemark } from '../sheets/remarks.js';
 
 const DECORATION =
-  /^[■□●○◆◇▶▷※*<[【-]+ ?|^\d+[.)] |[>\]】]$| ?(발 ?주 ?서|주 ?문 ?서)$/g;
+  /^[■□●○◆◇▶▷※*<[【-]+ ?|^\d+[.)] |[>\]】]$| ?(발 ?주 ?서|주 ?문 ?서|단 ?가 ?표)$/g;
 
 const PAGE_NUMBER = /^- ?\d+ ?-$|^\d+ \/ \d+$|^(page|페이지) ?\d/i;
 
@@ -18,28 +18,39 @@ function loneCell({ cells }) {
   return filled.length === 1 ? filled[0] : null;
 }
 
-/** What a row of one cell names: a 'client', a 'date', a 'product' or something 'other'. */
-function withHeading(entry, sheet) {
-  const cell =
-    entry.type !== 'total' && entry.labels.length === 0 && loneCell(entry.row);
-  if (!cell || entry.type === 'header' || cell === entry.cells?.qty) {
+/** What a row of one cell names: a 'product', a 'client', a 'date', something 'other', or nothing. */
+function topicOf(entry, cell, { products, clients }) {
+  const name = undecorated(cell);
+  const isWords = /\D/.test(name.text);
+  const mayBeCode = cell !== entry.cells?.date && /^\d+-\d+$/.test(cell.text);
+  if (entry.type === 'line' && products.byName(cell).length > 0) {
+    return 'product';
+  }
+  if (isWords && clients.byName(name).length > 0) {
+    return 'client';
+  }
+  if (looksLikeDay(name) && !mayBeCode) {
+    return 'date';
+  }
+  return isWords ? 'other' : null;
+}
+
+function withHeading(entry, catalog) {
+  const mayBeHeading =
+    ['line', 'aside'].includes(entry.type) && entry.labels.length === 0;
+  const cell = mayBeHeading && loneCell(entry.row);
+  if (!cell || cell === entry.cells?.qty) {
     return entry;
   }
   if (PAGE_NUMBER.test(cell.text)) {
     return { ...entry, type: 'aside' };
   }
-  const name = undecorated(cell);
-  const mayBeCode = cell !== entry.cells?.date && /^\d+-\d+$/.test(cell.text);
-  const topic =
-    (entry.type === 'line' &&
-      sheet.products.byName(cell).length > 0 &&
-      'product') ||
-    (sheet.clients.byName(name).length > 0 &&
-      /\D/.test(name.text) &&
-      'client') ||
-    (looksLikeDay(name) && !mayBeCode && 'date') ||
-    (/\D/.test(name.text) && 'other');
-  return { ...entry, heading: { topic, cell: name, isRemark: isRemark(cell) } };
+  const heading = {
+    topic: topicOf(entry, cell, catalog),
+    cell: undecorated(cell),
+    isRemark: isRemark(cell),
+  };
+  return { ...entry, heading };
 }
 
 /** Cuts a sheet into blocks, each some lines and the rows between them and the block before. */
@@ -122,8 +133,8 @@ function spread(statements, hasFooter) {
 }
 
 /** The sheet's blocks of lines, each with the `client` and `date` cells stated for it. */
-export function readBlocks(sorted, sheet) {
-  const entries = sorted.map(entry => withHeading(entry, sheet));
+export function readBlocks(sorted, catalog) {
+  const entries = sorted.map(entry => withHeading(entry, catalog));
   const isItem = entry => entry.type === 'line' && !entry.heading;
   const body = entries.slice(
     entries.findIndex(entry => entry.type !== 'aside'),
@@ -144,7 +155,7 @@ export function readBlocks(sorted, sheet) {
   const clients = blocks.map(({ gap, lines }, index) =>
     clientIn(
       gap,
-      sheet,
+      catalog,
       lines.length > 0 && (hasClientHeadings || startsTable(gap, index)),
     ),
   );

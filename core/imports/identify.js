@@ -76,10 +76,20 @@ function problemWith(line, subject, { cause, candidates }, { key, finder }) {
   return line.problem(field, damage ?? subject[cause], fix, details);
 }
 
+/** Rows that name a client alike share an answer, and so does a run of rows that name none. */
+function clientKeyOf(line) {
+  const wording = wordingOf(line, CLIENT);
+  if (wording) {
+    return `client:${wording}`;
+  }
+  return line.namedAbove && line.namedAbove.row !== line.row
+    ? `client@under${line.namedAbove.row.number}`
+    : line.ownKey('client');
+}
+
 export function clientOf(line) {
   const { clients: finder, fixes } = line.sheet;
-  const wording = wordingOf(line, CLIENT);
-  const key = wording ? `client:${wording}` : line.ownKey('client');
+  const key = clientKeyOf(line);
   const chosen = finder.get(fixes.client ?? fixes[key]);
   const found = chosen
     ? { record: chosen }
@@ -88,7 +98,7 @@ export function clientOf(line) {
     return found.record;
   }
   const above =
-    !wording && line.above && matchClient(finder, line.above).record;
+    line.namedAbove && matchClient(finder, line.namedAbove.cells).record;
   const doubt = above ? { ...found, candidates: [above] } : found;
   throw problemWith(line, CLIENT, doubt, { key, finder });
 }

@@ -5,7 +5,7 @@ import {
   ORDER_HEADER,
   previewOf,
 } from '../../test/sheets.js';
-import { nearestMatch } from './nearest.js';
+import { nearestMatches } from './nearest.js';
 import { newAliases } from './preview.js';
 
 const DAY = '2027-01-08';
@@ -146,5 +146,15 @@ test.each([
 ])('the nearest of the %s to %s is %s', (collection, text, code) => {
   const { catalog } = previewOf([ORDER_HEADER]);
 
-  expect(nearestMatch(catalog[collection], text)?.code).toBe(code);
+  expect(nearestMatches(catalog[collection], text)[0]?.code).toBe(code);
+});
+
+test('a chain’s name is as near to one of its branches as to the other', () => {
+  const clients = [
+    listed('B1', '김밥나라 시청점'),
+    listed('B2', '김밥나라 서울역점'),
+  ];
+  const { catalog } = previewOf([ORDER_HEADER], { catalog: { clients } });
+
+  expect(nearestMatches(catalog.clients, '김밥나라')).toEqual(clients);
 });

@@ -25,11 +25,14 @@ function shortlist({ records, isUsable }, typed) {
     .map(({ record }) => record);
 }
 
-/** The client or product that mistyped text most resembles. It is offered, never assumed. */
-export function nearestMatch(finder, text) {
+/**
+ * The clients or products that mistyped text most resembles: several if they do so
+ * equally, as two branches of one chain. They are offered, never assumed.
+ */
+export function nearestMatches(finder, text) {
   const typed = searchable(text).slice(0, MAX_TEXT_LENGTH);
   if (!typed) {
-    return null;
+    return [];
   }
   const fuse = new Fuse(shortlist(finder, typed), {
     keys: ['code', 'name'].map(name => ({
@@ -38,6 +41,11 @@ export function nearestMatch(finder, text) {
     })),
     threshold: 0.34,
     ignoreLocation: true,
+    ignoreFieldNorm: true,
+    includeScore: true,
   });
-  return fuse.search(lettersOf(typed))[0]?.item ?? null;
+  const found = fuse.search(lettersOf(typed));
+  return found
+    .filter(({ score }) => score === found[0].score)
+    .map(({ item }) => item);
 }

@@ -2,7 +2,7 @@ import { ONE, toQty } from '../amounts.js';
 import { MAX_QTY } from '../fields.js';
 import { Problem } from '../Problem.js';
 import { readNumber } from '../sheets/numbers.js';
-import { inUnitOf, unitIn, unitOfHeader } from '../sheets/units.js';
+import { inUnitOf, unitFor, unitOfHeader } from '../sheets/units.js';
 
 function inThousandths(amount) {
   const qty = toQty(amount);
@@ -20,8 +20,7 @@ function inThousandths(amount) {
 
 /** A line's quantity, in thousandths of the product's own unit. */
 export function qtyOf(line, product) {
-  const { header, columns } = line.table;
-  const title = header[columns.qty]?.text;
+  const title = line.titleOf('qty');
   const unitText = line.cells.unit?.text;
 
   return line.read('qty', { type: 'qty', unit: product.unit }, cell => {
@@ -31,7 +30,8 @@ export function qtyOf(line, product) {
     const key = `qty:${cell.text}|${unitText}|${title}|${product.unit}`;
     return line.once(key, () => {
       const { number, unit } = readNumber(cell, line.sheet);
-      const writtenUnit = unit || unitIn(unitText) || unitOfHeader(title);
+      const writtenUnit =
+        unit || unitFor(product, unitText) || unitOfHeader(title);
       return inThousandths(inUnitOf(product, number, writtenUnit));
     });
   });

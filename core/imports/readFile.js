@@ -1,12 +1,12 @@
 import { Problem } from '../Problem.js';
 import { findLayout, unmetNeeds } from '../sheets/header.js';
 import { MAX_ROWS, tooManyRows } from '../sheets/limits.js';
-import { conventionsOf, statedWonUnit } from './conventions.js';
+import { conventionsOf, statementsOf } from './conventions.js';
 import { assertTrusted } from './doubts.js';
 import { attempt, Line } from './Line.js';
 import { readLines } from './readLines.js';
 import { hasRivalDate, unknownColumns } from './unknownColumns.js';
-import { unfold } from './wideSheets.js';
+import { namesClients, unfold } from './wideSheets.js';
 
 function readRow(line, kind) {
   const { value, problem } = attempt(() => {
@@ -24,13 +24,15 @@ const isClear = ({ columns, disputed = [] }, kind) =>
   !disputed.some(field => kind.vital.includes(field)) &&
   !kind.isUnclear?.(columns);
 
-/** The {grid, layout} to read by. An order sheet that is no plain table may be a wide one. */
+/** The {grid, layout} to read by. A sheet that is no plain table may be a wide one. */
 function findTable(file, kind, known) {
   const found = findLayout(file.grid, kind, known.layouts);
-  if (!kind.mayBeWide || isClear(found, kind)) {
+  const header = file.grid.rows.find(row => row.number === found.headerRow);
+  const isMatrix = header && !found.isConfirmed && namesClients(header, known);
+  if (!kind.figureFields || (isClear(found, kind) && !isMatrix)) {
     return { grid: file.grid, layout: file.layout ?? found };
   }
-  const grid = unfold(file.grid, { ...known, meaningOf: kind.meaningOf });
+  const grid = unfold(file.grid, kind, known);
   return { grid, layout: file.layout ?? findLayout(grid, kind, known.layouts) };
 }
 
@@ -81,25 +83,27 @@ export function readFile(file, kind, known) {
     return { ...result, state: 'needsColumns' };
   }
 
-  const { date1904, isDelimited } = grid;
+  const entries = readLines(grid, layout, kind, known);
+  if (entries.length === 0) {
+    return {
+      ...result,
+      problem: new Problem('imports.noRows'),
+      state: 'refused',
+    };
+  }
+  if (entries.length > MAX_ROWS) {
+    return { ...result, problem: tooManyRows(), state: 'refused' };
+  }
+
   const sheet = {
     ...known,
+    ...statementsOf(grid, layout, entries),
+    ...conventionsOf(entries),
+    date1904: grid.date1904,
+    isDelimited: grid.isDelimited,
     fixes: fixesFor(file, layout, kind),
-    date1904,
-    isDelimited,
-    // A report in thousands still gives its unit prices in won.
-    wonUnit: kind.hasPrices ? undefined : statedWonUnit(grid, layout),
     readings: new Map(),
   };
-  const entries = readLines(grid, layout, kind, sheet);
-  if (entries.length === 0 || entries.length > MAX_ROWS) {
-    const problem = entries.length
-      ? tooManyRows()
-      : new Problem('imports.noRows');
-    return { ...result, problem, state: 'refused' };
-  }
-  Object.assign(sheet, conventionsOf(entries));
-
   const lines = entries.map(entry => new Line(entry, sheet));
   const questions = questionsFor(lines, layout, kind);
   const lacksAnswer = questions.some(question => question.value === null);

@@ -91,6 +91,16 @@ describe('a client or day written once in its column', () => {
     expect(problemsOf(rows)).toEqual({ 4: 'imports.blank' });
   });
 
+  test('is offered once for a run of rows in such a sheet', () => {
+    const blank = [null, '3-4', 1, DAY];
+    const rows = [ORDER_HEADER, first, first, first, blank, blank];
+    const { key, candidates } = previewOf(rows).toFix[1].problem.fix;
+
+    expect(problemsOf(rows, { fixes: { [key]: candidates[0].id } })).toEqual(
+      {},
+    );
+  });
+
   test('does not give one client’s day to the next', () => {
     expect(problemsOf([ORDER_HEADER, first, ['별빛 분식', '3-4', 1]])).toEqual({
       3: 'imports.blank',

@@ -116,3 +116,23 @@ test('a row for each client and a column for each product give a line a filled c
     {},
   ]);
 });
+
+describe('the answers to a web form', () => {
+  const answering = (...products) => [
+    ['타임스탬프', '상호명을 입력해 주세요', '배송 희망일', ...products],
+    ['2027. 1. 7 오후 3:12:45', '솔밭식당', '2027. 1. 8', 500, 3],
+  ];
+
+  test('name each product in brackets', () => {
+    expect(linesOf(answering('수량 [떡국떡]', '수량 [대파]'))).toEqual([
+      'A1 2027-01-08 00450 500',
+      'A1 2027-01-08 3-4 3',
+    ]);
+  });
+
+  test('count in the unit beside a product’s name', () => {
+    expect(linesOf(answering('목살(g)', '대파 (단)'))[0]).toBe(
+      'A1 2027-01-08 PORK 0.5',
+    );
+  });
+});

@@ -17,7 +17,7 @@ export const CLIENT_WORDS = {
   client: [
     joined(CLIENT, '명 명칭 이름 name'),
     words(CLIENT),
-    joined('주문자 발주자 공급받는자', '_ 명'),
+    joined('주문자 발주자 공급받는자 발신 발신처', '_ 명'),
   ],
   clientCode: [
     joined(CLIENT, '코드 cd code'),
@@ -75,6 +75,13 @@ export const SELLING_WORDS = [
 ];
 
 export const PRICE_WORDS = words('단가 가격 price unitprice');
+
+/** The headers of such prices with VAT in them: 판매가(VAT 포함). */
+export const withVat = priceWords =>
+  joined(priceWords.join(' '), 'vat포함 부가세포함');
+
+export const YES = words('y yes o true 예 여');
+export const NO = words('n no x false 아니오 아니요 부');
 
 export const QUANTITY_WORDS = words('수량 개수 갯수 qty quantity');
 

@@ -15,6 +15,9 @@ const ZONED_TIME = /^(\d{4}-\d\d-\d\d)t[\d:.]+(z|[+-]\d\d:\d\d)$/;
 const TIME_OF_DAY =
   /(오전|오후|새벽|아침|저녁|[ t]\d{1,2}(:\d\d| ?시)|\b[ap]m\b)([\d:~ 시분초반중-]|\.\d{3,}|\.0|[ap]m|이?전)*$/;
 
+// An ERP numbers a day's slips: '2027/01/08 -1'.
+const SLIP_NUMBER = /^(\d{2,4}\/\d\d\/\d\d) ?-\d+$/;
+
 const HANJA = { 年: '년', 月: '월', 日: '일' };
 
 /**
@@ -131,6 +134,7 @@ export function readDay(cell, context) {
 
   const weekday = WEEKDAY.exec(written)?.slice(1).find(Boolean);
   const text = written
+    .replace(SLIP_NUMBER, '$1')
     .replace(WEEKDAY, ' ')
     .replace(/ ?(까지|납품|배송|입고|도착)/g, '')
     .replace(TIME_OF_DAY, '')

@@ -33,7 +33,8 @@ function meaningsIn(rows, index, meaningOf) {
     // 수량 merged over 박스 and 낱개 heads both columns, not just the first.
     const cell = below[column] ? cellOver(rows[index], column) : cells[column];
     const own = cell?.text ?? '';
-    const group = cellOver(above, column)?.text;
+    // A form's 납품일자 that happens to stand over the column No does not head it.
+    const group = wordOf(own) !== 'no' && cellOver(above, column)?.text;
     const owner = ownerOfCode(cells, column, meaningOf);
     const meaning =
       (group && (meaningOf(group + own) ?? meaningOf(own + group))) ||

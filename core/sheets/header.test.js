@@ -39,6 +39,16 @@ test('a header of two rows is read together', () => {
   expect(linesOf(rows, { merges: ['A1:A2', 'C1:D1'] })).toEqual([RICE_LINE]);
 });
 
+test('a form’s label right above the table is no part of its header', () => {
+  const rows = [
+    ['납품일자', DAY],
+    ['No', '거래처', '품목코드', '수량'],
+    [1, '솔밭식당', 'RICE-20', 2],
+  ];
+
+  expect(linesOf(rows)).toEqual([RICE_LINE]);
+});
+
 test('two columns that could each be the quantity are asked about', () => {
   const rows = [
     ['거래처', '품목코드', '발주수량', '납품일', '납품수량'],

@@ -24,7 +24,7 @@ export function readNumber(cell, { fixedDecimals } = {}) {
     return { number: cell.number, unit: '' };
   }
   const text = plain(cell.text)
-    .replace(/[₩\\] ?|^(krw|[x×]) ?/, '')
+    .replace(/[₩\\] ?|^(krw|[x×]) ?|\.-$/g, '')
     .replace(/^\(([\d,.]+)\)$|^[△▲] ?/, '-$1');
   const [, sign, digits, unit] = NUMBER.exec(text) ?? [];
   if (!digits || DIGIT_LOOKALIKES.test(cell.text)) {
@@ -64,5 +64,10 @@ export function readWon(cell, sheetUnit = '원') {
   return number < 0 && won > 0 ? -won : won;
 }
 
+/** How people write "nothing", also as an account's '₩ -' or the '- -' of an empty phone number. */
+export const isDash = ({ text }) => /^[₩￦\\]?[- ]+$/.test(text);
+
 /** Nothing ordered, in stock or owed is written 0 or as a dash. */
-export const isZero = cell => /^(-|0(\.0+)?)$/.test(cell?.text ?? '');
+export const isZero = cell =>
+  Boolean(cell) &&
+  (isDash(cell) || /^[₩￦\\]? ?0(\.0+)?(e\+?0+)? ?원?$/i.test(cell.text));

@@ -1,5 +1,4 @@
 import { readNumber, readWon } from './numbers.js';
-import { inUnitOf } from './units.js';
 
 test.each([
   ['1,200', 1200, ''],
@@ -50,6 +49,7 @@ test.each([
   ['₩52,000', 52_000],
   ['\\52,000', 52_000],
   ['52,000원', 52_000],
+  ['52,000.-', 52_000],
   ['5.2만원', 52_000],
   ['(3,000)', -3000],
   ['△3,000', -3000],
@@ -61,25 +61,4 @@ test.each([
 
 test('12.345 won is not rounded down to 12', () => {
   expect(() => readWon({ text: '12.345' })).toThrow('imports.numberAmbiguous');
-});
-
-test('500 g of what is sold by the kilogram is 0.5', () => {
-  expect(inUnitOf({ unit: 'kg' }, 500, 'g')).toBe(0.5);
-});
-
-test('a sack ordered as 개 is a sack', () => {
-  expect(inUnitOf({ unit: '포' }, 2, '개')).toBe(2);
-});
-
-test.each([
-  ['박스', '개'],
-  ['개', '판'],
-  ['kg', '포'],
-  ['마리', '팩'],
-])('an order in %s cannot be counted in %s', (written, unit) => {
-  expect(() => inUnitOf({ unit }, 2, written)).toThrow('imports.otherUnit');
-});
-
-test('a word that is no unit, such as the 천 of 2천, is not dropped', () => {
-  expect(() => inUnitOf({ unit: '개' }, 2, '천')).toThrow('imports.notANumber');
 });

@@ -1,8 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { strToU8 } from 'fflate';
 import { read } from 'xlsx';
 import { Problem } from '../Problem.js';
 import { prepareText } from './textSheets.js';
-import { unpack } from './zip.js';
+import { packUncompressed, unpack } from './zip.js';
 
 // Borders drawn down to Excel's last row make a million empty rows to parse.
 const ROW_BOUND = 10_000;
@@ -17,6 +18,8 @@ const OPTIONS = {
 
 // SheetJS reports hidden rows only together with the styles.
 const BOUNDED = { sheetRows: ROW_BOUND, cellStyles: true };
+
+const STYLES = 'xl/styles.xml';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
@@ -59,13 +62,28 @@ function lastRowWithValue(worksheetXml) {
   return end < 0 ? 0 : Number(/\br="(\d+)"/.exec(row)?.[1] ?? Infinity);
 }
 
+/**
+ * Hancell writes some styles twice, as its own choice and as a fallback for other programs.
+ * SheetJS counts both, so that cells get each other's formats and amounts turn into dates.
+ */
+function withPlainStyles(parts) {
+  if (!parts[STYLES]) {
+    return parts;
+  }
+  const styles = legacyHookDecode(parts[STYLES])
+    .split('</mc:Choice>')
+    .map(piece => piece.split('<mc:Choice')[0])
+    .join('');
+  return { ...parts, [STYLES]: strToU8(styles) };
+}
+
 function prepareZip(bytes) {
-  const { parts, stored } = unpack(bytes);
+  const parts = unpack(bytes);
   const lastRows = Object.keys(parts)
     .filter(path => /worksheets.[^/]+\.xml$/.test(path))
     .map(path => lastRowWithValue(legacyHookDecode(parts[path])));
   return {
-    data: stored,
+    data: packUncompressed(withPlainStyles(parts)),
     rowCount: lastRows.length > 0 ? Math.max(...lastRows) : null,
   };
 }

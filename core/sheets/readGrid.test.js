@@ -1,3 +1,4 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { CFB, utils, write } from 'xlsx';
 import { aTextFile, aWorkbook, dateCell } from '../../test/sheets.js';
 import { readGrid } from './readGrid.js';
@@ -37,6 +38,20 @@ test('20270108 typed into a date cell is not lost', () => {
   expect(
     textsOf(aWorkbook([[{ t: 'n', v: 20270108, z: 'yyyy-mm-dd' }]])),
   ).toEqual([['20270108']]);
+});
+
+test('a style that Hancell writes twice does not shift the formats after it', () => {
+  const amount = { t: 'n', v: 45_000, z: '#,##0' };
+  const parts = unzipSync(aWorkbook([[dateCell('2027-01-08'), amount]]));
+  const styles = strFromU8(parts['xl/styles.xml']).replace(
+    /(?<=<cellXfs[^>]*>)<xf [^>]*>/,
+    '<mc:AlternateContent><mc:Choice Requires="hs">$&</mc:Choice>' +
+      '<mc:Fallback>$&</mc:Fallback></mc:AlternateContent>',
+  );
+
+  expect(
+    textsOf(zipSync({ ...parts, 'xl/styles.xml': strToU8(styles) })),
+  ).toEqual([['2027-01-08', '45000']]);
 });
 
 test('a code keeps the zeros that its format shows', () => {

@@ -1,16 +1,14 @@
 import { isErrorCell, keyOf } from './cells.js';
 import { layoutAt, unmetNeeds } from './header.js';
 import { labelsIn } from './labels.js';
+import { isZero } from './numbers.js';
 import { isCaption, isRemark } from './remarks.js';
 import { saysTotal } from './totals.js';
 import { isUnit } from './units.js';
 
 /** What stands in a form's unused rows, in a row of units, or under a tall row. */
 const isFiller = cell =>
-  cell.isMerged ||
-  /^[0-]$/.test(cell.text) ||
-  isErrorCell(cell) ||
-  isUnit(cell.text);
+  cell.isMerged || isZero(cell) || isErrorCell(cell) || isUnit(cell.text);
 
 function cellsByField({ cells }, columns) {
   const byField = {};

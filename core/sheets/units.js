@@ -40,16 +40,40 @@ const UNITS = new Map(
   ].flatMap(({ words, ...unit }) => words.split(' ').map(word => [word, unit])),
 );
 
+const otherUnit = ({ unit }, written) =>
+  new Problem('imports.otherUnit', { written, unit });
+
 export const isUnit = text => UNITS.has(wordOf(text));
 
 /** The unit that a unit column names, without its size: '박스(20입)', '20kg/포'. */
-export function unitIn(text) {
+function unitIn(text) {
   if (!text || isUnit(text)) {
     return text;
   }
   return plain(text)
     .match(/([\d.]+ ?)?[a-z가-힣]+/g)
     ?.find(isUnit);
+}
+
+const isMeasure = (text = '') =>
+  MEASURES.some(({ family }) => family === UNITS.get(wordOf(text))?.family);
+
+/**
+ * The unit in which a unit column counts a product. '20kg' is only the size of
+ * a sack, but beside a product sold by weight it is another unit.
+ */
+export function unitFor(product, text) {
+  if (!text || wordOf(text) === wordOf(product.unit ?? '')) {
+    return text;
+  }
+  const [, size, measure] = /^([\d.]+) ?(\D+)$/.exec(plain(text)) ?? [];
+  if (!isMeasure(measure) || !isMeasure(product.unit)) {
+    return unitIn(text);
+  }
+  if (Number(size) !== 1) {
+    throw otherUnit(product, text);
+  }
+  return measure;
 }
 
 /** The unit that a quantity's header names: '수량(kg)', 'BOX수량'. */
@@ -73,10 +97,13 @@ export function inUnitOf(product, amount, writtenUnit) {
   }
   const own = product.unit ? UNITS.get(wordOf(product.unit)) : written;
   if (!own || !countAlike(own, written)) {
-    throw new Problem('imports.otherUnit', {
-      written: writtenUnit,
-      unit: product.unit,
-    });
+    throw otherUnit(product, writtenUnit);
   }
   return (amount * written.size) / own.size;
+}
+
+export function assertOwnUnit(product, writtenUnit) {
+  if (inUnitOf(product, 1, writtenUnit) !== 1) {
+    throw otherUnit(product, writtenUnit);
+  }
 }

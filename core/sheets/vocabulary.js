@@ -4,6 +4,9 @@ const BRACKETS = /[([]([^)\]]*)[)\]]/;
 
 const NUMBERING = /^([①-⑳]|\d\d?[.)] ?(?=\D))/;
 
+// A web form's column is its question: '상호명을 입력해 주세요'.
+const REQUEST = /[을를]? (입력|선택|작성|기재|적어)[해하]? ?주?세요\W*$/;
+
 // Most cells are asked about, and a digit outside brackets rules most of them out.
 const HAS_FIGURE = /\d(?![^([]*[)\]])/;
 
@@ -18,7 +21,7 @@ const PER_BOX = /\/ ?(박스|box|case|ctn)/;
  * '일자', and '수량 / Qty' is also '수량' and 'qty'.
  */
 function spellingsOf(text) {
-  const label = plain(text.replace(NUMBERING, ''));
+  const label = plain(text.replace(NUMBERING, '').replace(REQUEST, ''));
   const [, remark = ''] = BRACKETS.exec(label) ?? [];
   const main = label.replace(BRACKETS, '');
   const withRemark = [main + remark, remark + main].map(wordOf);

@@ -38,12 +38,14 @@ function inflate(bytes) {
   }
 }
 
-/** A zip's `parts` by path, and the same parts `stored` in a zip with no compression. */
+/** A zip's parts by path, verified. */
 export function unpack(bytes) {
   const parts = inflate(bytes);
   const checksums = declaredChecksums(bytes);
   if (!Object.values(parts).every(part => checksums.has(CRC32.buf(part)))) {
     throw new Problem('imports.damaged');
   }
-  return { parts, stored: zipSync(parts, { level: 0 }) };
+  return parts;
 }
+
+export const packUncompressed = parts => zipSync(parts, { level: 0 });

@@ -19,13 +19,31 @@ const rules = openingBalanceFields.shape;
 const AMOUNT_FIELDS = ['receivable', 'payable', 'balance'];
 
 const DIRECTIONS = {
-  receivable:
+  receivable: words(
     '미수 미수금 매출 매출처 채권 외상매출금 받을돈 receivable receivables customer',
-  payable:
+  ),
+  payable: words(
     '미지급 미지급금 매입 매입처 채무 외상매입금 줄돈 payable payables supplier',
+  ),
 };
 
-/** A bare 잔액 is owed by a customer and to a supplier. For one who is both, someone must say. */
+/** The one direction that a ledger's title names, as '계정과목: 외상매입금' does. */
+function directionIn(title) {
+  const isReceivable = /미수|채권|외상 ?매출|receivable/i.test(title);
+  const isPayable = /미지급|채무|외상 ?매입|payable/i.test(title);
+  if (isReceivable === isPayable) {
+    return null;
+  }
+  return isReceivable ? 'receivable' : 'payable';
+}
+
+/** A bare 잔액 is owed by a customer and to a supplier, provided that the title agrees. */
+function likelyDirection({ type }, title) {
+  const usual = { customer: 'receivable', supplier: 'payable' }[type];
+  const titled = directionIn(title) ?? usual;
+  return !usual || usual === titled ? titled : null;
+}
+
 function directionOf(line, client) {
   const fix = {
     type: 'choice',
@@ -35,7 +53,7 @@ function directionOf(line, client) {
   const direction =
     line.sheet.fixes[fix.key] ??
     optionalChoice(line, 'direction', DIRECTIONS) ??
-    { customer: 'receivable', supplier: 'payable' }[client.type];
+    likelyDirection(client, line.sheet.title);
   if (!direction) {
     throw line.problem('balance', 'imports.directionUnclear', fix);
   }
@@ -100,7 +118,9 @@ export const balances = defineKind({
           '미수 미수금 기초미수금 채권 외상 외상매출금 매출채권',
           '_ 잔액 금액',
         ),
-        ...words('받을돈 receivable receivables'),
+        ...words(
+          '현미수 현미수금 총미수 총미수금 미수액 받을돈 receivable receivables',
+        ),
       ],
     ],
     payable: [
@@ -113,7 +133,9 @@ export const balances = defineKind({
       ],
     ],
     balance: [
-      words('잔액 현잔액 현재잔액 기말잔액 기초잔액 balance openingbalance'),
+      words(
+        '잔액 현잔 현잔액 현재잔액 기말잔액 기초잔액 balance openingbalance',
+      ),
       words('금액 amount'),
     ],
     direction: [words('구분 채권채무구분 direction type')],

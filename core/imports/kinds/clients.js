@@ -2,11 +2,11 @@ import { clientFields } from '../../catalog/clients.js';
 import { Problem } from '../../Problem.js';
 import { keyOf, plain } from '../../sheets/cells.js';
 import { readNumber } from '../../sheets/numbers.js';
-import { validate } from '../../validate.js';
 import { CLIENT_FIELDS, CLIENT_WORDS, NOTE_WORDS, words } from '../words.js';
 import { defineKind } from './defineKind.js';
 import { existingRecord, hasCodeAndName } from './existing.js';
 import {
+  asCode,
   onlyFieldsOf,
   optionalChoice,
   optionalText,
@@ -22,49 +22,64 @@ const PLAIN_FIELDS = words(
 );
 
 const TYPES = {
-  customer: '매출 매출처 매출거래처 판매 판매처 고객 납품처 customer client',
-  supplier:
+  customer: words(
+    '매출 매출처 매출거래처 판매 판매처 고객 납품처 customer client',
+  ),
+  supplier: words(
     '매입 매입처 매입거래처 구매 구매처 공급처 공급사 공급업체 supplier vendor',
-  both: '매입매출 매출매입 매입매출처 매출매입처 매출처매입처 공통 겸용 둘다 모두 both',
+  ),
+  both: words(`매입매출 매출매입 매입매출처 매출매입처 매출처매입처 공통 겸용 동시 둘다
+    모두 전체 both`),
 };
 
 /** Excel takes 01012345678 for a number and drops its zero. 1588-1234 never had one. */
-const withLeadingZero = phone =>
-  /^(1\d{8,9}|[2-7]\d{7,10})$/.test(phone) ? `0${phone}` : phone;
+const asPhone = text =>
+  asCode(text).replace(/^(1\d{8,9}|[2-7]\d{7,10})$/, '0$1');
+
+// Programs that insist on a number are given 000-00-00000.
+const asRegNo = text => asCode(plain(text)).replace(/^[0 -]+$/, '');
+
+function daysIn(cell) {
+  const { number, unit } = readNumber({
+    ...cell,
+    text: cell.text.replace(/ ?이내$/, ''),
+  });
+  if (!/^(일|days?)?$/.test(unit)) {
+    throw new Problem('imports.notANumber');
+  }
+  return number;
+}
 
 const termsOf = line =>
   line.readOptional(
     'termsDays',
     { type: 'count', rule: rules.termsDays },
-    cell => {
-      const { number, unit } = readNumber(cell);
-      if (!/^(일|days?)?$/.test(unit)) {
-        throw new Problem('imports.notANumber');
-      }
-      return validate(rules.termsDays, number);
-    },
+    daysIn,
   );
+
+// 주소2 is the floor in some lists and a second address in others.
+const hasFloor = line =>
+  line.has('addressDetail') &&
+  !/[시군구] .*[로길동리] ?\d/.test(line.cells.addressDetail.text);
 
 /** The driver needs the floor too, which many lists keep in a column of its own. */
 const addressOf = line =>
   optionalText(line, 'address', rules.address, address =>
-    line.has('addressDetail')
-      ? `${address}, ${line.cells.addressDetail.text}`
-      : address,
+    hasFloor(line) ? `${address}, ${line.cells.addressDetail.text}` : address,
   );
 
 function readLine(line) {
   const { clients: finder } = line.sheet;
   const given = withoutBlanks({
-    code: optionalText(line, 'clientCode', rules.code),
+    code: optionalText(line, 'clientCode', rules.code, asCode),
     name: line.has('client')
       ? requiredText(line, 'client', rules.name)
       : undefined,
     type: optionalChoice(line, 'type', TYPES),
-    regNo: optionalText(line, 'regNo', rules.regNo, plain),
+    regNo: optionalText(line, 'regNo', rules.regNo, asRegNo),
     phone:
-      optionalText(line, 'phone', rules.phone, withLeadingZero) ??
-      optionalText(line, 'mobile', rules.phone, withLeadingZero),
+      optionalText(line, 'phone', rules.phone, asPhone) ??
+      optionalText(line, 'mobile', rules.phone, asPhone),
     ...Object.fromEntries(
       PLAIN_FIELDS.map(field => [
         field,
@@ -126,7 +141,7 @@ export const clients = defineKind({
       words('도로명주소'),
       words('주소 주소1 사업장주소 소재지 사업장소재지 address'),
     ],
-    addressDetail: [words('상세주소 나머지주소 addressdetail')],
+    addressDetail: [words('상세주소 나머지주소 addressdetail'), ['주소2']],
     contact: [words('담당 담당자 담당자명 contact contactperson contactname')],
     email: [words('이메일 메일 이메일주소 전자우편 email emailaddress')],
     businessType: [words('업태 businesstype')],

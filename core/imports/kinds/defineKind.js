@@ -14,9 +14,8 @@ const isInCatalog = (cell, _cells, { products, clients }) =>
  *   optional        fields that are left out, not asked about, if two columns claim them
  *   questions       what is asked once for a sheet that has no column for it
  *   isForCustomers  whether a client that only supplies is refused
- *   mayBeWide       whether one row can hold several lines
+ *   figureFields    what a row has several of if it holds several lines, the main one first
  *   addsNames       whether an unknown name is a new record rather than a mistake
- *   hasPrices       whether it reads unit prices, which are without VAT
  *   isName          whether a cell is surely a name, whatever else it looks like
  *   isUnclear       whether some columns cannot be read together
  *   readLine        a Line's value, or null if the line holds nothing to import

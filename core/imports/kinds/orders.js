@@ -109,7 +109,7 @@ export const orders = defineKind({
     date: { fields: ['date'], read: deliveryDayOf },
   },
   isForCustomers: true,
-  mayBeWide: true,
+  figureFields: ['qty'],
   readLine,
 
   /** The order that a row with a problem would join, as far as that can be told. */

@@ -6,18 +6,22 @@ import { validate } from '../../validate.js';
 import {
   COST_WORDS,
   joined,
+  NO,
   PRICE_WORDS,
   PRODUCT_WORDS,
   SELLING_WORDS,
+  withVat,
   words,
+  YES,
 } from '../words.js';
 import { defineKind } from './defineKind.js';
 import { existingRecord, hasCodeAndName } from './existing.js';
+import { optionalPrice } from './unitPrices.js';
 import {
+  asCode,
   onlyFieldsOf,
   optionalChoice,
   optionalText,
-  optionalWon,
   requiredText,
   withoutBlanks,
 } from './values.js';
@@ -31,23 +35,29 @@ const NEW_PRODUCT = {
   taxType: 'taxable',
 };
 
-const TAX_TYPES = {
-  taxable: '과세 과 과세품 별도 부가세별도 10 taxable taxed vat',
-  exempt: '면세 면 면세품 비과세 exempt taxexempt taxfree vatexempt',
-};
+const TAXABLE = words(
+  '과세 과 과세품 과세상품 별도 부가세별도 10 taxable taxed vat',
+);
+const EXEMPT = words(
+  '면세 면 면세품 면세상품 비과세 exempt taxexempt taxfree vatexempt',
+);
 
 /** A yes or a no means what the header asks: 과세여부 or 면세여부. */
 function taxTypeOf(line) {
-  const { header, columns } = line.table;
-  const question = header[columns.taxType]?.text ?? '';
-  const spellings = { ...TAX_TYPES };
-  if (/여부|taxable/i.test(question) && !/과.?면/.test(question)) {
-    const asksExempt = question.includes('면세');
-    spellings[asksExempt ? 'exempt' : 'taxable'] += ' y yes o true 예';
-    spellings[asksExempt ? 'taxable' : 'exempt'] +=
-      ' n no x false 아니오 아니요';
+  const question = line.titleOf('taxType');
+  if (!/여부|taxable/i.test(question) || /과.?면/.test(question)) {
+    return optionalChoice(line, 'taxType', {
+      taxable: TAXABLE,
+      exempt: EXEMPT,
+    });
   }
-  return optionalChoice(line, 'taxType', spellings);
+  const [ifTaxable, ifExempt] = question.includes('면세')
+    ? [NO, YES]
+    : [YES, NO];
+  return optionalChoice(line, 'taxType', {
+    taxable: [...TAXABLE, ...ifTaxable],
+    exempt: [...EXEMPT, ...ifExempt],
+  });
 }
 
 const reorderLevelOf = line =>
@@ -55,18 +65,20 @@ const reorderLevelOf = line =>
     validate(rules.reorderLevel, toQty(readNumber(cell).number)),
   );
 
+// A barcode is printed, and so copied, in groups: 8 801234 567893.
+const asBarcode = text =>
+  /^[\d ]+$/.test(text) ? text.replace(/ /g, '') : asCode(text);
+
 function readLine(line) {
   const { products: finder } = line.sheet;
   const given = withoutBlanks({
-    code: optionalText(line, 'productCode', rules.code),
+    code: optionalText(line, 'productCode', rules.code, asCode),
     name: line.has('product')
       ? requiredText(line, 'product', rules.name)
       : undefined,
-    barcode: optionalText(line, 'barcode', rules.barcode),
+    barcode: optionalText(line, 'barcode', rules.barcode, asBarcode),
     spec: optionalText(line, 'spec', rules.spec),
     unit: optionalText(line, 'unit', rules.unit),
-    buyPrice: optionalWon(line, 'buyPrice', rules.buyPrice),
-    sellPrice: optionalWon(line, 'sellPrice', rules.sellPrice),
     taxType: taxTypeOf(line),
     reorderLevel: reorderLevelOf(line),
   });
@@ -83,7 +95,12 @@ function readLine(line) {
     existing?.id ?? keyOf(given.code ?? (fullName || name)),
   );
   const code = existing?.code ?? given.code;
-  return { ...NEW_PRODUCT, ...existing, ...given, code, name };
+  const product = { ...NEW_PRODUCT, ...existing, ...given, code, name };
+  return {
+    ...product,
+    buyPrice: optionalPrice(line, 'buyPrice', product) ?? product.buyPrice,
+    sellPrice: optionalPrice(line, 'sellPrice', product) ?? product.sellPrice,
+  };
 }
 
 /** Products that come without a code get the next free one of P0001, P0002, … */
@@ -108,11 +125,12 @@ function withCodes(values, catalog) {
 export const products = defineKind({
   fields: {
     ...PRODUCT_WORDS,
-    buyPrice: [COST_WORDS],
+    buyPrice: [COST_WORDS, withVat(COST_WORDS)],
     sellPrice: [
       SELLING_WORDS,
       joined('도매 납품 공급', '가 단가'),
       PRICE_WORDS,
+      withVat([...SELLING_WORDS, ...PRICE_WORDS]),
     ],
     taxType: [
       words(`과세구분 과세여부 과세유형 면세구분 면세여부 과면세 과면세구분 과세면세 과세
@@ -130,7 +148,7 @@ export const products = defineKind({
   subject: ['product', 'productCode'],
   addsNames: true,
   isName: hasCodeAndName('product'),
-  hasPrices: true,
+  figureFields: ['sellPrice'],
   readLine,
   recordsOf: (values, { catalog, newId }) =>
     withCodes(values, catalog).map(value =>

@@ -1,5 +1,6 @@
+import { ONE } from '../../amounts.js';
 import { openingLotId } from '../../books/opening.js';
-import { unitPrice } from '../../fields.js';
+import { amount } from '../../fields.js';
 import { isZero } from '../../sheets/numbers.js';
 import { productOf } from '../identify.js';
 import { qtyOf } from '../quantity.js';
@@ -11,10 +12,21 @@ import {
   PRODUCT_WORDS,
   QUANTITY_WORDS,
   SELLING_WORDS,
+  withVat,
   words,
 } from '../words.js';
 import { defineKind } from './defineKind.js';
+import { optionalPrice } from './unitPrices.js';
 import { optionalWon } from './values.js';
+
+/** A stock report often gives what the goods are worth in place of their unit cost. */
+function unitCostOf(line, product, qty) {
+  if (line.has('unitCost') || isZero(line.cells.stockValue)) {
+    return optionalPrice(line, 'unitCost', product);
+  }
+  const value = optionalWon(line, 'stockValue', amount);
+  return value && Math.round((value * ONE) / qty);
+}
 
 function readLine(line) {
   if (isZero(line.cells.qty)) {
@@ -22,7 +34,7 @@ function readLine(line) {
   }
   const { product } = productOf(line);
   const qty = qtyOf(line, product);
-  const unitCost = optionalWon(line, 'unitCost', unitPrice) ?? product.buyPrice;
+  const unitCost = unitCostOf(line, product, qty) ?? product.buyPrice;
   if (line.sheet.openedIds.has(openingLotId(product.id))) {
     throw line.problem(
       'qty',
@@ -47,13 +59,19 @@ export const stock = defineKind({
       ],
       QUANTITY_WORDS,
     ],
-    unitCost: [[...COST_WORDS, ...words('재고단가 평균단가')], PRICE_WORDS],
+    unitCost: [
+      [...COST_WORDS, ...words('재고단가 평균단가')],
+      PRICE_WORDS,
+      withVat([...COST_WORDS, ...PRICE_WORDS]),
+    ],
+    stockValue: [
+      words('재고금액 현재고금액 기말재고금액 평가금액 재고평가액 stockvalue'),
+    ],
   },
   lookAlikes: [...SELLING_WORDS, ...joined('입고 출고 안전재고', '수량')],
   needs: [PRODUCT_FIELDS, ['qty']],
   subject: PRODUCT_FIELDS,
   optional: ['spec', 'barcode'],
-  hasPrices: true,
   readLine,
   recordsOf: values =>
     values.map(({ product, qty, unitCost }) => ({

@@ -3,9 +3,7 @@
 import { Problem } from '../../Problem.js';
 import { wordOf } from '../../sheets/cells.js';
 import { readWon, wonUnitIn } from '../../sheets/numbers.js';
-import { validate } from '../../validate.js';
 import { damageTo } from '../identify.js';
-import { words } from '../words.js';
 
 /** Text that Excel has turned into a date or a rounded number has to be typed again. */
 function intactText(cell) {
@@ -16,36 +14,42 @@ function intactText(cell) {
   return cell.text;
 }
 
+/** A code that was formatted or exported as an amount, 1,001 or 1001.0, is 1001. */
+export const asCode = text =>
+  /^([1-9]\d{0,2}(,\d{3})+|\d+)(\.0+)?$/.test(text)
+    ? text.replace(/,|\.0+$/g, '')
+    : text;
+
 export const requiredText = (line, field, rule) =>
-  line.read(field, { type: 'text', rule }, cell =>
-    validate(rule, intactText(cell)),
-  );
+  line.read(field, { type: 'text', rule }, intactText);
 
 export const optionalText = (line, field, rule, mend = text => text) =>
   line.readOptional(field, { type: 'text', rule }, cell =>
-    validate(rule, mend(intactText(cell))),
+    mend(intactText(cell)),
   );
 
-const wonUnitOf = ({ table: { header, columns }, sheet }, field) =>
-  wonUnitIn(header[columns[field]]?.text) ?? sheet.wonUnit;
+/** The won in a field's cell, whose header or sheet may count in thousands. */
+const wonIn = (line, field, cell) =>
+  readWon(cell, wonUnitIn(line.titleOf(field)) ?? line.sheet.wonUnit);
 
 export const requiredWon = (line, field, rule) =>
-  line.read(field, { type: 'won', rule }, cell =>
-    validate(rule, readWon(cell, wonUnitOf(line, field))),
-  );
+  line.read(field, { type: 'won', rule }, cell => wonIn(line, field, cell));
 
 export const optionalWon = (line, field, rule) =>
   line.readOptional(field, { type: 'won', rule }, cell =>
-    validate(rule, readWon(cell, wonUnitOf(line, field))),
+    wonIn(line, field, cell),
   );
+
+// Programs number and explain their choices: '1.매출', '과세(10%)'.
+const AROUND_CHOICE = /^\d+ ?[.:)-] ?(?=\D)|\(\d+%\)$/g;
 
 /** One of a few values, each given with the words that people write for it. */
 export function optionalChoice(line, field, spellings) {
   const options = Object.keys(spellings);
-  return line.readOptional(field, { type: 'choice', options }, cell => {
-    const value = options.find(option =>
-      words(spellings[option]).includes(wordOf(cell.text)),
-    );
+  const key = `${field}:${line.cells[field]?.text}`;
+  return line.readOptional(field, { type: 'choice', options, key }, cell => {
+    const word = wordOf(cell.text.replace(AROUND_CHOICE, ''));
+    const value = options.find(option => spellings[option].includes(word));
     if (!value) {
       throw new Problem('imports.unknownWord');
     }

@@ -5,7 +5,16 @@ import { productFields } from '@dalguji/core/catalog/products.js';
 const COLUMNS = {
   products: {
     all: Object.keys(productFields.shape),
-    matching: ['id', 'code', 'name', 'barcode', 'spec', 'unit', 'buyPrice'],
+    matching: [
+      'id',
+      'code',
+      'name',
+      'barcode',
+      'spec',
+      'unit',
+      'buyPrice',
+      'taxType',
+    ],
   },
   clients: {
     all: Object.keys(clientFields.shape),

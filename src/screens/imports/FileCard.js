@@ -32,6 +32,11 @@ const usedColumnsOf = ({ grid, layout }) =>
     .filter(column => column.field)
     .map(column => column.title || fieldName(column.field));
 
+const hasPriceColumn = ({ grid, layout }) =>
+  describeColumns(grid, layout).some(
+    ({ title, samples }) => /단 ?가|price/i.test(title) && samples.length > 0,
+  );
+
 function Question({ question: { field, value }, index, session }) {
   const { t } = useTranslation();
   return field === 'client' ? (
@@ -93,6 +98,13 @@ export function FileCard({ file, index, session }) {
           {t('imports.file.emptyLines', { count: file.emptyCount })}
         </AppText>
       )}
+      {session.kindName === 'orders' &&
+        state === 'read' &&
+        hasPriceColumn(file) && (
+          <AppText variant="secondary">
+            {t('imports.file.pricesNotRead')}
+          </AppText>
+        )}
       {state === 'needsColumns' && (
         <>
           <AppText tone="warning">

@@ -28,7 +28,10 @@ const RESULT_SCREENS = {
 // A business that is moving in has more lists to bring.
 const FOLLOWING_KINDS = {
   products: { stock: Boxes, clients: Store },
+  stock: { clients: Store, balances: HandCoins },
   clients: { prices: Tag, balances: HandCoins },
+  prices: { balances: HandCoins, stock: Boxes },
+  balances: { prices: Tag, stock: Boxes },
 };
 
 export function ImportDone({ title, kindName, outcome, onAnother }) {

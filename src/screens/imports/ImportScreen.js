@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { raiseTapShields } from '../../components/layout/TapShield.js';
 import { ImportDone } from './ImportDone.js';
 import { ImportPreview } from './ImportPreview.js';
 import { ImportProgress } from './ImportProgress.js';
@@ -14,6 +15,7 @@ function Import({ kindName }) {
   const title = t(`imports.kinds.${kindName}.title`);
 
   function finish(saved) {
+    raiseTapShields();
     setOutcome(saved);
     session.clear();
   }

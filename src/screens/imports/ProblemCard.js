@@ -1,4 +1,4 @@
-import { nearestMatch } from '@dalguji/core/imports/nearest.js';
+import { nearestMatches } from '@dalguji/core/imports/nearest.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -20,10 +20,10 @@ function RecordChoices({ row, session, onAsk }) {
   const finder = session.catalog[`${type}s`];
   const hasCandidates = candidates.length > 0;
   const nearest = useMemo(
-    () => (hasCandidates ? null : nearestMatch(finder, search)),
+    () => (hasCandidates ? [] : nearestMatches(finder, search)),
     [finder, search, hasCandidates],
   );
-  const offered = nearest ? [nearest] : candidates.slice(0, MOST_OFFERED);
+  const offered = [...candidates, ...nearest].slice(0, MOST_OFFERED);
   const nameOf = ({ code, name, spec, address }) =>
     [code, name, offered.length > 1 && (spec ?? address)]
       .filter(Boolean)
