@@ -18,6 +18,7 @@ export function Screen({
   onBack,
   compact,
   scroll = true,
+  scrollRef,
   padded = true,
   refreshable,
   loading,
@@ -37,6 +38,7 @@ export function Screen({
       {loading && !error ? <Loading /> : null}
       {!loading && !error && (
         <Body
+          scrollRef={scrollRef}
           padded={padded}
           refreshable={refreshable}
           footer={footer ? <Footer note={footerNote}>{footer}</Footer> : null}

@@ -12,7 +12,13 @@ import { AboveKeyboard } from './AboveKeyboard.js';
 const FIELD_CLEARANCE = sizes.control;
 
 /** A page that scrolls the focused field clear of the footer, which rides on the keyboard. */
-export function ScrollingBody({ padded, refreshable, footer, children }) {
+export function ScrollingBody({
+  scrollRef,
+  padded,
+  refreshable,
+  footer,
+  children,
+}) {
   const { KeyboardAwareScrollView, KeyboardStickyView } = useDevice().views;
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -20,6 +26,7 @@ export function ScrollingBody({ padded, refreshable, footer, children }) {
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         style={styles.fill}
         contentContainerStyle={[
           padded && styles.padded,
