@@ -37,19 +37,30 @@ async function listCountsAround(db, date) {
   return Object.fromEntries(days.map(day => [day.date, day.count]));
 }
 
+// These two take the day as ?1 and today as ?2.
+const IS_OVERDUE = `(orders.deliveryDate < ?2 OR EXISTS (
+  SELECT 1 FROM stops WHERE stops.orderId = orders.id AND stops.result = 'failed'
+))`;
+
+const IS_WAITING = `orders.state = 'confirmed' AND orders.deleted = 0
+  AND orders.deliveryDate <= ?1 AND (orders.deliveryDate = ?1 OR ${IS_OVERDUE})`;
+
 /** A day's confirmed orders with no driver, after earlier ones that were missed or failed. */
 export const waitingOrders = (db, { date, today }) =>
   db.all(
-    `SELECT ${VISIT_COLUMNS},
-       orders.deliveryDate < ? OR EXISTS (
-         SELECT 1 FROM stops WHERE stops.orderId = orders.id AND stops.result = 'failed'
-       ) AS overdue
-     FROM orders JOIN clients ON clients.id = orders.clientId
-     WHERE orders.state = 'confirmed' AND orders.deleted = 0
-       AND orders.deliveryDate <= ? AND (orders.deliveryDate = ? OR overdue)
+    `SELECT ${VISIT_COLUMNS}, ${IS_OVERDUE} AS overdue
+     FROM orders JOIN clients ON clients.id = orders.clientId WHERE ${IS_WAITING}
      ORDER BY overdue DESC, clients.name, orders.id`,
-    [today, date, date],
+    [date, today],
   );
+
+async function countWaiting(db, { date, today }) {
+  const { count } = await db.first(
+    `SELECT count(*) AS count FROM orders WHERE ${IS_WAITING}`,
+    [date, today],
+  );
+  return count;
+}
 
 /** The first past day with stops still open: their orders cannot be planned again. */
 const leftOpenBefore = (db, today) =>
@@ -67,7 +78,7 @@ export const deliveryDay = async (db, { date, today }) => ({
   lists: await listsOfDay(db, { date }),
   listCounts: await listCountsAround(db, date),
   leftOpen: await leftOpenBefore(db, today),
-  waitingCount: (await waitingOrders(db, { date, today })).length,
+  waitingCount: await countWaiting(db, { date, today }),
 });
 
 /** Everyone who can take a van out, drivers first, with the stops they still have that day and when the last is due. */

@@ -9,7 +9,7 @@ const NEEDS = `
       sum(iif(o.deliveryDate = ?, line.value ->> 'qty', 0)) AS needed,
       sum(iif(o.deliveryDate < ?, line.value ->> 'qty', 0)) AS promised,
       sum(o.deliveryDate = ?) AS orderCount
-    FROM orders o INDEXED BY ordersByState, json_each(o.lines) line
+    FROM orders o INDEXED BY ordersByState, jsonb_each(o.lines) line
     WHERE o.${IS_OPEN} AND o.deliveryDate <= ? AND o.deleted = 0
     GROUP BY 1 HAVING needed > 0
   ) need

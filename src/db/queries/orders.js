@@ -1,6 +1,5 @@
 import { requireRow } from '@dalguji/core/actions/rows.js';
-import { sumOf } from '@dalguji/core/amounts.js';
-import { priceLines } from '@dalguji/core/books/lines.js';
+import { priceLine, priceLines } from '@dalguji/core/books/lines.js';
 import { priceFor } from '@dalguji/core/catalog/prices.js';
 import { addDays } from '@dalguji/core/days.js';
 import { OPEN_STATES } from '@dalguji/core/orders/orders.js';
@@ -11,23 +10,29 @@ import { matching } from './search.js';
 export const IS_OPEN = `state IN ('${OPEN_STATES.join("', '")}')`;
 
 // An order is worth what its sale came to or, until then, what today's prices say.
-const WORTH = `
-  (SELECT total FROM documents WHERE id = o.saleDocId) AS saleTotal,
-  iif(o.saleDocId IS NULL, (
-    SELECT json_group_array(json_object(
-      'qty', line.value ->> 'qty', 'taxType', p.taxType, 'sellPrice', p.sellPrice,
-      'finalUnitPrice', price.finalUnitPrice, 'sellingUnitPrice', price.sellingUnitPrice
-    ))
-    FROM json_each(o.lines) line
-    CROSS JOIN products p ON p.id = line.value ->> 'productId'
-    LEFT JOIN clientPrices price ON price.clientId = o.clientId AND price.productId = p.id
-  ), NULL) AS pricing`;
+const SALE_TOTAL = '(SELECT total FROM documents WHERE id = o.saleDocId)';
 
-function withTotal({ saleTotal, pricing, ...order }) {
-  const priced = line => ({ ...line, ...priceFor(line, line) });
-  const total =
-    saleTotal ?? priceLines(JSON.parse(pricing ?? '[]').map(priced)).total;
-  return { ...order, total };
+const UNSOLD_LINES = `iif(o.saleDocId IS NULL, (
+  SELECT json_group_array(json_array(
+    line.value ->> 'qty', p.taxType, p.sellPrice, price.finalUnitPrice, price.sellingUnitPrice
+  ))
+  FROM jsonb_each(o.lines) line
+  CROSS JOIN products p ON p.id = line.value ->> 'productId'
+  LEFT JOIN clientPrices price ON price.clientId = o.clientId AND price.productId = p.id
+), '[]')`;
+
+function worthToday(unsoldLines) {
+  let total = 0;
+  for (const line of unsoldLines) {
+    const [qty, taxType, sellPrice, finalUnitPrice, sellingUnitPrice] = line;
+    const { unitPrice } = priceFor(
+      { finalUnitPrice, sellingUnitPrice },
+      { sellPrice },
+    );
+    const { supply, vat } = priceLine({ qty, unitPrice, taxType });
+    total += supply + vat;
+  }
+  return total;
 }
 
 /** FROM and WHERE for a day's orders in one state, where 'all' leaves out the cancelled. */
@@ -45,7 +50,8 @@ async function ordersFound(db, { date, state = 'all', terms }) {
 export async function ordersOfDay(db, { limit, offset = 0, ...filter }) {
   const { sql, params } = await ordersFound(db, filter);
   const orders = await db.all(
-    `SELECT o.id, o.state, o.note, c.name AS clientName, ${WORTH},
+    `SELECT o.id, o.state, o.note, c.name AS clientName,
+       ${SALE_TOTAL} AS saleTotal, ${UNSOLD_LINES} AS unsoldLines,
        json_array_length(o.lines) AS lineCount,
        (SELECT name FROM products WHERE id = o.lines ->> '$[0].productId') AS firstItem,
        o.state = 'confirmed' AND EXISTS (
@@ -54,7 +60,10 @@ export async function ordersOfDay(db, { limit, offset = 0, ...filter }) {
      ${sql} ORDER BY o.id DESC LIMIT ? OFFSET ?`,
     [...params, limit, offset],
   );
-  return orders.map(withTotal);
+  return orders.map(({ saleTotal, unsoldLines, ...order }) => ({
+    ...order,
+    total: saleTotal ?? worthToday(JSON.parse(unsoldLines)),
+  }));
 }
 
 /** Every order of the list that can still be changed, for "Select all". */
@@ -67,15 +76,18 @@ export async function changeableOrders(db, filter) {
 }
 
 export async function dayOrderTotals(db, { date }) {
-  const orders = await db.all(
-    `SELECT o.state, ${WORTH} FROM orders o
+  const { count, newCount, sold, unsold } = await db.first(
+    `SELECT count(*) AS count, count(*) FILTER (WHERE o.state = 'new') AS newCount,
+       coalesce(sum(${SALE_TOTAL}), 0) AS sold,
+       json_group_array(json(${UNSOLD_LINES})) AS unsold
+     FROM orders o
      WHERE o.deliveryDate = ? AND o.deleted = 0 AND o.state <> 'cancelled'`,
     [date],
   );
   return {
-    count: orders.length,
-    newCount: orders.filter(order => order.state === 'new').length,
-    total: sumOf(orders.map(withTotal), 'total'),
+    count,
+    newCount,
+    total: sold + worthToday(JSON.parse(unsold).flat()),
   };
 }
 

@@ -38,6 +38,14 @@ test('an order is worth its client’s own price, with VAT', async () => {
   expect(await ordersOfDay(db, DAY)).toMatchObject([{ total: 1980 }]);
 });
 
+test('a day’s total counts a delivered order at what it was sold for', async () => {
+  const sale = await business.add('documents', { clientId, total: 5000 });
+  await order(rice, 1000, { state: 'delivered', saleDocId: sale.id });
+  await order(rice, 1000);
+
+  expect(await dayOrderTotals(db, DAY)).toMatchObject({ total: 6210 });
+});
+
 test('a day’s totals leave out what was cancelled or undone', async () => {
   await order(rice, 1000);
   await order(rice, 1000, { state: 'cancelled' });

@@ -69,7 +69,7 @@ export async function scannedProductId(db, { code }) {
 export async function freeProductCode(db) {
   const { highest } = await db.first(
     `SELECT max(CAST(code AS INTEGER)) AS highest FROM products
-     WHERE code GLOB '[1-9]*' AND length(code) <= 6 AND code NOT GLOB '*[^0-9]*'`,
+     WHERE code BETWEEN '1' AND '999999' AND length(code) <= 6 AND code NOT GLOB '*[^0-9]*'`,
   );
   return String(Math.max(FIRST_CODE, (highest ?? 0) + 1));
 }
