@@ -17,15 +17,12 @@ if (Platform.OS === 'android') {
   });
 }
 
-// A lost signal comes back by itself, and `current` has a time-out of its own.
-const ignoreError = () => {};
-
 // One watch serves everyone. The library mixes up the ids of several, and on Android
 // its getCurrentPosition never times out and crashes when two calls overlap.
-export const location = shareWatch(onPosition => {
+export const location = shareWatch((onPosition, onError) => {
   const id = Geolocation.watchPosition(
     ({ coords }) => onPosition({ lat: coords.latitude, lng: coords.longitude }),
-    ignoreError,
+    onError,
     OPTIONS,
   );
   return () => Geolocation.clearWatch(id);

@@ -1,21 +1,36 @@
 const FIX_TIMEOUT_MS = 10_000;
+const RESTART_MS = 8_000;
 
 /**
  * The device's `location`, on a single native watch that runs only while someone
- * listens. `startWatch(onPosition)` starts it and gives the function that stops it.
+ * listens. `startWatch(onPosition, onError)` starts it and gives the function that
+ * stops it.
  */
 export function shareWatch(startWatch) {
   const listeners = new Set();
   let stopWatch = null;
   let latest = null;
+  let restartTimer;
 
   function report(position) {
+    clearTimeout(restartTimer);
     latest = position;
     listeners.forEach(listener => listener(position));
   }
 
+  // On Android, a watch that began with location switched off stays dead after it
+  // is switched on.
+  function restartSoon() {
+    clearTimeout(restartTimer);
+    restartTimer = setTimeout(() => {
+      stopWatch();
+      stopWatch = startWatch(report, restartSoon);
+    }, RESTART_MS);
+  }
+
   function leave(listener) {
     if (listeners.delete(listener) && listeners.size === 0) {
+      clearTimeout(restartTimer);
       stopWatch();
       stopWatch = null;
       latest = null;
@@ -27,7 +42,7 @@ export function shareWatch(startWatch) {
     if (latest) {
       listener(latest);
     }
-    stopWatch ??= startWatch(report);
+    stopWatch ??= startWatch(report, restartSoon);
     return () => leave(listener);
   }
 

@@ -3,10 +3,12 @@ import { shareWatch } from './shareWatch.js';
 const DEPOT = { lat: 37.5, lng: 127 };
 
 function aGps() {
-  const gps = { watches: 0 };
-  gps.location = shareWatch(onPosition => {
+  const gps = { watches: 0, starts: 0 };
+  gps.location = shareWatch((onPosition, onError) => {
     gps.watches += 1;
+    gps.starts += 1;
     gps.fix = onPosition;
+    gps.fail = onError;
     return () => {
       gps.watches -= 1;
     };
@@ -53,4 +55,37 @@ test('with no fix in ten seconds, asking for the position fails', async () => {
   jest.advanceTimersByTime(10_000);
 
   await expect(asked).rejects.toThrow('No GPS fix.');
+});
+
+test('a watch that began with location switched off is begun again', () => {
+  const gps = aGps();
+  gps.location.watch(() => {});
+
+  gps.fail();
+  gps.fail();
+  jest.runAllTimers();
+
+  expect(gps).toMatchObject({ starts: 2, watches: 1 });
+});
+
+test('a failed watch is not begun again once nobody listens', () => {
+  const gps = aGps();
+  const stop = gps.location.watch(() => {});
+  gps.fail();
+
+  stop();
+  jest.runAllTimers();
+
+  expect(gps).toMatchObject({ starts: 1, watches: 0 });
+});
+
+test('a watch that finds its signal again by itself is left alone', () => {
+  const gps = aGps();
+  gps.location.watch(() => {});
+  gps.fail();
+
+  gps.fix(DEPOT);
+  jest.runAllTimers();
+
+  expect(gps.starts).toBe(1);
 });
