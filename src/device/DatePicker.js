@@ -34,6 +34,7 @@ function AndroidDialog({ mode, value, onPick, onCancel }) {
       value: toInstant(mode, value),
       onValueChange: (_event, instant) => onPick(toValue(mode, instant)),
       onDismiss: () => onCancel(),
+      onError: () => onCancel(),
     }),
   );
   useEffect(() => {
