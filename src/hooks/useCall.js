@@ -1,8 +1,9 @@
 import { Problem } from '@dalguji/core/Problem.js';
 import { useDevice } from './useDevice.js';
 
-// The first number in the text: people add "(shop)" or a second one after it.
-const FIRST_NUMBER = /\+?\d[\d\s().-]*\d/;
+// People add "(2nd floor)" or a second number after the first. Its ninth digit is
+// in its last group, so from there a space or a bracket ends it.
+const FIRST_NUMBER = /\+?\d([\s().-]*\d){0,8}[\d.-]*/;
 
 /** Returns `call(phone)`, which opens the phone's dialler. */
 export function useCall() {
