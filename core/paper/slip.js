@@ -52,7 +52,7 @@ export const pair = (label, figure, style) =>
 export const centeredLines = text =>
   text ? text.split(/\r?\n/).map(row => centered(row)) : [];
 
-export const RULE = { type: 'rule' };
+const RULE = { type: 'rule' };
 
 export const signature = path => ({ type: 'signature', path });
 

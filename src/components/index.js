@@ -14,7 +14,6 @@ export { Legend } from './charts/Legend.js';
 export { ProgressBar } from './charts/ProgressBar.js';
 export { EmptyState } from './feedback/EmptyState.js';
 export { ErrorText } from './feedback/ErrorText.js';
-export { LoadFailed } from './feedback/LoadFailed.js';
 export { Loading } from './feedback/Loading.js';
 export { Notice } from './feedback/Notice.js';
 export { SuccessTick } from './feedback/SuccessTick.js';
@@ -38,9 +37,8 @@ export {
   ChoiceField,
 } from './inputs/fields.js';
 export { Input } from './inputs/Input.js';
-export { Labelled } from './inputs/Labelled.js';
 export { MonthStepper } from './inputs/MonthStepper.js';
-export { NumberInput, AmountInput, QtyInput } from './inputs/numberInputs.js';
+export { AmountInput, QtyInput } from './inputs/numberInputs.js';
 export { PickerButton } from './inputs/PickerButton.js';
 export { Select } from './inputs/Select.js';
 export { Stepper } from './inputs/Stepper.js';
@@ -57,7 +55,6 @@ export { FilterChips } from './lists/FilterChips.js';
 export { ListRow } from './lists/ListRow.js';
 export { MenuCard } from './lists/MenuCard.js';
 export { PagedList } from './lists/PagedList.js';
-export { PullToSync } from './lists/PullToSync.js';
 export { SearchBar } from './lists/SearchBar.js';
 export { SwipeToDelete } from './lists/SwipeToDelete.js';
 export { Tabs } from './lists/Tabs.js';

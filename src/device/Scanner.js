@@ -2,7 +2,7 @@ import { Suspense } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, CameraType } from 'react-native-camera-kit';
 
-export function Scanner({ onScan, style }) {
+export function Scanner({ onScan }) {
   // The library's Camera is a lazy component.
   return (
     <Suspense>
@@ -11,7 +11,7 @@ export function Scanner({ onScan, style }) {
         scanBarcode
         resizeMode="cover"
         onReadCode={({ nativeEvent }) => onScan(nativeEvent.codeStringValue)}
-        style={[styles.camera, style]}
+        style={styles.camera}
       />
     </Suspense>
   );

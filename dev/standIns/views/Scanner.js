@@ -1,9 +1,9 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
 /** A camera that reads whatever is typed into it. */
-export function Scanner({ onScan, style }) {
+export function Scanner({ onScan }) {
   return (
-    <View style={[styles.camera, style]}>
+    <View style={styles.camera}>
       <TextInput
         autoFocus
         testID="scanner"

@@ -8,14 +8,7 @@ import { PickerButton } from '../inputs/PickerButton.js';
 import { ClientPicker } from './ClientPicker.js';
 
 /** An input whose value is a client's id. */
-export function ClientSelect({
-  value,
-  onChange,
-  type,
-  suggestedIds,
-  clearable,
-  ...button
-}) {
+export function ClientSelect({ value, onChange, type, clearable, ...button }) {
   const { t } = useTranslation();
   const picker = useSheet();
   const { data: client } = useQuery(clientById, { clientId: value });
@@ -33,7 +26,6 @@ export function ClientSelect({
       <ClientPicker
         {...picker.props}
         type={type}
-        suggestedIds={suggestedIds}
         onPick={({ id }) => onChange(id)}
       />
     </>

@@ -14,13 +14,12 @@ export function CheckMark({ checked }) {
   );
 }
 
-export function Checkbox({ label, hideLabel, value, onChange, disabled }) {
+export function Checkbox({ label, hideLabel, value, onChange }) {
   return (
     <Touchable
       role="checkbox"
       label={label}
       aria-checked={Boolean(value)}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={[styles.target, hideLabel && styles.alone]}
     >

@@ -14,10 +14,10 @@ import { useNumberText } from './useNumberText.js';
 const DIGIT_WIDTH = 11;
 
 /** A quantity in thousandths: stepped by whole units, or typed with a fraction. */
-export function Stepper({ label, value, onChange, min = 0, max = MAX_QTY }) {
+export function Stepper({ label, value, onChange, max = MAX_QTY }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const accept = qty => Math.min(Math.max(qty ?? 0, min), max);
+  const accept = qty => Math.min(Math.max(qty ?? 0, 0), max);
   const { text, selectTextOnFocus, type, finish } = useNumberText(QUANTITY, {
     value,
     onChange,
@@ -31,7 +31,7 @@ export function Stepper({ label, value, onChange, min = 0, max = MAX_QTY }) {
         icon={Minus}
         onBrand
         label={t('common.stepper.less', { label })}
-        disabled={value <= min}
+        disabled={value <= 0}
         onPress={() => onChange(accept(value - ONE))}
       />
       <BareInput

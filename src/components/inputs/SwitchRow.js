@@ -7,13 +7,12 @@ import { AppText } from '../text/AppText.js';
 const TRACK = { false: colors.outline, true: colors.brand };
 
 /** The whole row is the control, since a switch alone is too small for a thumb. */
-export function SwitchRow({ label, hint, value, onChange, disabled }) {
+export function SwitchRow({ label, hint, value, onChange }) {
   return (
     <Touchable
       role="switch"
       label={label}
       aria-checked={Boolean(value)}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
     >

@@ -66,7 +66,7 @@ export function LineRow({
           onChange={onChangeQty}
         />
       </Row>
-      {problem ? <ErrorText message={problem} /> : null}
+      <ErrorText message={problem} />
       {children}
     </Stack>
   );
