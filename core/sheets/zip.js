@@ -1,7 +1,7 @@
 // An .xlsx is a zip. SheetJS unpacks one without testing its checksums, so one
 // damaged byte can change a quantity unnoticed, and its inflater can loop forever.
 // It is therefore handed the parts already unpacked and verified.
-import CRC32 from 'crc-32';
+import { crc32 } from '@exodus/bytes/crc.js';
 import { unzipSync, zipSync } from 'fflate';
 import { Problem } from '../Problem.js';
 import { MAX_UNPACKED_MB } from './limits.js';
@@ -16,7 +16,7 @@ function declaredChecksums(bytes) {
   const last = bytes.length - CHECKSUM_OFFSET - 4;
   for (let at = 0; at >= 0 && at <= last; at = bytes.indexOf(0x50, at + 1)) {
     if (view.getUint32(at, true) === DIRECTORY_ENTRY) {
-      checksums.add(view.getInt32(at + CHECKSUM_OFFSET, true));
+      checksums.add(view.getUint32(at + CHECKSUM_OFFSET, true));
     }
   }
   return checksums;
@@ -42,7 +42,7 @@ function inflate(bytes) {
 export function unpack(bytes) {
   const parts = inflate(bytes);
   const checksums = declaredChecksums(bytes);
-  if (!Object.values(parts).every(part => checksums.has(CRC32.buf(part)))) {
+  if (!Object.values(parts).every(part => checksums.has(crc32(part)))) {
     throw new Problem('imports.damaged');
   }
   return parts;
