@@ -1,11 +1,13 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
 import { formatNumber, formatQty } from '@dalguji/core/amounts.js';
 import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en/index.js';
 import { formatDay, formatWon } from './format.js';
 import { ko } from './ko/index.js';
+import { PluralRules } from './pluralRules.js';
+
+// i18next needs it, and Hermes has none.
+Intl.PluralRules ??= PluralRules;
 
 i18n.use(initReactI18next).init({
   resources: { ko: { translation: ko }, en: { translation: en } },
