@@ -53,8 +53,13 @@ const node = {
   message: 'Phones have no Node built-ins.',
 };
 
+const everyIcon = {
+  name: 'lucide-react-native',
+  message: "This ships every icon. Import 'lucide-react-native/icons/NAME'.",
+};
+
 const forbidImports = (...patterns) => ({
-  'no-restricted-imports': ['error', { patterns }],
+  'no-restricted-imports': ['error', { patterns, paths: [everyIcon] }],
 });
 
 export default [
