@@ -10,7 +10,7 @@ const NO_ROWS = [];
  * skipped nor shown twice, and it doubles, so the work stays linear.
  */
 export function usePagedQuery(queryFn, args) {
-  const key = JSON.stringify([queryFn.name, args]);
+  const key = JSON.stringify(args);
   const [grown, setGrown] = useState({ key, limit: FIRST_PAGE });
   const limit = grown.key === key ? grown.limit : FIRST_PAGE;
   const query = useQuery(queryFn, { ...args, limit, offset: 0 });

@@ -10,7 +10,7 @@ import { usePhone } from './usePhone.js';
  */
 export function useQuery(queryFn, args) {
   const { db, device } = usePhone();
-  const key = JSON.stringify([queryFn.name, args]);
+  const key = JSON.stringify(args);
   const query = useRef(null);
   const [answer, setAnswer] = useState({ key: null, error: null });
 
