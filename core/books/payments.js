@@ -27,6 +27,8 @@ export const paymentFields = spotPaymentFields.extend({
   previousBalance: previousBalanceField,
   listId: field.optional(field.rowId),
   note: field.optional(field.text(500)),
+  // The reversed payment that this one is entered in place of.
+  correctsId: field.optional(field.rowId),
 });
 
 export function paymentKindOf({ amount, reversesId }) {
@@ -41,10 +43,20 @@ export async function enterPayment({ store, user, at }, account, fields) {
   const { id, clientId, direction, date, amount } = fields;
   const previousBalance = fields.previousBalance ?? account.balance;
   await store.insert('payments', [
-    { ...fields, previousBalance, at, userId: user.id },
+    { userId: user.id, ...fields, previousBalance, at },
   ]);
   const kind = paymentKindOf(fields);
   account.add({ id, kind, clientId, direction, date, at, amount: -amount });
+}
+
+/** The office mends a figure, but the money stays with whoever took it, on his round. */
+async function takenOverFrom({ store, user }, { correctsId, clientId }) {
+  const mistake = correctsId && (await store.get('payments', correctsId));
+  if (!mistake || !OFFICE.includes(user.role)) {
+    return {};
+  }
+  const docId = mistake.clientId === clientId ? mistake.docId : null;
+  return { userId: mistake.userId, listId: mistake.listId, docId };
 }
 
 export const recordPayment = {
@@ -56,7 +68,8 @@ export const recordPayment = {
     await assertMayRecord(context, payment);
     await reviveRows(context, 'clients', [payment.clientId]);
     const account = await Account.open(context.store, payment, payment.id);
-    await enterPayment(context, account, payment);
+    const takenOver = await takenOverFrom(context, payment);
+    await enterPayment(context, account, { ...payment, ...takenOver });
     await account.save();
   },
 };
@@ -91,6 +104,7 @@ export const reversePayment = {
       previousBalance: null,
       reversesId: mistake.id,
       note: null,
+      userId: context.user.id,
     });
     account.settleTogether([mistake.id, id]);
     await account.save();

@@ -92,3 +92,24 @@ test.each([
 ])('a payment of %d is refused', async (amount, code) => {
   await expect(shop.pay(amount)).rejects.toThrow(code);
 });
+
+test('a payment on the spot that is entered again stays with its sale', async () => {
+  const payment = { method: 'cash', amount: 10_000 };
+  const sale = await shop.sell({}, { payment });
+  const [mistake] = await shop.store.find('payments');
+  await shop.reverse(mistake);
+
+  const again = await shop.pay(1000, { correctsId: mistake.id });
+
+  expect(again.docId).toBe(sale.id);
+});
+
+test('a driver cannot put money that he took under another’s name', async () => {
+  const { driver, client } = shop;
+  await shop.add('stops', { driverId: driver.id, clientId: client.id });
+  const owners = await shop.pay(1000);
+
+  const his = await shop.pay(1000, { correctsId: owners.id, as: driver });
+
+  expect(his.userId).toBe(driver.id);
+});

@@ -63,16 +63,16 @@ function PaymentFacts({ payment, client, author, advance }) {
   );
 }
 
-function ReverseCard({ payment: { id, amount } }) {
+function ReverseCard({ payment: { id, amount, direction } }) {
   const { t } = useTranslation();
   const perform = usePerform();
   const confirm = useConfirm();
 
   async function reverse() {
     const isSure = await confirm({
-      title: t('money.payment.reverseTitle', { amount }),
+      title: t(`money.${direction}.reverseTitle`, { amount }),
       message: t('money.payment.reverseMessage'),
-      confirmLabel: t('money.payment.reverseConfirm'),
+      confirmLabel: t(`money.${direction}.reverseConfirm`),
       cancelLabel: t('documents.actions.keep'),
       danger: true,
     });
@@ -86,7 +86,7 @@ function ReverseCard({ payment: { id, amount } }) {
       <LinkButton
         icon={Undo2}
         tone="error"
-        label={t('money.payment.reverse')}
+        label={t(`money.${direction}.reverse`)}
         onPress={reverse}
       />
     </Card>
@@ -109,7 +109,12 @@ export function PaymentScreen({ route, navigation }) {
   const { clientId, direction } = payment;
   const enterAgain = {
     label: t('money.payment.enterAgain'),
-    onPress: () => navigation.replace('PaymentForm', { clientId, direction }),
+    onPress: () =>
+      navigation.replace('PaymentForm', {
+        clientId,
+        direction,
+        mistake: payment,
+      }),
   };
   const opening = ({ docId }) =>
     isOffice && docId
@@ -123,7 +128,7 @@ export function PaymentScreen({ route, navigation }) {
     >
       {saved && !reversal && (
         <SuccessTick
-          title={t('money.payment.saved')}
+          title={t(`money.${direction}.saved`)}
           message={t('money.payment.savedHint')}
         />
       )}
@@ -132,7 +137,7 @@ export function PaymentScreen({ route, navigation }) {
           tone="error"
           icon={Undo2}
           message={t('money.payment.reversedOn', { date: reversal.date })}
-          action={isOffice && enterAgain}
+          action={isOffice && payment.amount > 0 && enterAgain}
         />
       )}
       <PaymentFacts {...data} />

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { anId } from '../../../test/builders.js';
 import { renderScreen } from '../../../test/renderScreen.js';
 import { aShop } from '../../../test/shop.js';
 import { clientBalance } from '../../db/queries/figures.js';
@@ -37,4 +38,29 @@ test('reversing a payment makes its bill owed again', async () => {
 
   await screen.findByText(/This payment was reversed/);
   expect((await clientBalance(db, seeded)).receivable).toBe(33_000);
+});
+
+test('a driver’s payment that is entered again is still his cash, on his round', async () => {
+  const listId = anId();
+  const { db, users } = await renderScreen(PaymentFormScreen, {
+    as: 'clerk',
+    async seed(business) {
+      const shop = await aShop(business);
+      const { driver, client } = shop;
+      const stop = { listId, driverId: driver.id, clientId: client.id };
+      await shop.add('stops', stop);
+      const mistake = await shop.pay(2_000_000, { listId, as: driver });
+      await shop.reverse(mistake);
+      return { direction: 'receivable', clientId: client.id, mistake };
+    },
+  });
+
+  fireEvent.changeText(await screen.findByLabelText('Received'), '200000');
+  fireEvent.press(screen.getByText(/^Save/));
+
+  await waitFor(async () =>
+    expect(await db.store.find('payments', { amount: 200_000 })).toMatchObject([
+      { method: 'cash', listId, userId: users.driver.id },
+    ]),
+  );
 });

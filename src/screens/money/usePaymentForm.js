@@ -14,19 +14,28 @@ const rules = paymentFields
   .pick({ clientId: true, amount: true, method: true, note: true })
   .extend({ date: pastDay });
 
-export function usePaymentForm({ direction, listId, clientId = null }) {
+/** With a `mistake`, the form enters that reversed payment again. */
+export function usePaymentForm({
+  direction,
+  listId,
+  clientId = null,
+  mistake,
+}) {
   const navigation = useNavigation();
   const perform = usePerform();
+  const today = useToday();
+  // The office is mostly paid by transfer. At the door nothing is assumed.
+  const usualMethod = listId ? null : 'transfer';
+  const note = mistake?.note ?? '';
   const form = useZodForm(rules, {
     clientId,
     amount: null,
-    // The office is mostly paid by transfer. At the door nothing is assumed.
-    method: listId ? null : 'transfer',
-    date: useToday(),
-    note: '',
+    method: mistake?.method ?? usualMethod,
+    date: mistake?.date ?? today,
+    note,
   });
   const values = form.watch();
-  const leave = useLeaveGuard(values.amount !== null || values.note !== '');
+  const leave = useLeaveGuard(values.amount !== null || values.note !== note);
   const entries =
     useQuery(unsettledEntries, { clientId: values.clientId, direction }).data ??
     [];
@@ -41,6 +50,7 @@ export function usePaymentForm({ direction, listId, clientId = null }) {
       direction,
       listId,
       previousBalance,
+      correctsId: mistake?.id,
     });
     leave(() => navigation.replace('Payment', { paymentId: id, saved: true }));
   }

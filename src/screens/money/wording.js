@@ -4,8 +4,8 @@ import { itemsText } from '../documents/wording.js';
 
 /** What a ledger entry is. A payment is received or made, by its direction. */
 export const entryName = (kind, direction) =>
-  kind === 'payment'
-    ? i18n.t(`money.${direction}.payment`)
+  direction && ['payment', 'reversal'].includes(kind)
+    ? i18n.t(`money.${direction}.${kind}`)
     : i18n.t(`documents.kinds.${kind}`);
 
 /** A statement row's goods, or how it was paid. */
