@@ -67,4 +67,21 @@ export const scenes = [
     screen: 'TaxInvoices',
     act: phone => phone.tap('Hometax sheets'),
   },
+  {
+    name: 'hometax-sent',
+    screen: 'TaxInvoices',
+    async act(phone) {
+      await phone.tap('Hometax sheets');
+      await phone.tap('* tax invoices');
+      await phone.see('Sent');
+      await phone.perform(
+        'cancelTaxInvoice',
+        await phone.first(
+          `SELECT id FROM taxInvoices JOIN hometaxExports ON invoiceId = id
+           WHERE amendsId IS NULL`,
+        ),
+      );
+      await phone.see('It was issued');
+    },
+  },
 ];

@@ -1,11 +1,10 @@
 import { Sheet } from '../../components/index.js';
+import { clientById } from '../../db/queries/clients.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { BuyerDetailsForm } from './BuyerDetailsForm.js';
 
-const clientById = (db, id) => db.store.get('clients', id);
-
 function LoadedForm({ clientId, onSaved }) {
-  const { data: client } = useQuery(clientById, clientId);
+  const { data: client } = useQuery(clientById, { clientId });
   return client ? <BuyerDetailsForm client={client} onSaved={onSaved} /> : null;
 }
 

@@ -71,6 +71,14 @@ function Steps({ selection, onFiled }) {
           onPress={() => upload.share(file)}
         />
       ))}
+      {upload.halfSentCount > 0 && (
+        <Notice
+          tone="active"
+          message={t('taxInvoices.hometax.halfSent', {
+            count: upload.halfSentCount,
+          })}
+        />
+      )}
       <Step number={2} text={t('taxInvoices.hometax.upload')} />
       {upload.hasAmendments && (
         <Notice tone="active" message={t('taxInvoices.hometax.amendments')} />

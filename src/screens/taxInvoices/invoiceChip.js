@@ -9,7 +9,7 @@ const TONES = {
 };
 
 /** 'cancelled', 'filed', 'toFile' or, past its deadline, 'late'. */
-export function standingOf({ state, filedAt, date }, today) {
+function standingOf({ state, filedAt, date }, today) {
   if (state === 'cancelled') {
     return 'cancelled';
   }

@@ -29,6 +29,9 @@ function uploadOf(invoices) {
   return {
     files: hometaxFiles(ready),
     sentIds: unfiled.filter(wasSent).map(invoice => invoice.id),
+    halfSentCount: unfiled.filter(
+      invoice => invoice.sentIn && !wasSent(invoice),
+    ).length,
     unfiledCount: unfiled.length,
     filedCount: ready.length - unfiled.length,
     hasAmendments: ready.some(invoice => invoice.amendReason),
