@@ -1,7 +1,5 @@
-import {
-  addEmployee,
-  foundBusiness,
-} from '../../server/src/accounts/founding.js';
+import { foundBusiness } from '../../server/src/accounts/founding.js';
+import { addEmployee } from './addEmployee.js';
 import { BUSINESS, TEAM } from './team.js';
 
 /** Creates the business with nothing in it but its people. Gives them by login. */

@@ -3,7 +3,7 @@ import { keyValues } from '../db/keyValues.js';
 import { openConnection } from '../db/openConnection.js';
 import { settingChanged, settingsLoaded } from './settings.js';
 
-export const SETTINGS_DB = 'dalguji-settings';
+const SETTINGS_DB = 'dalguji-settings';
 
 const migrations = [
   [

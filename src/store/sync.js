@@ -1,7 +1,7 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { sessionClosed, standingRead } from './session.js';
 
-export const OFFLINE = 'common.offline';
+const OFFLINE = 'common.offline';
 
 export const cameToForeground = createAction('sync/cameToForeground');
 export const actionPerformed = createAction('sync/actionPerformed');

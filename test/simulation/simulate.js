@@ -2,10 +2,8 @@
 // sync code and the real server. docs/sync.md says what it does and checks.
 import { dayOf } from '@dalguji/core/days.js';
 import { collections } from '@dalguji/core/schema/index.js';
-import {
-  addEmployee,
-  foundBusiness,
-} from '../../server/src/accounts/founding.js';
+import { addEmployee } from '../../dev/demo/addEmployee.js';
+import { foundBusiness } from '../../server/src/accounts/founding.js';
 import {
   anEmail,
   BUSINESS_DETAILS,
@@ -14,6 +12,7 @@ import {
 import { aPhoneFor } from '../sync/syncedPhone.js';
 import { createChance } from './chance.js';
 import { checkBooks } from './checkBooks.js';
+import { checkCatalog } from './checkCatalog.js';
 import { checkOutcomes } from './checkOutcomes.js';
 import { checkPhone } from './checkPhone.js';
 import { anEmployee } from './employee.js';
@@ -92,6 +91,7 @@ async function check({ server, team, journal }) {
     await checkPhone(phone, { books, today: dayOf(server.clock.now()) });
   }
   checkOutcomes(journal, { books, epoch });
+  checkCatalog(journal, books);
   checkBooks(books);
 }
 

@@ -18,8 +18,3 @@ export async function foundBusiness({ store, clock }, fields) {
     });
   });
 }
-
-export const addEmployee = ({ store }, member) =>
-  store.writeBusiness(member.businessId, (business, parts) =>
-    addMember(business, parts, member),
-  );

@@ -8,7 +8,7 @@ const SOLD = `d.kind IN ${SALES} AND d.${IN_PERIOD} AND d.status = 'posted'`;
 
 const withMargins = rows => rows.map(row => ({ ...row, ...marginOf(row) }));
 
-export const marginByDay = (db, { from, to, limit = -1, offset = 0 }) =>
+const marginByDay = (db, { from, to }) =>
   db
     .all(
       `SELECT
@@ -16,8 +16,8 @@ export const marginByDay = (db, { from, to, limit = -1, offset = 0 }) =>
          sum(count) AS count
        FROM dayTotals LEFT JOIN dayMoves USING (date, kind)
        WHERE ${IN_PERIOD} AND kind IN ${SALES} AND count > 0
-       GROUP BY date ORDER BY date DESC LIMIT ?3 OFFSET ?4`,
-      [from, to, limit, offset],
+       GROUP BY date ORDER BY date DESC`,
+      [from, to],
     )
     .then(withMargins);
 
