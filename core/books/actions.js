@@ -1,4 +1,5 @@
 import { adjustStock } from './adjustments.js';
+import { correctDocument } from './correctDocument.js';
 import { countStock } from './counts.js';
 import { discardDraft, saveDraft } from './drafts.js';
 import { openBalances, openStock } from './opening.js';
@@ -15,6 +16,7 @@ export const actions = [
   saveDraft,
   discardDraft,
   voidDocument,
+  correctDocument,
   recordPayment,
   reversePayment,
   adjustStock,

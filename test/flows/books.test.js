@@ -180,7 +180,6 @@ test('correcting a sale voids it and saves its copy', async () => {
   });
 
   await phone.tap('Correct');
-  await phone.tap('Void it');
   await phone.fill('쌀 20kg', '3');
   await phone.tap('Save sale');
 

@@ -26,6 +26,12 @@ const books = ({ productId, clientId, document, ...day }) => ({
   saveDraft: { id: day.draftId, ...document, kind: 'sale' },
   discardDraft: { id: day.draftId },
   voidDocument: { id: day.saleId },
+  correctDocument: {
+    id: anId(),
+    ...document,
+    kind: 'sale',
+    correctsId: day.saleId,
+  },
   recordPayment: { id: anId(), ...day.payment },
   reversePayment: { id: day.paymentId },
   countStock: { id: anId(), productId, qty: 1000, reason: '실사' },

@@ -64,7 +64,7 @@ function checkOrders(books) {
     );
     assert.equal(
       stops('done'),
-      having(books.documents, { orderId }).length,
+      having(books.documents, { orderId, correctionId: null }).length,
       'An order’s sales differ from its deliveries',
     );
     assert.equal(

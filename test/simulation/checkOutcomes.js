@@ -6,6 +6,7 @@ const BEFORE_RESTORE = 'sync.beforeRestore';
 const RECORD_OF = {
   postSale: ({ id }) => ['documents', id],
   postPurchase: ({ id }) => ['documents', id],
+  correctDocument: ({ id }) => ['documents', id],
   postReturn: ({ id }) => ['documents', id],
   completeStop: ({ sale }) => ['documents', sale.id],
   recordPayment: ({ id }) => ['payments', id],
@@ -88,7 +89,7 @@ function checkNumbers({ actions, answers }, books) {
   }
   const numbers = [...numberOf.values()];
   assert.ok(
-    books.documents.every(({ id }) => made.has(id)),
+    books.documents.every(({ id }) => made.has(id.replace(/:return\d+$/, ''))),
     'A document came from nowhere',
   );
   assert.ok(!numbers.includes(null), 'A document has no number');

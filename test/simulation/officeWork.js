@@ -80,6 +80,21 @@ export async function aReturn({ any, chance, date }) {
   };
 }
 
+async function aCorrection({ any, priced }) {
+  const { id, kind, clientId, date, lines } = await any('documents', {
+    status: 'posted',
+    kind: Object.keys(RETURN_OF),
+  });
+  return {
+    id: newId(),
+    correctsId: id,
+    kind,
+    clientId,
+    date,
+    lines: lines.map(priced),
+  };
+}
+
 export const anOrder = async ({ any, date, someLines }) => ({
   id: newId(),
   clientId: (await any('clients', LISTED)).id,
@@ -140,6 +155,7 @@ export const OFFICE_WORK = [
   [5, 'postPurchase', desk => desk.aDocument()],
   [3, 'postReturn', aReturn],
   [3, 'voidDocument', idOfAny('documents', { status: 'posted' })],
+  [2, 'correctDocument', aCorrection],
   [3, 'recordPayment', aPayment('receivable')],
   [1, 'recordPayment', aPayment('payable')],
   [2, 'reversePayment', idOfAny('payments', { reversesId: null })],

@@ -36,6 +36,16 @@ export const scenes = [
     params: thatSale,
     act: phone => phone.tap('Void'),
   },
+  {
+    name: 'correcting',
+    screen: 'DocumentForm',
+    async params(phone) {
+      const { originalId } = await phone.first(
+        "SELECT originalId FROM documents WHERE kind = 'saleReturn' AND originalId IS NOT NULL",
+      );
+      return { kind: 'sale', copyOf: originalId };
+    },
+  },
   { name: 'form-new', screen: 'DocumentForm', params: saleToRegular },
   {
     name: 'form',

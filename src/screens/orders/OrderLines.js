@@ -1,27 +1,20 @@
-import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, ListRow } from '../../components/index.js';
+import { AppText, Card } from '../../components/index.js';
 import { TotalsCard } from '../../components/lines/TotalsCard.js';
-import { formatQuantity, formatWon, joinParts } from '../../i18n/format.js';
+import { formatQuantity } from '../../i18n/format.js';
+import { PricedLine } from '../documents/PricedLine.js';
 
-function OrderLine({
-  line: { name, spec, unit, qty, orderedQty, unitPrice, taxType, supply },
-}) {
+function OrderLine({ line }) {
   const { t } = useTranslation();
-  const difference =
+  const { qty, orderedQty, unit } = line;
+  const label =
     orderedQty === 0
       ? t('orders.detail.addedAtDoor')
       : t('orders.detail.ordered', { qty: formatQuantity(orderedQty, unit) });
   return (
-    <ListRow
-      flat
-      title={nameWithSize({ name, spec })}
-      chip={qty !== orderedQty && { label: difference, tone: 'warning' }}
-      subtitle={joinParts(
-        `${formatQuantity(qty, unit)} × ${formatWon(unitPrice)}`,
-        taxType === 'exempt' && t('common.taxTypes.exempt'),
-      )}
-      value={formatWon(supply)}
+    <PricedLine
+      line={line}
+      chip={qty !== orderedQty && { label, tone: 'warning' }}
     />
   );
 }

@@ -1,17 +1,12 @@
 import { DIRECTION_OF } from '@dalguji/core/books/kinds.js';
 import { leftOn, UNSETTLED } from '@dalguji/core/books/ledger/settle.js';
 import { marginOf } from '@dalguji/core/books/reports.js';
-import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, KeyValue, ListRow } from '../../../components/index.js';
+import { AppText, Card, KeyValue } from '../../../components/index.js';
 import { TotalsCard } from '../../../components/lines/TotalsCard.js';
-import {
-  formatDate,
-  formatQuantity,
-  formatWon,
-  joinParts,
-} from '../../../i18n/format.js';
+import { formatDate, formatWon, joinParts } from '../../../i18n/format.js';
 import { marginText, marginTone } from '../../reports/wording.js';
+import { PricedLine } from '../PricedLine.js';
 
 export function DocumentLines({ lines }) {
   const { t } = useTranslation();
@@ -19,17 +14,7 @@ export function DocumentLines({ lines }) {
   return (
     <Card divided gap="xs">
       {lines.map((line, index) => (
-        <ListRow
-          key={index}
-          flat
-          title={nameWithSize(line)}
-          chip={line.scrapped && scrapped}
-          subtitle={joinParts(
-            `${formatQuantity(line.qty, line.unit)} × ${formatWon(line.unitPrice)}`,
-            line.taxType === 'exempt' && t('common.taxTypes.exempt'),
-          )}
-          value={formatWon(line.supply)}
-        />
+        <PricedLine key={index} line={line} chip={line.scrapped && scrapped} />
       ))}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { sumOf } from '@dalguji/core/amounts.js';
 import { isReturn, RETURN_OF } from '@dalguji/core/books/kinds.js';
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
@@ -13,37 +14,45 @@ import {
 } from '../../../components/index.js';
 import { usePerform } from '../../../hooks/usePerform.js';
 
-/** A posted document is never edited: it is returned against, voided, or voided and entered again. */
-export function DocumentChanges({ document: { id, kind } }) {
+/** A posted document is never edited: it is returned against, voided, or replaced by a copy. */
+export function DocumentChanges({
+  document: { id, kind, taxInvoiceId },
+  related,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const perform = usePerform();
   const confirm = useConfirm();
 
-  async function voidAfterAsking(title, then) {
+  async function voidAfterAsking() {
+    const returns = related.filter(
+      other => isReturn(other.kind) && other.status === 'posted',
+    );
+    const sentences = [
+      t('documents.actions.voidMessage'),
+      returns.length > 0 &&
+        t('documents.actions.voidsReturns', {
+          count: returns.length,
+          amount: -sumOf(returns, 'total'),
+        }),
+      taxInvoiceId && t('documents.actions.voidsTaxInvoice'),
+    ];
     const isSure = await confirm({
-      title,
-      message: t('documents.actions.voidMessage'),
+      title: t('documents.actions.voidTitle'),
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('documents.actions.voidIt'),
       cancelLabel: t('documents.actions.keep'),
       danger: true,
     });
     if (isSure) {
       await perform('voidDocument', { id });
-      then();
+      showToast(t('documents.actions.voided'));
     }
   }
 
   const addReturn = () =>
     navigation.push('ReturnForm', { kind: RETURN_OF[kind], originalId: id });
-  const correct = () =>
-    voidAfterAsking(t('documents.actions.correctTitle'), () =>
-      navigation.push('DocumentForm', { kind, copyOf: id }),
-    );
-  const cancel = () =>
-    voidAfterAsking(t('documents.actions.voidTitle'), () =>
-      showToast(t('documents.actions.voided')),
-    );
+  const correct = () => navigation.push('DocumentForm', { kind, copyOf: id });
 
   return (
     <>
@@ -67,7 +76,7 @@ export function DocumentChanges({ document: { id, kind } }) {
           icon={Ban}
           tone="error"
           label={t('documents.actions.void')}
-          onPress={cancel}
+          onPress={voidAfterAsking}
         />
       </Row>
     </>

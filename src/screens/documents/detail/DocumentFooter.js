@@ -7,7 +7,7 @@ import { useUser } from '../../../hooks/useUser.js';
 import { PaperButtons } from '../../money/PaperButtons.js';
 
 /** The one thing that may follow besides paper, as a button's props, or null. */
-function useNextStep({ id, kind, status, taxInvoiceId }) {
+function useNextStep({ id, kind, status, taxInvoiceId, correctionId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useUser();
@@ -15,6 +15,12 @@ function useNextStep({ id, kind, status, taxInvoiceId }) {
 
   if (role === 'driver') {
     return null;
+  }
+  if (correctionId) {
+    return {
+      label: t('documents.correction.show'),
+      onPress: opening('Document', { docId: correctionId }),
+    };
   }
   if (status === 'voided' && !isReturn(kind)) {
     return {

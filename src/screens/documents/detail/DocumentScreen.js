@@ -66,7 +66,7 @@ export function DocumentScreen({ route }) {
         />
       ) : null}
       <DocumentFacts {...data}>
-        {isOpenToOffice && <DocumentChanges document={document} />}
+        {isOpenToOffice && <DocumentChanges {...data} />}
       </DocumentFacts>
       <DocumentLines lines={document.lines} />
       <DocumentTotals document={document} />

@@ -9,11 +9,13 @@ import {
 } from '../../../components/index.js';
 import { TotalsCard } from '../../../components/lines/TotalsCard.js';
 import { useQuery } from '../../../hooks/useQuery.js';
+import { formatQuantity } from '../../../i18n/format.js';
 import { AccountSelect } from '../../money/AccountSelect.js';
+import { CorrectionNotice } from './CorrectionNotice.js';
 import { EntryLines } from './EntryLines.js';
 import { EntryPayment } from './EntryPayment.js';
 import { EntryScreen } from './EntryScreen.js';
-import { priceSourceOf } from './formLines.js';
+import { isFarFromUsual, priceSourceOf } from './formLines.js';
 import { documentStart } from './formStart.js';
 import { useDocumentForm } from './useDocumentForm.js';
 import { UsualProducts } from './UsualProducts.js';
@@ -31,22 +33,34 @@ function DocumentForm({ start }) {
   const { entry, totals, warnings, save, saveDraft, discardDraft } =
     useDocumentForm(start);
   const { account, balance, values } = entry;
-  const { kind, draftId, paidBefore } = values;
+  const { kind, draftId, paidBefore, replaces } = values;
 
   function saleTagsOf(line) {
     const source = priceSourceOf(line);
     const qty = warnings.shortOn(line);
     return [
       { label: t(`documents.sources.${source}`), tone: SOURCE_TONES[source] },
-      qty > 0 && { label: t('documents.line.short', { qty }), tone: 'warning' },
+      qty > 0 && {
+        label: t('documents.line.short', {
+          qty: formatQuantity(qty, line.unit),
+        }),
+        tone: 'warning',
+      },
     ];
   }
+
+  const purchaseTagsOf = line => [
+    isFarFromUsual(line) && {
+      label: t('documents.line.usually', { amount: line.usualPrice }),
+      tone: 'warning',
+    },
+  ];
 
   return (
     <EntryScreen
       entry={entry}
       totals={totals}
-      title={t(`documents.${kind}.new`)}
+      title={t(`documents.${kind}.${replaces ? 'correct' : 'new'}`)}
       action={
         draftId && {
           icon: Trash,
@@ -56,15 +70,18 @@ function DocumentForm({ start }) {
       }
       footer={
         <ButtonRow>
-          <Button
-            variant="secondary"
-            label={t('documents.form.saveDraft')}
-            onPress={saveDraft}
-          />
+          {!replaces && (
+            <Button
+              variant="secondary"
+              label={t('documents.form.saveDraft')}
+              onPress={saveDraft}
+            />
+          )}
           <Button label={t(`documents.${kind}.save`)} onPress={save} />
         </ButtonRow>
       }
     >
+      {replaces && <CorrectionNotice replaces={replaces} />}
       <AccountSelect
         {...account}
         error={entry.errors.client}
@@ -82,7 +99,7 @@ function DocumentForm({ start }) {
       )}
       <EntryLines
         entry={entry}
-        tagsOf={kind === 'sale' ? saleTagsOf : undefined}
+        tagsOf={kind === 'sale' ? saleTagsOf : purchaseTagsOf}
       />
       <UsualProducts entry={entry} />
       {values.lines.some(warnings.shortOn) && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LineRow } from '../../../components/lines/LineRow.js';
 import { LinesCard } from '../../../components/lines/LinesCard.js';
 import { priceDetail } from '../../../components/lines/priceDetail.js';
+import { formatQuantity } from '../../../i18n/format.js';
 import { problemText } from '../../../i18n/problemText.js';
 
 const excessOf = ({ name, qty, left }) =>
@@ -35,7 +36,13 @@ export function OriginalLines({ entry, renderExtra }) {
           key={line.originalLineNo}
           name={nameWithSize(line)}
           detail={priceDetail(line)}
-          tags={[{ label: t('documents.return.upTo', { qty: line.left.qty }) }]}
+          tags={[
+            {
+              label: t('documents.return.upTo', {
+                qty: formatQuantity(line.left.qty, line.unit),
+              }),
+            },
+          ]}
           qty={line.qty}
           error={excessOf(line)}
           onChangeQty={qty => entry.changeLine(index, { qty })}

@@ -31,6 +31,12 @@ export function withProduct(lines, product) {
 
 const hasOwnPrice = line => line.unitPrice !== line.usualPrice;
 
+/** Whether a price may have a digit too many or too few. */
+export const isFarFromUsual = ({ unitPrice, usualPrice }) =>
+  unitPrice > 0 &&
+  usualPrice > 0 &&
+  (unitPrice > 3 * usualPrice || usualPrice > 3 * unitPrice);
+
 /** The lines at the prices of `products`, one for each. A price that was typed in stays. */
 export const repriced = (lines, products) =>
   lines.map((line, index) => {

@@ -1,6 +1,9 @@
 // The first values of the forms, from their routes' params.
+import { sumOf } from '@dalguji/core/amounts.js';
 import { reversalIdOf, spotPaymentIdOf } from '@dalguji/core/books/payments.js';
+import { returnsOf } from '@dalguji/core/books/returns.js';
 import { dayOf } from '@dalguji/core/days.js';
+import { mergeLines } from '@dalguji/core/orders/lines.js';
 import { returnableDocument } from '../../../db/queries/documents.js';
 import { halfEntered } from '../../../db/queries/halfEntered.js';
 import { productsByIds } from '../../../db/queries/products.js';
@@ -32,6 +35,19 @@ async function formLinesFor(db, { kind, clientId }, lines) {
   }));
 }
 
+/** What a form needs of the posted document that it replaces. */
+async function replacedDocument({ store }, original) {
+  const returns = await returnsOf(store, original.id);
+  return {
+    number: numberOf(original),
+    clientId: original.clientId,
+    total: sumOf([original, ...returns], 'total'),
+    lines: mergeLines(original.lines),
+    returnCount: returns.length,
+    hasTaxInvoice: Boolean(original.taxInvoiceId),
+  };
+}
+
 async function copiedFrom(db, source) {
   // A draft that was not given a date is dated the day it is posted.
   const isUndated =
@@ -41,6 +57,8 @@ async function copiedFrom(db, source) {
     ...(!isUndated && { date: source.date }),
     note: source.note,
     lines: await formLinesFor(db, source, source.lines),
+    replaces:
+      source.status === 'posted' ? await replacedDocument(db, source) : null,
     paidBefore: await stillPaidOn(db, source),
   };
 }
@@ -54,7 +72,7 @@ async function freshStart(db, params) {
 }
 
 /**
- * A sale or purchase starts where it was left, as a copy of a draft or voided
+ * A sale or purchase starts where it was left, as a copy of a draft or another
  * document, with the lines `wanted`, or blank.
  */
 export const documentStart = async (db, params) =>

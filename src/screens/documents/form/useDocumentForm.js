@@ -9,16 +9,27 @@ import { priceSourceOf, shortOf } from './formLines.js';
 import { amountPaid, documentRules } from './formRules.js';
 import { useEntry } from './useEntry.js';
 
-const saleLimits = async (db, { clientId, productIds }) => ({
-  client: await db.store.get('clients', clientId),
-  onHand: await stockOnHand(db, { productIds }),
-});
+const POSTING_OPS = { sale: 'postSale', purchase: 'postPurchase' };
+
+async function saleLimits(db, { clientId, productIds, freedLines = [] }) {
+  const onHand = await stockOnHand(db, { productIds });
+  for (const { productId, qty } of freedLines) {
+    if (productId in onHand) {
+      onHand[productId] += qty;
+    }
+  }
+  return { client: await db.store.get('clients', clientId), onHand };
+}
 
 /** What a sale is warned about. Neither warning stops it. */
 function useSaleWarnings({ kind, values, balance = 0 }, total) {
-  const { clientId, lines } = values;
+  const { clientId, lines, replaces } = values;
   const productIds = lines.map(line => line.productId);
-  const { data } = useQuery(saleLimits, { clientId, productIds });
+  const { data } = useQuery(saleLimits, {
+    clientId,
+    productIds,
+    freedLines: replaces?.lines,
+  });
   const { client, onHand } = (kind === 'sale' && data) || {};
   const paid = values.method === 'credit' ? 0 : amountPaid(values, total);
   return {
@@ -39,13 +50,17 @@ export function useDocumentForm(start) {
   const warnings = useSaleWarnings(entry, totals.total);
 
   function save(fields) {
-    const payload = { ...fields, draftId, correctsId: copyOf };
-    if (kind === 'purchase') {
-      return post('postPurchase', payload);
-    }
-    const kept = values.lines.filter(line => priceSourceOf(line) === 'kept');
-    const keepPrices = kept.map(line => line.productId);
-    return post('postSale', { ...payload, keepPrices });
+    const keepPrices = values.lines
+      .filter(line => priceSourceOf(line) === 'kept')
+      .map(line => line.productId);
+    const op = copyOf ? 'correctDocument' : POSTING_OPS[kind];
+    return post(op, {
+      ...fields,
+      kind,
+      draftId,
+      correctsId: copyOf,
+      keepPrices,
+    });
   }
 
   async function saveDraft(fields) {

@@ -22,6 +22,17 @@ const BLANK = {
   amountTyped: false,
 };
 
+/** A client's balance, without the document that a correction `replaces`. */
+function usePreviousBalance({ clientId, direction }, replaces) {
+  const { data, loading } = useQuery(clientBalance, { clientId });
+  if (!clientId || loading || !data) {
+    return undefined;
+  }
+  return (
+    data[direction] - (replaces?.clientId === clientId ? replaces.total : 0)
+  );
+}
+
 /** What the forms for sales, purchases and returns share: a client, lines and a payment. */
 export function useEntry(rules, start) {
   const navigation = useNavigation();
@@ -35,9 +46,7 @@ export function useEntry(rules, start) {
   const priceKind = priceKindOf(kind);
   const account = { clientId: values.clientId, direction };
   const pricing = { clientId: values.clientId, priceKind };
-  const balances = useQuery(clientBalance, { clientId: values.clientId });
-  const isKnown = values.clientId && !balances.loading;
-  const balance = isKnown ? balances.data?.[direction] : undefined;
+  const balance = usePreviousBalance(account, values.replaces);
 
   const lines = () => form.getValues('lines');
   function set(changes) {

@@ -1,3 +1,4 @@
+import { formatNumber } from '@dalguji/core/amounts.js';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
@@ -9,7 +10,6 @@ import { PeriodPicker } from '../../../components/period/PeriodPicker.js';
 import { documentList } from '../../../db/queries/documentLists.js';
 import { usePagedQuery } from '../../../hooks/usePagedQuery.js';
 import { formatDay, formatWon } from '../../../i18n/format.js';
-import { formatNumber } from '@dalguji/core/amounts.js';
 import { DocumentCard } from '../DocumentCard.js';
 
 export function PeriodTotals({ period, totals }) {

@@ -1,0 +1,105 @@
+import { dayOf } from '../days.js';
+import * as field from '../fields.js';
+import { Problem } from '../Problem.js';
+import { OFFICE } from '../roles.js';
+import {
+  recordPayment,
+  reversalIdOf,
+  reversePayment,
+  spotPaymentIdOf,
+} from './payments.js';
+import { postPurchase } from './purchases.js';
+import { returnableLines } from './returnLines.js';
+import { postReturn, returnsOf } from './returns.js';
+import { postSale } from './sales.js';
+import { voidDocument } from './voids.js';
+
+/** A return's lines, each against a line of the copy that has enough of its product left. */
+function linesAgainst(returnable, returned) {
+  return returned.lines.map(
+    ({ productId, name, qty, scrapped, originalLineNo }) => {
+      const fits = line => line?.productId === productId && line.qty >= -qty;
+      const lineNo = fits(returnable[originalLineNo - 1])
+        ? originalLineNo
+        : returnable.findIndex(fits) + 1;
+      if (lineNo === 0) {
+        throw new Problem('documents.lessThanReturned', { name });
+      }
+      return { productId, qty: -qty, scrapped, originalLineNo: lineNo };
+    },
+  );
+}
+
+/** The goods did come back, so a return is entered again, at the copy's prices. */
+async function carryOver(context, returned, copy, id) {
+  if (returned.clientId !== copy.clientId) {
+    throw new Problem('documents.returnedByAnother');
+  }
+  const returnable = returnableLines(
+    copy,
+    await returnsOf(context.store, copy.id),
+  );
+  const { kind, clientId, listId, note, provisionalNumber } = returned;
+  await postReturn.run(context, {
+    id,
+    kind,
+    clientId,
+    listId,
+    note,
+    provisionalNumber,
+    originalId: copy.id,
+    date: returned.date > copy.date ? returned.date : copy.date,
+    lines: linesAgainst(returnable, returned),
+  });
+}
+
+/** What was paid on the spot was paid by the right client, if the original named the wrong one. */
+async function movePayment(context, original, copy) {
+  const { store, at } = context;
+  const paid = await store.get('payments', spotPaymentIdOf(original.id));
+  if (!paid || (await store.get('payments', reversalIdOf(paid.id)))) {
+    return;
+  }
+  const { direction, method, amount } = paid;
+  await reversePayment.run(context, paid);
+  await recordPayment.run(context, {
+    id: `${copy.id}:moved`,
+    clientId: copy.clientId,
+    date: dayOf(at),
+    direction,
+    method,
+    amount,
+    correctsId: paid.id,
+  });
+}
+
+/** Voids a sale or purchase and posts its corrected copy: both or neither. */
+export const correctDocument = {
+  op: 'correctDocument',
+  collection: 'documents',
+  roles: OFFICE,
+  payload: postSale.payload
+    .omit({ draftId: true, signature: true, photoFileId: true })
+    .extend({ kind: field.oneOf('sale', 'purchase'), correctsId: field.rowId }),
+  async run(context, { kind, keepPrices, ...fields }) {
+    const { store } = context;
+    const original = await store.get('documents', fields.correctsId);
+    const returns = await returnsOf(store, fields.correctsId);
+    // A restore may have taken the original away. Its copy is then simply posted.
+    if (original) {
+      await voidDocument.run(context, original);
+    }
+    const result = await (kind === 'sale'
+      ? postSale.run(context, { ...fields, keepPrices })
+      : postPurchase.run(context, fields));
+
+    const copy = await store.get('documents', fields.id);
+    for (const [index, returned] of returns.entries()) {
+      await carryOver(context, returned, copy, `${copy.id}:return${index + 1}`);
+    }
+    if (original && original.clientId !== copy.clientId) {
+      await movePayment(context, original, copy);
+    }
+    return result;
+  },
+};
