@@ -68,8 +68,20 @@ const addressOf = line =>
     hasFloor(line) ? `${address}, ${line.cells.addressDetail.text}` : address,
   );
 
+/** A client has one phone, the mobile that a driver rings. Another goes into its note. */
+function withSecondPhone(client, phone) {
+  const isKept =
+    !phone || phone === client.phone || client.note?.includes(phone);
+  const note = [client.note, phone].filter(Boolean).join(' · ');
+  return isKept || !rules.note.safeParse(note).success
+    ? client
+    : { ...client, note };
+}
+
 function readLine(line) {
   const { clients: finder } = line.sheet;
+  const mobile = optionalText(line, 'mobile', rules.phone, asPhone);
+  const landline = optionalText(line, 'phone', rules.phone, asPhone);
   const given = withoutBlanks({
     code: optionalText(line, 'clientCode', rules.code, asCode),
     name: line.has('client')
@@ -77,9 +89,7 @@ function readLine(line) {
       : undefined,
     type: optionalChoice(line, 'type', TYPES),
     regNo: optionalText(line, 'regNo', rules.regNo, asRegNo),
-    phone:
-      optionalText(line, 'phone', rules.phone, asPhone) ??
-      optionalText(line, 'mobile', rules.phone, asPhone),
+    phone: mobile ?? landline,
     ...Object.fromEntries(
       PLAIN_FIELDS.map(field => [
         field,
@@ -108,7 +118,8 @@ function readLine(line) {
     existing?.id ?? keyOf(given.code ?? name + (given.regNo ?? '')),
   );
   const code = existing?.code ?? given.code;
-  return { type: 'customer', ...existing, ...given, code, name };
+  const client = { type: 'customer', ...existing, ...given, code, name };
+  return withSecondPhone(client, landline);
 }
 
 export const clients = defineKind({

@@ -44,6 +44,17 @@ describe('a client list', () => {
     ).toMatchObject([{ phone }]);
   });
 
+  test('keeps the mobile as the phone, and the landline in the note', () => {
+    const rows = [
+      ['상호', '전화번호', '핸드폰', '비고'],
+      ['새봄반찬', '02-555-0100', '010-0000-0001', '뒷문'],
+    ];
+
+    expect(recordsOf('clients', rows)).toMatchObject([
+      { phone: '010-0000-0001', note: '뒷문 · 02-555-0100' },
+    ]);
+  });
+
   test('gives its code to a client that was entered without one', () => {
     const catalog = { clients: [{ id: 'by-hand', name: '새봄반찬' }] };
 

@@ -125,6 +125,13 @@ export const scenes = [
   }),
   scene('start'),
   scene(
+    'with-vat',
+    choosing(() => ({
+      '단가표.xlsx': [['단가표 (부가세 포함)'], ...PRODUCT_LIST],
+    })),
+    'products',
+  ),
+  scene(
     'products',
     choosing(() => ({ '품목.xlsx': PRODUCT_LIST })),
     'products',

@@ -85,7 +85,7 @@ export const scenes = [
     params: aDayWithShortages,
     async act(phone) {
       await phone.tap('Record purchase');
-      await phone.tap('Everything from one supplier');
+      await phone.tap('가람청과');
     },
   },
   { name: 'empty', screen: 'Orders', business: 'empty' },

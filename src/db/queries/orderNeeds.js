@@ -42,12 +42,14 @@ const LAST_SUPPLIER = `
 
 /**
  * What a day is short of, as {clientId, clientName, products} for each supplier who last
- * brought some of it. What has no supplier comes last, with no client.
+ * brought some of it. What has no supplier comes last, with no client. A purchase goes
+ * to earlier orders and to stock below zero first, so a product's `qty` covers those too.
  */
 export async function shortagesBySupplier(db, { date }) {
   const purchases = await db.all(
     `SELECT c.id AS clientId, c.name AS clientName, json_group_array(
-       json_object('productId', p.id, 'name', p.name, 'qty', short) ORDER BY p.name
+       json_object('productId', p.id, 'name', p.name, 'qty', needed + promised - onHand)
+       ORDER BY p.name
      ) AS products
      FROM (${NEEDS}) needs CROSS JOIN products p ON p.id = needs.id
      LEFT JOIN clients c ON c.id = (${LAST_SUPPLIER}) AND c.archived = 0

@@ -2,7 +2,7 @@ import { TODAY } from '../../../test/builders.js';
 import { aPhoneBusiness } from '../../../test/phone.js';
 import { dayEvents, monthDots } from './calendar.js';
 import { orderStart } from './orderEntry.js';
-import { dayNeeds } from './orderNeeds.js';
+import { dayNeeds, shortagesBySupplier } from './orderNeeds.js';
 import { dayOrderTotals, orderDetail, ordersOfDay } from './orders.js';
 
 const DAY = { date: TODAY, limit: 10 };
@@ -82,6 +82,15 @@ describe('what a day needs', () => {
     expect(await dayNeeds(db, DAY)).toMatchObject([
       { name: '양파', short: 2000 },
       { name: '쌀', short: 0 },
+    ]);
+  });
+
+  test('is bought in a quantity that leaves enough after earlier orders', async () => {
+    await order(rice, 4000, { deliveryDate: '2027-01-07' });
+    await order(rice, 3000);
+
+    expect(await shortagesBySupplier(db, DAY)).toMatchObject([
+      { products: [{ qty: 7000 }] },
     ]);
   });
 

@@ -89,7 +89,7 @@ export function OrderFormScreen({ route }) {
   const { data, error } = useQuery(orderStart, source);
   const title = t(source.orderId ? 'orders.form.edit' : 'orders.new');
   const day = data?.deliveryDate ?? date;
-  const deliveryDate = day < today ? today : day;
+  const deliveryDate = day < today && !source.orderId ? today : day;
   return data ? (
     <OrderForm title={title} start={{ ...data, deliveryDate }} />
   ) : (
