@@ -39,6 +39,14 @@ const DESCRIPTIONS = {
     },
     opens: ['Order', { orderId: order.id }],
   }),
+  opening: (t, { clientId, direction, amount }) => ({
+    name: 'opening',
+    row: {
+      subtitle: t(`clients.balance.${direction}`),
+      value: formatWon(amount),
+    },
+    opens: ['Statement', { clientId, direction }],
+  }),
 };
 
 function HistoryRow({ event }) {

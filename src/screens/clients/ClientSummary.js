@@ -57,7 +57,7 @@ function CreditUse({ client: { receivable, creditLimit, overLimit } }) {
       />
       <AppText variant="secondary" tone={isOver ? 'error' : undefined}>
         {t(isOver ? 'clients.limit.over' : 'clients.limit.left', {
-          amount: Math.abs(overLimit),
+          amount: isOver ? overLimit : Math.min(-overLimit, creditLimit),
           limit: creditLimit,
         })}
       </AppText>

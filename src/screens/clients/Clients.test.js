@@ -103,6 +103,41 @@ test("a client's history holds its sales and payments, newest first", async () =
   ]);
 });
 
+test("a payment taken with a sale has its own row in the client's history", async () => {
+  await renderScreen(ClientScreen, {
+    async seed(business) {
+      const params = await seed(business);
+      await business.perform('postSale', {
+        id: anId(),
+        clientId: shop.id,
+        date: TODAY,
+        lines: [
+          { productId: rice.id, qty: 1000, unitPrice: 1000, taxType: 'exempt' },
+        ],
+        payment: { amount: 50_000, method: 'cash' },
+      });
+      return params;
+    },
+  });
+
+  expect(await screen.findByText('₩50,000')).toBeOnTheScreen();
+});
+
+test("an opening balance is in the client's history", async () => {
+  await renderScreen(ClientScreen, {
+    async seed({ perform }) {
+      await perform('saveClients', { clients: [shop] });
+      await perform('openBalances', {
+        date: TODAY,
+        rows: [{ clientId: shop.id, direction: 'receivable', amount: 350_000 }],
+      });
+      return { clientId: shop.id };
+    },
+  });
+
+  expect(await screen.findByText('Opening balance')).toBeOnTheScreen();
+});
+
 test('Call dials the number without the words around it', async () => {
   const { controls } = await renderScreen(ClientScreen, { seed });
   await tap('Call');

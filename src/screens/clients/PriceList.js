@@ -1,3 +1,4 @@
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
@@ -24,14 +25,15 @@ const LONG_LIST = 10;
 
 function PriceRow({ product, onPress, onRemove }) {
   const { t } = useTranslation();
+  const name = nameWithSize(product);
   return (
     <SwipeToDelete
       key={product.id}
-      label={t('clients.prices.removeNamed', { name: product.name })}
+      label={t('clients.prices.removeNamed', { name })}
       onDelete={onRemove}
     >
       <ListRow
-        title={product.name}
+        title={name}
         chip={
           product.unitPrice < product.buyPrice && {
             label: t('clients.prices.belowCost'),

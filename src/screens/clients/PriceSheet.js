@@ -1,3 +1,4 @@
+import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { clientPriceFields } from '@dalguji/core/catalog/prices.js';
 import { useTranslation } from 'react-i18next';
 import {
@@ -32,7 +33,7 @@ export function PriceSheet({ product, onSave, onClose }) {
 
   return (
     <FormSheet
-      title={product.name}
+      title={nameWithSize(product)}
       isDirty={formState.isDirty}
       onSave={handleSubmit(save)}
       onClose={onClose}
