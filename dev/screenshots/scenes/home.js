@@ -1,3 +1,5 @@
+import { aClient, aProduct } from '../../../test/builders.js';
+
 const scrollTo = (phone, text) =>
   phone.page
     .getByText(phone.worded(text))
@@ -21,4 +23,13 @@ export const scenes = [
   { name: 'menu', screen: 'Home', act: phone => phone.tap('Menu') },
   { name: 'driver', screen: 'Home', as: 'driver' },
   { name: 'driver-empty', screen: 'Home', as: 'driver', business: 'empty' },
+  {
+    name: 'next-steps',
+    screen: 'Home',
+    business: 'empty',
+    async act(phone) {
+      await phone.perform('saveProducts', { products: [aProduct()] });
+      await phone.perform('saveClients', { clients: [aClient()] });
+    },
+  },
 ];

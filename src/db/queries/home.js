@@ -45,7 +45,12 @@ const setupProgress = db =>
   db.first(
     `SELECT
        EXISTS (SELECT 1 FROM products WHERE deleted = 0) AS products,
-       EXISTS (SELECT 1 FROM clients WHERE deleted = 0) AS clients`,
+       EXISTS (SELECT 1 FROM clients WHERE deleted = 0) AS clients,
+       EXISTS (SELECT 1 FROM lots) AS stock,
+       EXISTS (SELECT 1 FROM ledger) AS balances,
+       EXISTS (SELECT 1 FROM business WHERE businessType IS NOT NULL) AS details,
+       EXISTS (SELECT 1 FROM users WHERE role <> 'owner') AS employees,
+       EXISTS (SELECT 1 FROM documents WHERE kind = 'sale') AS sales`,
   );
 
 /** The latest documents and payments. What was paid on the spot goes with its sale. */

@@ -50,6 +50,34 @@ test('the checklist is gone once there is a product and a client', async () => {
   expect(screen.queryByText('Set up your business')).toBeNull();
 });
 
+async function aProductAndAClient({ add }) {
+  await add('products');
+  await add('clients');
+}
+
+test('after the checklist, Home offers to bring in the opening stock', async () => {
+  const { route } = await renderScreen(HomeScreen, {
+    seed: aProductAndAClient,
+  });
+  await tap(/Bring in your stock/);
+
+  expect(route()).toMatchObject({ name: 'Import', params: { kind: 'stock' } });
+});
+
+test('a clerk is offered no step that only the owner can take', async () => {
+  await renderScreen(HomeScreen, { as: 'clerk', seed: aProductAndAClient });
+  await screen.findByText('Before your first sale');
+
+  expect(screen.queryByText('Complete your details')).toBeNull();
+});
+
+test('the next steps are gone after the first sale', async () => {
+  await renderScreen(HomeScreen, { seed: aSaleWithNoStock });
+  await screen.findByText('Recent activity');
+
+  expect(screen.queryByText('Before your first sale')).toBeNull();
+});
+
 test.each([
   ["Today's sales ₩3,300", 'Sales'],
   ['Receivables ₩3,300', 'Collections'],

@@ -10,6 +10,7 @@ import { HomeBody } from './HomeBody.js';
 import { HomeTitle } from './HomeTitle.js';
 import { MainTiles } from './MainTiles.js';
 import { ModuleTiles } from './ModuleTiles.js';
+import { NextSteps } from './NextSteps.js';
 import { RecentActivity } from './RecentActivity.js';
 import { RoundButton, RoundCard } from './RoundCard.js';
 import { SetupChecklist } from './SetupChecklist.js';
@@ -59,6 +60,7 @@ export function OfficeHome({ userId, today }) {
           <MainTiles />
           <Figures figures={home.figures} today={today} />
           <SetupChecklist setup={home.setup} />
+          <NextSteps setup={home.setup} />
           {isDriving && (
             <RoundCard round={home.round} today={today}>
               <RoundButton round={home.round} today={today} />
