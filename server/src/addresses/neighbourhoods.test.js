@@ -37,6 +37,14 @@ describe('a lot-number address', () => {
     expect(await find(text, { spots })).toBeNull();
   });
 
+  test('is placed by the road that it adds in brackets', async () => {
+    const buildings = [building(110, [50, 0])];
+
+    expect(
+      await find('서울 중구 태평로1가 31 (중앙로 110)', { buildings }),
+    ).toEqual({ at: [50, 0], exact: true });
+  });
+
   test.each(['종로 1 가 24', '종로1가동 24', '종로1·2·3·4가동 24'])(
     '%s is not number 1 of the road 종로',
     async text => {

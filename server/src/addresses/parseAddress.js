@@ -22,6 +22,9 @@ const ADDRESS = new RegExp(
   `^(?<place>.+?(?:로|길|거리))[\\s,]*${NUMBER.source}(?!${LANE.source}|${UNIT.source}|${BEFORE_LOT.source})`,
 );
 
+// A lot-number address may add its road: 태평로1가 31 (세종대로 110).
+const ROAD_IN_BRACKETS = /\(([^()]+[로길]\s?[\d-]+)\)/;
+
 export const isRoadName = key => /[가-힣\dA-Z](?:로|길|거리)$/.test(key);
 
 const numberOf = ({ underground, main, sub }) => ({
@@ -44,7 +47,7 @@ const isCityOrAbove = word =>
  * Each reading is an {areas, road} that it could mean.
  */
 export function parseAddress(text) {
-  const match = ADDRESS.exec(tidied(text));
+  const match = ADDRESS.exec(tidied(text.replace(ROAD_IN_BRACKETS, ' $1 ')));
   if (!match) {
     return null;
   }
