@@ -53,3 +53,9 @@ export async function geocodeAll(api, addresses) {
   const { data } = await api.post('/geocode/batch', { addresses });
   return data.places;
 }
+
+/** The middle of the neighbourhood that an address names, as {name, lat, lng}, or null. */
+export async function findNeighbourhood(api, address) {
+  const { data } = await api.post('/geocode/neighbourhood', { address });
+  return data;
+}

@@ -1,3 +1,6 @@
+import { metersBetween } from '@dalguji/core/routing/metersBetween.js';
+import { placeNames } from '../../dev/town/landscape.js';
+import { toLatLng } from '../../dev/town/plan.js';
 import { eventually } from '../../dev/world/eventually.js';
 import { newId } from '../../src/db/newId.js';
 import { aWorld } from '../aWorld.js';
@@ -21,11 +24,24 @@ async function aClientAt(addressIn) {
   return { world, phone, client, location };
 }
 
-async function aClientToPin() {
-  const setting = await aClientAt(() => '중앙시장 나동 12호');
+async function aClientToPin(address = '중앙시장 나동 12호') {
+  const setting = await aClientAt(() => address);
   await setting.phone.navigate('ClientPin', { clientId: setting.client.id });
   return setting;
 }
+
+async function dragMapLeft({ page }, pixels) {
+  const map = page.frameLocator('iframe');
+  await map.getByText('contributors').waitFor();
+  const { x, y, height } = await map.locator('#map').boundingBox();
+  await page.mouse.move(x + 300, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + 300 - pixels, y + height / 2, { steps: 5 });
+  await page.mouse.up();
+}
+
+const saveButton = ({ page }) =>
+  page.getByRole('button', { name: 'Save this spot' });
 
 test('a new client is located from its address after the next sync', async () => {
   const { world, location } = await aClientAt(
@@ -51,15 +67,9 @@ test('dragging the map to the left pins the client further east', async () => {
   const { world, phone, location } = await aClientToPin();
   const [{ lat, lng }] = world.places;
   await phone.moveTo({ lat, lng });
-  const map = phone.page.frameLocator('iframe');
-  await map.getByText('contributors').waitFor();
   await phone.tap('Use my position');
 
-  const { x, y, height } = await map.locator('#map').boundingBox();
-  await phone.page.mouse.move(x + 300, y + height / 2);
-  await phone.page.mouse.down();
-  await phone.page.mouse.move(x + 100, y + height / 2, { steps: 5 });
-  await phone.page.mouse.up();
+  await dragMapLeft(phone, 200);
   await phone.tap('Save this spot');
 
   // 200 pixels at this zoom.
@@ -73,9 +83,28 @@ test('with location refused, nothing can be saved until the map is moved', async
   await phone.tap('Use my position');
   await phone.tap('Not now');
 
-  expect(
-    await phone.page
-      .getByRole('button', { name: 'Save this spot' })
-      .isDisabled(),
-  ).toBe(true);
+  expect(await saveButton(phone).isDisabled()).toBe(true);
+});
+
+describe('a client on a lot that the map lacks', () => {
+  const address = '가람시 서구 솔빛동 31-5';
+
+  test('is pinned on a map that opens at its neighbourhood', async () => {
+    const { phone, location } = await aClientToPin(address);
+    await phone.see('Only the neighbourhood');
+
+    await dragMapLeft(phone, 10);
+    await phone.tap('Save this spot');
+
+    const { at } = placeNames.find(({ tags }) => tags.name === '솔빛동');
+    expect(metersBetween(await location(), toLatLng(at))).toBeLessThan(50);
+  });
+
+  test('cannot be saved in the middle of its neighbourhood unmoved', async () => {
+    const { phone } = await aClientToPin(address);
+
+    await phone.see('Only the neighbourhood');
+
+    expect(await saveButton(phone).isDisabled()).toBe(true);
+  });
 });

@@ -48,7 +48,11 @@ export function ClientPinScreen({ route }) {
       padded={false}
       loading={!client}
       error={error}
-      footerNote={t('map.pin.hint')}
+      footerNote={
+        pin.neighbourhood
+          ? t('map.pin.onlyNeighbourhood', { name: pin.neighbourhood.name })
+          : t('map.pin.hint')
+      }
       footer={
         <>
           <Button

@@ -1,9 +1,10 @@
 import { Problem } from '@dalguji/core/Problem.js';
-import { pointOf } from '@dalguji/core/routing/isLocated.js';
+import { isLocated, pointOf } from '@dalguji/core/routing/isLocated.js';
 import { useState } from 'react';
 import { useBusiness } from '../../hooks/useBusiness.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { usePermission } from '../../hooks/usePermission.js';
+import { useNeighbourhood } from './useNeighbourhood.js';
 
 const DOOR_ZOOM = 17;
 const NEIGHBOURHOOD_ZOOM = 15;
@@ -16,10 +17,14 @@ export function usePin(client) {
   const { location } = useDevice();
   const askForLocation = usePermission('location');
   const [chosen, setChosen] = useState(null);
+  const neighbourhood = useNeighbourhood(
+    isLocated(client) ? null : client?.address,
+  );
 
   const spot = chosen?.spot ?? pointOf(client);
   const view =
-    viewOf(spot, DOOR_ZOOM) ?? viewOf(pointOf(business), NEIGHBOURHOOD_ZOOM);
+    viewOf(spot, DOOR_ZOOM) ??
+    viewOf(pointOf(neighbourhood ?? business), NEIGHBOURHOOD_ZOOM);
 
   async function moveToMe() {
     if (await askForLocation()) {
@@ -32,6 +37,7 @@ export function usePin(client) {
 
   return {
     spot,
+    neighbourhood,
     view: chosen?.byHand ? null : view,
     hasMoved: chosen !== null,
     moveByHand: centre => setChosen({ spot: centre, byHand: true }),
