@@ -3,6 +3,7 @@
 import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { regionPaths } from '../server/src/region/regionPaths.js';
+import { writeMapPage } from '../server/src/region/writeMapPage.js';
 
 const root = path.join(import.meta.dirname, '..');
 const fonts = JSON.parse(readFileSync(path.join(root, 'fonts.json'), 'utf8'));
@@ -26,3 +27,5 @@ if (!existsSync(map)) {
   process.exit(1);
 }
 cpSync(map, inApp('map'), { recursive: true });
+// The region may have been built by an earlier release, with that release's page.
+await writeMapPage(inApp('map'));

@@ -20,15 +20,15 @@ beforeAll(async () => {
 
 afterAll(() => browser.close());
 
-async function showStopAt({ lat, lng }, fields) {
+async function showStops(stops) {
   const page = await browser.newPage({
     offline: true,
     viewport: { width: 390, height: 600 },
   });
   await page.goto(url);
-  const stop = { id: 'mart', label: '1', lat, lng, ...fields };
+  const [{ lat, lng }] = stops;
   const scene = routeScene(
-    [{ start: { lat: lat + 0.002, lng: lng + 0.002 }, stops: [stop] }],
+    [{ start: { lat: lat + 0.002, lng: lng + 0.002 }, stops }],
     () => 'Stop',
   );
   const messages = [
@@ -49,6 +49,9 @@ async function showStopAt({ lat, lng }, fields) {
   }, messages);
   return page;
 }
+
+const showStopAt = ({ lat, lng }, fields) =>
+  showStops([{ id: 'mart', label: '1', lat, lng, ...fields }]);
 
 /** Runs in the page. Plain land is one colour; streets and their names make many. */
 function hasDrawnStreets() {
@@ -90,4 +93,39 @@ test("a stop's label and name stay text", async () => {
   const page = await showStopAt(WHOLESALER, { label: text, name: text });
 
   expect(await page.getByTitle(text).textContent()).toBe(text);
+});
+
+describe('of two stops 25 m apart', () => {
+  const { lat, lng } = WHOLESALER;
+  const neighbours = [
+    { id: 'mart', name: 'Mart', label: '1', lat, lng },
+    { id: 'cafe', name: 'Cafe', label: '2', lat, lng: lng + 0.00028 },
+  ];
+
+  test('the later one shrinks to a dot', async () => {
+    const page = await showStops(neighbours);
+
+    expect(await page.locator('.crowded').getAttribute('title')).toBe(
+      'Stop, Cafe',
+    );
+  });
+
+  test('both show their numbers once the map is zoomed in', async () => {
+    const page = await showStops(neighbours);
+
+    await page.mouse.dblclick(100, 300);
+
+    await page.locator('.crowded').waitFor({ state: 'detached' });
+    expect(await page.getByRole('button').allInnerTexts()).toEqual(['1', '2']);
+  });
+
+  test("the dot can be pressed under its neighbour's touch target", async () => {
+    const page = await showStops(neighbours);
+
+    await page.getByTitle('Cafe').click({ force: true });
+
+    expect(await page.evaluate(() => window.sent)).toEqual([
+      { type: 'pressed', id: 'cafe' },
+    ]);
+  });
 });

@@ -10,9 +10,6 @@ import { positionMarker, routeScene } from './routeScene.js';
 
 const STREET_ZOOM = 16;
 
-// Keeps stops out from under the locate button and the credit.
-const BUTTON_CLEARANCE = sizes.touch;
-
 /** The corners of the box around everything in the scene, or null if it is empty. */
 function cornersOf({ lines, markers }) {
   const points = [...markers, ...lines.flatMap(line => line.points)];
@@ -48,6 +45,9 @@ export function RouteMap({
     position: position && [position],
     user: null,
   }[focus];
+  const canLocate = Boolean(position || onLocate);
+  // Keeps stops out from under the locate button, or else the credit.
+  const clearance = canLocate ? sizes.touch : space.sm;
 
   async function follow() {
     setFocus('position');
@@ -61,9 +61,7 @@ export function RouteMap({
       <MapPage
         scene={scene}
         position={position && positionMarker(position, t)}
-        view={
-          points && { points, zoom: STREET_ZOOM, clearance: BUTTON_CLEARANCE }
-        }
+        view={points && { points, zoom: STREET_ZOOM, clearance }}
         inset={inset}
         onPress={onStopPress}
         onMove={() => setFocus('user')}
@@ -77,14 +75,14 @@ export function RouteMap({
             onPress={() => setFocus('routes')}
           />
         )}
-        {position || onLocate ? (
+        {canLocate && (
           <IconButton
             raised
             icon={LocateFixed}
             label={t('map.locate')}
             onPress={follow}
           />
-        ) : null}
+        )}
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-/* global L, REGION, lineLayers, markerLayer, streetLayer */
+/* global L, REGION, lineLayers, markerLayer, nearestTo, streetLayer, thinOut */
 // The page only draws. What to draw comes from src/components/map in the app.
 
 const MARGIN = 28;
@@ -16,6 +16,7 @@ const scene = L.layerGroup().addTo(map);
 const position = L.layerGroup().addTo(map);
 
 let inset = { top: 0, bottom: 0 };
+let stops = [];
 
 // What the app last asked to see. It stays in view until the user moves the map.
 let wanted = null;
@@ -38,6 +39,10 @@ function frame() {
   isFraming = false;
 }
 
+function press({ originalEvent }) {
+  tellApp({ type: 'pressed', id: nearestTo(map, stops, originalEvent).id });
+}
+
 const commands = {
   layout({ top, bottom, credit }) {
     const element = document.getElementById('credit');
@@ -50,11 +55,12 @@ const commands = {
   scene({ lines, markers }) {
     scene.clearLayers();
     lines.flatMap(lineLayers).forEach(layer => layer.addTo(scene));
-    for (const marker of markers) {
-      markerLayer(marker)
-        .on('click', () => tellApp({ type: 'pressed', id: marker.id }))
-        .addTo(scene);
-    }
+    const drawn = markers.map(marker => ({
+      ...marker,
+      layer: markerLayer(marker).on('click', press).addTo(scene),
+    }));
+    stops = drawn.filter(marker => marker.id);
+    thinOut(map, stops);
   },
 
   position({ marker }) {
@@ -80,6 +86,7 @@ window.addEventListener('message', obey);
 document.addEventListener('message', obey);
 
 map.on('resize', frame);
+map.on('zoomend', () => thinOut(map, stops));
 map.on('dragstart zoomstart', () => {
   if (!isFraming) {
     wanted = null;

@@ -77,6 +77,16 @@ body,
   box-shadow: 0 0 0 11px rgba(26, 115, 232, 0.2);
 }
 
+.marker.crowded > div {
+  width: 9px;
+  height: 9px;
+  font-size: 0;
+}
+
+.marker.crowded svg {
+  display: none;
+}
+
 .marker svg {
   width: 16px;
   height: 16px;

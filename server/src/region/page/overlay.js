@@ -1,8 +1,14 @@
 /* global L */
-/* exported lineLayers, markerLayer */
+/* exported lineLayers, markerLayer, nearestTo, thinOut */
 
 const TOUCH_SIZE = 44;
-const SHIFT_PIXELS = 22;
+const SHIFT_PIXELS = 26;
+
+// Badges nearer than this cover each other's numbers.
+const ROOM_PIXELS = 22;
+
+// Far more than the pixels by which Leaflet itself stacks markers.
+const RANK_HEIGHT = 10000;
 
 const GLYPHS = {
   done: 'M5 12.5l4.5 4.5L19 7.5',
@@ -39,7 +45,7 @@ function markerLayer(marker) {
     title,
     interactive: Boolean(marker.id),
     keyboard: Boolean(marker.id),
-    zIndexOffset: rank * 10000,
+    zIndexOffset: rank * RANK_HEIGHT,
     icon: L.divIcon({
       html: badgeOf(marker),
       className: 'marker',
@@ -47,4 +53,32 @@ function markerLayer(marker) {
       iconAnchor: [TOUCH_SIZE / 2 - shift * SHIFT_PIXELS, TOUCH_SIZE / 2],
     }),
   });
+}
+
+const pixelOf = (map, { lat, lng, shift = 0 }) =>
+  map.latLngToContainerPoint([lat, lng]).add([shift * SHIFT_PIXELS, 0]);
+
+/** Of badges that would cover one another, all but the highest ranked shrink to dots. */
+function thinOut(map, markers) {
+  const taken = [];
+  for (const marker of [...markers].sort((a, b) => b.rank - a.rank)) {
+    const pixel = pixelOf(map, marker);
+    const isCrowded = taken.some(
+      other => other.distanceTo(pixel) < ROOM_PIXELS,
+    );
+    marker.layer.getElement().classList.toggle('crowded', isCrowded);
+    marker.layer.setZIndexOffset((isCrowded ? -1 : marker.rank) * RANK_HEIGHT);
+    if (!isCrowded) {
+      taken.push(pixel);
+    }
+  }
+}
+
+/** Neighbours' touch targets overlap, so a tap means the marker nearest to it. */
+function nearestTo(map, markers, tap) {
+  const pixel = map.mouseEventToContainerPoint(tap);
+  const distanceOf = marker => pixelOf(map, marker).distanceTo(pixel);
+  return markers.reduce((best, marker) =>
+    distanceOf(marker) < distanceOf(best) ? marker : best,
+  );
 }
