@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { resultOf } from '../books/documents.js';
 import { recordSale, saleFields } from '../books/sales.js';
 import * as field from '../fields.js';
+import { areSameLines } from '../orders/lines.js';
 import { Problem } from '../Problem.js';
 import { EVERYONE } from '../roles.js';
 import { markOrders } from './orderStates.js';
@@ -9,7 +10,7 @@ import { markUnderWay, ownStop } from './rounds.js';
 import { isPending, isRemoved, removeStopsOf } from './stops.js';
 
 /** What the office should hear about a delivery that it did not expect. */
-function surpriseIn(stop, order) {
+export function surpriseIn(stop, order) {
   if (order.state === 'delivered') {
     return 'round.deliveredTwice';
   }
@@ -20,6 +21,15 @@ function surpriseIn(stop, order) {
   return isRemoved(stop) || isOnAnotherList
     ? 'round.deliveredReassigned'
     : null;
+}
+
+/** A change to the order that came after loading, and that the sale does not follow. */
+function missedChangeIn({ loadedLines }, order, sale) {
+  const isMissed =
+    loadedLines &&
+    !areSameLines(loadedLines, order.lines) &&
+    !areSameLines(sale.lines, order.lines);
+  return isMissed ? 'round.missedChange' : null;
 }
 
 async function markDelivered(context, order, saleDocId) {
@@ -104,7 +114,8 @@ export const completeStop = {
     await markUnderWay(context, listId);
     await markDelivered(context, order, saleDocId);
 
-    const surprise = surpriseIn(stop, order);
+    const surprise =
+      surpriseIn(stop, order) ?? missedChangeIn(stop, order, sale);
     if (surprise) {
       flag(surprise, {
         collection: 'documents',

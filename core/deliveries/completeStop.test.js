@@ -103,6 +103,43 @@ test('a failed stop can be delivered on a second try, with no flag', async () =>
   expect(await day.flags()).toEqual([]);
 });
 
+describe('with 3 loaded', () => {
+  const raiseOrderTo5 = () =>
+    day.perform('editOrder', {
+      id: order.id,
+      lines: [{ productId: day.rice.id, qty: 5000 }],
+    });
+
+  beforeEach(() =>
+    day.perform('startRound', {
+      listId: list.id,
+      load: [{ id: stop.id, loadedLines: order.lines }],
+    }),
+  );
+
+  test('a delivery that misses a later change is flagged', async () => {
+    await raiseOrderTo5();
+
+    await day.deliver(stop, { units: 3 });
+
+    expect(await day.flags()).toEqual(['round.missedChange']);
+  });
+
+  test('a delivery that follows a later change is not', async () => {
+    await raiseOrderTo5();
+
+    await day.deliver(stop, { units: 5 });
+
+    expect(await day.flags()).toEqual([]);
+  });
+
+  test('a short delivery of an unchanged order is not', async () => {
+    await day.deliver(stop, { units: 2 });
+
+    expect(await day.flags()).toEqual([]);
+  });
+});
+
 describe('a delivery whose stop a restore has taken', () => {
   test('still delivers its order when the owner applies it', async () => {
     const unassigned = await day.addOrder();

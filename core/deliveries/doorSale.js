@@ -24,13 +24,17 @@ export function doorSale(stop, { quantities, method, amount }) {
   const payment = METHODS.includes(method)
     ? { method, amount: received }
     : null;
+  const everything = stop.balance + totals.total;
 
   return {
     lines,
     handedOver,
     totals,
     payment,
-    everything: stop.balance + totals.total,
+    everything,
+    newBalance: everything - (payment?.amount ?? 0),
+    // A client with an advance may still pay this bill in full.
+    isOverpaid: payment?.amount > Math.max(everything, totals.total),
     problems: {
       lines: handedOver.length === 0 && 'round.nothingDelivered',
       method: !method && 'round.noMethod',

@@ -35,6 +35,18 @@ test('paying everything includes the old debt', () => {
   expect(saleWith({}).everything).toBe(95_300);
 });
 
+test('paying everything is not overpaying', () => {
+  expect(saleWith({ method: 'cash', amount: 95_300 }).isOverpaid).toBe(false);
+});
+
+test('a won more than everything is overpaying', () => {
+  expect(saleWith({ method: 'cash', amount: 95_301 }).isOverpaid).toBe(true);
+});
+
+test('the new balance is what the payment leaves of both debts', () => {
+  expect(saleWith({ method: 'cash', amount: 5300 }).newBalance).toBe(90_000);
+});
+
 test('no way of paying is assumed', () => {
   expect(saleWith({}).problems.method).toBe('round.noMethod');
 });

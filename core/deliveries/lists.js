@@ -98,9 +98,8 @@ async function putOn(context, list, wanted) {
       result: joining.includes(stop.orderId) ? 'pending' : 'removed',
     })),
   );
-  for (const { orderId } of fresh.filter(
-    stop => !joining.includes(stop.orderId),
-  )) {
+  const leftOut = fresh.filter(stop => !joining.includes(stop.orderId));
+  for (const { orderId } of leftOut) {
     flag('deliveries.leftOut', {
       collection: 'orders',
       id: orderId,

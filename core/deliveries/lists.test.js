@@ -63,6 +63,20 @@ test('an order handed to another driver leaves its first list', async () => {
   expect(await ordersOn(list)).toEqual([second.id]);
 });
 
+test('a list that loses a stop no longer claims its old length', async () => {
+  const list = await day.saveList({
+    stops: [first, second].map(day.stopFor),
+    route: { seconds: 540, meters: 4900 },
+  });
+
+  await day.perform('cancelOrders', { ids: [first.id] });
+
+  expect(await day.stored('deliveryLists', list)).toMatchObject({
+    seconds: null,
+    meters: null,
+  });
+});
+
 test('a list that loses its last stop is gone', async () => {
   const list = await day.assign([first]);
 

@@ -1,10 +1,28 @@
+import { isLocated } from '../routing/isLocated.js';
+
 const APP_ID = 'com.dalguji';
 
-/** For each navigation app, the link that starts driving to {lat, lng, name}. */
-export const NAVIGATION_LINKS = {
-  kakao: ({ lat, lng }) => `kakaomap://route?ep=${lat},${lng}&by=car`,
-  naver: ({ lat, lng, name }) =>
-    `nmap://navigation?dlat=${lat}&dlng=${lng}&dname=${encodeURIComponent(name)}&appname=${APP_ID}`,
-  tmap: ({ lat, lng, name }) =>
-    `tmap://route?goalname=${encodeURIComponent(name)}&goalx=${lng}&goaly=${lat}`,
+const LINKS = {
+  kakao: {
+    drive: ({ lat, lng }) => `kakaomap://route?ep=${lat},${lng}&by=car`,
+    search: words => `kakaomap://search?q=${words}`,
+  },
+  naver: {
+    drive: ({ lat, lng }, name) =>
+      `nmap://navigation?dlat=${lat}&dlng=${lng}&dname=${name}&appname=${APP_ID}`,
+    search: words => `nmap://search?query=${words}&appname=${APP_ID}`,
+  },
+  tmap: {
+    drive: ({ lat, lng }, name) =>
+      `tmap://route?goalname=${name}&goalx=${lng}&goaly=${lat}`,
+    search: words => `tmap://search?name=${words}`,
+  },
 };
+
+export const NAVIGATION_APPS = Object.keys(LINKS);
+
+/** The link that starts driving to a client or, if it has no location, looks its address up. */
+export const navigationLink = (app, client) =>
+  isLocated(client)
+    ? LINKS[app].drive(client, encodeURIComponent(client.name))
+    : LINKS[app].search(encodeURIComponent(client.address));

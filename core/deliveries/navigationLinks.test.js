@@ -1,4 +1,4 @@
-import { NAVIGATION_LINKS } from './navigationLinks.js';
+import { navigationLink } from './navigationLinks.js';
 
 const place = { lat: 37.5, lng: 127.03, name: 'A&B' };
 
@@ -10,5 +10,13 @@ test.each([
   ],
   ['tmap', 'tmap://route?goalname=A%26B&goalx=127.03&goaly=37.5'],
 ])('%s is sent to the place, whose name stays text', (app, link) => {
-  expect(NAVIGATION_LINKS[app](place)).toBe(link);
+  expect(navigationLink(app, place)).toBe(link);
+});
+
+test.each([
+  ['kakao', 'kakaomap://search?q=A%20%2331'],
+  ['naver', 'nmap://search?query=A%20%2331&appname=com.dalguji'],
+  ['tmap', 'tmap://search?name=A%20%2331'],
+])('%s looks up the address of a client with no location', (app, link) => {
+  expect(navigationLink(app, { address: 'A #31' })).toBe(link);
 });

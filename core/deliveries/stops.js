@@ -14,8 +14,7 @@ export const stopsOf = (store, listId) =>
   );
 
 /** A list that has lost every stop is gone too. */
-export async function dropEmptyLists(store, listIds) {
-  const ids = [...new Set(listIds)];
+export async function dropEmptyLists(store, ids) {
   const kept = new Set((await stopsOf(store, ids)).map(stop => stop.listId));
   await store.update(
     'deliveryLists',
@@ -33,10 +32,13 @@ export async function removeStopsOf({ store }, orderIds, changes) {
     'stops',
     stops.map(({ id }) => ({ ...changes, id, result: 'removed' })),
   );
-  await dropEmptyLists(
-    store,
-    stops.map(stop => stop.listId),
+  const listIds = [...new Set(stops.map(stop => stop.listId))];
+  // Their length is unknown until they are routed again.
+  await store.update(
+    'deliveryLists',
+    listIds.map(id => ({ id, seconds: null, meters: null })),
   );
+  await dropEmptyLists(store, listIds);
 }
 
 /**

@@ -159,3 +159,15 @@ test("a stop that is handed over reaches the other driver's phone", async () => 
     await pendingClients(await world.openPhone({ as: 'driver2' })),
   ).toEqual(['Shop 2']);
 });
+
+test('a stop is not taken from a van on the road without a question', async () => {
+  const { world, listId } = await aWorldWithList(2);
+  await world.perform('startRound', { listId }, { as: 'driver' });
+  const office = await world.openPhone({ as: 'clerk' });
+  await office.navigate('DeliveryList', { listId });
+
+  await office.tap('Shop 2');
+  await office.tap(world.users.driver2.displayName);
+
+  await office.see('is already on the road');
+});

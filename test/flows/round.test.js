@@ -109,11 +109,27 @@ test('Complete posts nothing until the way of paying is chosen', async () => {
   expect(await phone.query('SELECT id FROM documents')).toEqual([]);
 });
 
+test('a zero too many at the door can be mended before it is posted', async () => {
+  const { phone } = await aDriverOnHisRound(1);
+  await phone.tap('Arrive');
+  await phone.tap('Cash');
+  await phone.fill('Received', '33000');
+  await phone.tap('Complete');
+
+  await phone.tap('Change it');
+  await phone.fill('Received', '3300');
+  await complete(phone, 'Cash');
+
+  expect(await phone.query('SELECT amount FROM payments')).toEqual([
+    { amount: 3300 },
+  ]);
+});
+
 test('what was entered at the door survives the app being killed', async () => {
   const { phone, openRound } = await aDriverOnHisRound(1);
   await phone.tap('Arrive');
   await phone.tap('Less: Rice');
-  await phone.see('1 short');
+  await phone.see('1 포 short');
 
   await phone.reload();
   await openRound();
@@ -122,6 +138,31 @@ test('what was entered at the door survives the app being killed', async () => {
   expect(await phone.query('SELECT total FROM documents')).toEqual([
     { total: 2200 },
   ]);
+});
+
+test("the loading sheet's ticks survive the app being killed", async () => {
+  const { world, listId } = await aWorldWithList(1);
+  const phone = await world.openPhone({ as: 'driver' });
+  await phone.navigate('LoadingSheet', { listId });
+  await phone.tap('Rice');
+
+  await phone.reload();
+  await phone.navigate('LoadingSheet', { listId });
+
+  await phone.see('1 of 1');
+});
+
+test('a driver who tries a failed stop again is told that it has been cancelled', async () => {
+  const { world, phone } = await aDriverOnHisRound(1);
+  const { id: stopId, orderId } = await phone.first('SELECT * FROM stops');
+  await fail(phone);
+  await phone.sync();
+  await world.perform('cancelOrders', { ids: [orderId] });
+  await phone.sync();
+
+  await phone.navigate('Arrive', { stopId });
+
+  await phone.see('before you unload');
 });
 
 test('a sale made offline is posted once, though the app is killed after it', async () => {

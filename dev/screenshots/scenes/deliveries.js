@@ -38,6 +38,11 @@ export const scenes = [
   { ...savedList, name: 'list' },
   { ...savedList, name: 'list-papers', act: tap('Papers') },
   { ...savedList, name: 'list-hand-over', act: tap('Hand over') },
+  {
+    ...savedList,
+    name: 'list-hand-over-ask',
+    act: then(tap('Hand over'), '최동욱'),
+  },
   { ...dayPlan, name: 'plan' },
   { name: 'plan-empty', screen: 'PlanDay', business: 'empty' },
   { ...dayPlan, name: 'plan-map', act: plan },

@@ -39,4 +39,20 @@ export const scenes = [
     },
   },
   { ...driving, name: 'summary', screen: 'CloseRound' },
+  {
+    ...driving,
+    name: 'summary-unreached',
+    screen: 'CloseRound',
+    act: phone => phone.tap('Close round'),
+  },
+  {
+    ...driving,
+    name: 'overpaid',
+    screen: 'Arrive',
+    async act(phone) {
+      await phone.tap('Cash');
+      await phone.fill('Received', '20000000');
+      await phone.tap('Complete');
+    },
+  },
 ];

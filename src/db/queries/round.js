@@ -1,4 +1,5 @@
 import { clientPriceId, priceFor } from '@dalguji/core/catalog/prices.js';
+import { surpriseIn } from '@dalguji/core/deliveries/completeStop.js';
 import { isPending, stopsOf } from '@dalguji/core/deliveries/stops.js';
 import {
   leftInVan,
@@ -46,6 +47,7 @@ export async function loadingSheet(db, { listId }) {
   const stops = list.stops.map(stop => ({
     seq: stop.number,
     clientName: stop.name,
+    note: stop.orderNote,
     lines: named(orders.get(stop.orderId).lines, products),
   }));
   return {
@@ -87,14 +89,17 @@ export async function roundSummary(db, { listId }) {
   };
 }
 
-/** The clients whose goods are in the van, but whose stop the office has taken off. */
+/** The clients whose stop has gone to another van, or was taken off after loading. */
 export const takenOffClients = (db, { listId }) =>
   db.all(
     `SELECT DISTINCT clients.name FROM stops
      JOIN clients ON clients.id = stops.clientId
-     WHERE listId = ? AND loadedLines IS NOT NULL AND orderId NOT IN (
-       SELECT orderId FROM stops WHERE listId = ? AND result <> 'removed'
-     )`,
+     JOIN orders ON orders.id = stops.orderId
+     WHERE listId = ?
+       AND (loadedLines IS NOT NULL OR orders.state IN ('assigned', 'delivered'))
+       AND orderId NOT IN (
+         SELECT orderId FROM stops WHERE listId = ? AND result <> 'removed'
+       )`,
     [listId, listId],
   );
 
@@ -129,7 +134,8 @@ export async function stopAtDoor(db, { stopId, addedIds }) {
         orderedQty: ordered.get(productId) ?? 0,
       };
     });
-  return { ...stop, lines };
+  const isTakenOff = stop.result !== 'done' && surpriseIn(stop, order) !== null;
+  return { ...stop, lines, isTakenOff };
 }
 
 /** A delivered stop's sale, and whether its round has stops left. */

@@ -5,6 +5,7 @@ import {
   loadingSheet,
   roundSummary,
   stopAtDoor,
+  takenOffClients,
 } from './round.js';
 
 let day;
@@ -84,6 +85,14 @@ describe('a van that left with two orders of 3', () => {
     await day.saveList({ id: listId, stops: [day.stopFor(order)] });
 
     expect(await comingBack()).toMatchObject([{ qty: 6000 }]);
+  });
+
+  test('is told of a stop that is handed over', async () => {
+    await day.assign([order], day.owner);
+
+    expect(await takenOffClients(day.db, { listId })).toEqual([
+      { name: day.client.name },
+    ]);
   });
 
   test('passes goods on with a stop that is handed over', async () => {

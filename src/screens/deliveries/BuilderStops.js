@@ -8,7 +8,7 @@ import { RouteCard } from './RouteCard.js';
 import { needsPin } from './stopWords.js';
 
 /** The chosen orders as stops, in the order that they will be made. */
-export function BuilderStops({ builder }) {
+export function BuilderStops({ builder, notice }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { draft, departure, choose, setTab } = builder;
@@ -29,7 +29,12 @@ export function BuilderStops({ builder }) {
     <DraggableStops
       stops={draft.stops}
       onReorder={stops => choose(stops.map(stop => stop.orderId))}
-      header={<RouteCard draft={draft} />}
+      header={
+        <>
+          {notice}
+          <RouteCard draft={draft} />
+        </>
+      }
       footer={<DepartureFold departure={departure} />}
       rowProps={stop =>
         needsPin(stop) && {

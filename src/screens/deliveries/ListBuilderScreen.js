@@ -1,6 +1,7 @@
 import Route from 'lucide-react-native/icons/route';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   ButtonRow,
@@ -48,6 +49,13 @@ function ListBuilder({ list, firstDate }) {
       />
     </ButtonRow>
   );
+  const notice = !list && (
+    <StillOutNotice
+      drivers={builder.drivers}
+      driverIds={[draft.driverId]}
+      departAt={draft.departAt}
+    />
+  );
 
   return (
     <Screen
@@ -56,14 +64,15 @@ function ListBuilder({ list, firstDate }) {
       footer={isChoosing ? optimise : optimiseOrSave}
     >
       <Row>
-        <DateButton
-          grow
-          hideLabel
-          label={t('common.date')}
-          value={draft.date}
-          onChange={builder.setDate}
-          disabled={Boolean(list)}
-        />
+        <View style={styles.date}>
+          <DateButton
+            hideLabel
+            label={t('common.date')}
+            value={draft.date}
+            onChange={builder.setDate}
+            disabled={Boolean(list)}
+          />
+        </View>
         <Select
           grow
           hideLabel
@@ -75,13 +84,6 @@ function ListBuilder({ list, firstDate }) {
           disabled={Boolean(list)}
         />
       </Row>
-      {!list && (
-        <StillOutNotice
-          drivers={builder.drivers}
-          driverIds={[draft.driverId]}
-          departAt={draft.departAt}
-        />
-      )}
       <Tabs
         value={tab}
         onChange={builder.setTab}
@@ -94,8 +96,8 @@ function ListBuilder({ list, firstDate }) {
           { value: 'map', label: t('deliveries.tabs.map') },
         ]}
       />
-      {tab === 'orders' && <OrderChecklist builder={builder} />}
-      {tab === 'route' && <BuilderStops builder={builder} />}
+      {tab === 'orders' && <OrderChecklist builder={builder} notice={notice} />}
+      {tab === 'route' && <BuilderStops builder={builder} notice={notice} />}
       {tab === 'map' && <MapCard lists={[draft]} />}
       <StartSheet departure={builder.departure} />
     </Screen>
@@ -116,3 +118,8 @@ export function ListBuilderScreen({ route: { params } }) {
   }
   return <ListBuilder list={list} firstDate={params?.date} />;
 }
+
+const styles = StyleSheet.create({
+  // Wide enough for 12월 28일 (월) on one line.
+  date: { flex: 1, minWidth: 168 },
+});

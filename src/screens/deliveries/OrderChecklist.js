@@ -7,7 +7,7 @@ import { DepartureFold } from './DepartureFold.js';
 import { stopChip, stopSummary } from './stopWords.js';
 
 /** The orders that could go on the list being built. */
-export function OrderChecklist({ builder }) {
+export function OrderChecklist({ builder, notice }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { candidates, orderIds, choose, departure, draft } = builder;
@@ -16,6 +16,7 @@ export function OrderChecklist({ builder }) {
 
   const header = allIds.length > 0 && (
     <>
+      {notice}
       <DepartureFold departure={departure} />
       <Row spread>
         <AppText variant="secondary">

@@ -62,6 +62,7 @@ export function PlanReview({ date, dayPlan, drivers }) {
 
   return (
     <Screen
+      compact
       title={t('deliveries.plan.titleOf', { date })}
       scroll={false}
       footerNote={

@@ -18,9 +18,14 @@ export const streetOf = address =>
     .replace(SHORT_PROVINCE, '')
     .replace(CITY_AND_DISTRICT, '');
 
+const unbroken = words => words.replaceAll(' ', '\u00a0');
+
 /** '역삼로 7 · 3 items' */
 export const stopSummary = ({ address, lineCount }) =>
-  joinParts(streetOf(address), i18n.t('common.items', { count: lineCount }));
+  joinParts(
+    streetOf(address),
+    unbroken(i18n.t('common.items', { count: lineCount })),
+  );
 
 function hoursOf({ receiveFrom: from, receiveUntil: until }) {
   if (from && until) {
@@ -65,12 +70,17 @@ export function stopChip(stop) {
   return chips.find(Boolean);
 }
 
-/** '6 stops · 41 min · 12.4 km' */
+export const drivingTime = route =>
+  route?.seconds > 0
+    ? i18n.t('deliveries.driving', { time: formatDuration(route.seconds) })
+    : null;
+
+/** '6 stops · 41 min drive · 12.4 km' */
 export const routeSummary = (count, route) =>
   joinParts(
     i18n.t('deliveries.stops', { count }),
-    route?.seconds > 0 && formatDuration(route.seconds),
-    route?.meters > 0 && formatDistance(route.meters),
+    drivingTime(route),
+    route?.meters > 0 && unbroken(formatDistance(route.meters)),
   );
 
 export const routeChip = ({ approximate }) =>

@@ -57,6 +57,16 @@ export function useListChanges(list) {
   }
 
   async function handOver(stops, driverId) {
+    const isSure =
+      list.state === 'planned' ||
+      (await confirm({
+        title: t('deliveries.handOver.onTheRoad', { name: list.driverName }),
+        message: t('deliveries.handOver.callFirst'),
+        confirmLabel: t('deliveries.handOver.confirm'),
+      }));
+    if (!isSure) {
+      return;
+    }
     const target = await listOfDriver(driverId, stops.length);
     await saveWithout(stops, [
       await router.optimised(withOrders(target, stops)),

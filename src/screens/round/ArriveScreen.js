@@ -1,28 +1,36 @@
-import { isRemoved } from '@dalguji/core/deliveries/stops.js';
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
   hideToast,
+  KeyValue,
   Notice,
   Screen,
   showProblem,
+  useConfirm,
 } from '../../components/index.js';
 import { PaymentChoice } from '../../components/lines/PaymentChoice.js';
 import { TotalsCard } from '../../components/lines/TotalsCard.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useSheet } from '../../hooks/useSheet.js';
+import { formatWon } from '../../i18n/format.js';
 import { problemText } from '../../i18n/problemText.js';
 import { ListMissing } from '../deliveries/ListMissing.js';
 import { DoorLines } from './DoorLines.js';
 import { FailSheet } from './FailSheet.js';
 import { useArrival } from './useArrival.js';
 
+// Time for the amount field to be laid out, so that the page's end is below it.
+const LAYOUT_MS = 100;
+
 function Arrive({ stopId, kept }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const confirm = useConfirm();
+  const page = useRef(null);
   const failing = useSheet();
   const arrival = useArrival(stopId, kept);
   const { stop, sale, entered, problems, enter } = arrival;
@@ -31,13 +39,35 @@ function Arrive({ stopId, kept }) {
     return <ListMissing title={t('round.arrive')} query={arrival.query} />;
   }
 
+  // Under a long order, the payment is out of sight.
+  const showPayment = () =>
+    setTimeout(() => page.current?.scrollToEnd(), LAYOUT_MS);
+
+  function chooseMethod(method) {
+    enter({ method });
+    showPayment();
+  }
+
+  // Only the office can correct a payment, and one zero too many is easily typed.
+  const confirmOverpayment = () =>
+    confirm({
+      title: t('round.overpaid.title', { amount: sale.payment.amount }),
+      message: t('round.overpaid.message', { amount: -sale.newBalance }),
+      confirmLabel: t('round.overpaid.confirm'),
+      cancelLabel: t('round.overpaid.change'),
+    });
+
   async function complete() {
-    if (await arrival.complete()) {
+    const problem = arrival.check();
+    if (problem) {
+      showProblem(problem);
+      if (!sale.problems.lines) {
+        showPayment();
+      }
+    } else if (!sale.isOverpaid || (await confirmOverpayment())) {
+      await arrival.complete();
       hideToast();
       navigation.replace('Delivered', { stopId, justNow: true });
-    } else {
-      // Under a long order, the field at fault is out of sight.
-      showProblem(Object.values(sale.problems).find(Boolean));
     }
   }
 
@@ -50,6 +80,7 @@ function Arrive({ stopId, kept }) {
   return (
     <Screen
       title={stop.name}
+      scrollRef={page}
       action={{
         icon: MapPin,
         label: t('round.setPin'),
@@ -67,14 +98,22 @@ function Arrive({ stopId, kept }) {
         </ButtonRow>
       }
     >
-      {isRemoved(stop) && (
+      {stop.isTakenOff && (
         <Notice tone="error" message={t('round.door.takenOff')} />
       )}
+      {stop.orderNote ? <Notice message={stop.orderNote} /> : null}
       <DoorLines arrival={arrival} />
-      <TotalsCard totals={sale.totals} previousBalance={stop.balance} />
+      <TotalsCard totals={sale.totals} previousBalance={stop.balance}>
+        {entered.method ? (
+          <KeyValue
+            label={t('money.newBalance')}
+            value={formatWon(sale.newBalance)}
+          />
+        ) : null}
+      </TotalsCard>
       <PaymentChoice
         method={entered.method}
-        onChangeMethod={method => enter({ method })}
+        onChangeMethod={chooseMethod}
         methodError={problems.method && problemText(problems.method)}
         amount={sale.payment?.amount}
         onChangeAmount={amount => enter({ amount })}

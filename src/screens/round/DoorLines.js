@@ -11,6 +11,7 @@ import { LinesCard } from '../../components/lines/LinesCard.js';
 import { priceDetail } from '../../components/lines/priceDetail.js';
 import { SignatureSheet } from '../../components/paper/SignatureSheet.js';
 import { useSheet } from '../../hooks/useSheet.js';
+import { formatQuantity } from '../../i18n/format.js';
 import { problemText } from '../../i18n/problemText.js';
 
 const TAKEN = { icon: Check, tone: 'done' };
@@ -28,13 +29,17 @@ export function DoorLines({ arrival }) {
     problems,
   } = arrival;
 
-  const tagsOf = ({ qty, orderedQty }) => [
+  const tagsOf = ({ qty, orderedQty, unit }) => [
     qty < orderedQty && {
-      label: t('round.door.short', { qty: orderedQty - qty }),
+      label: t('round.door.short', {
+        qty: formatQuantity(orderedQty - qty, unit),
+      }),
       tone: 'warning',
     },
     qty > orderedQty && {
-      label: t('round.door.extra', { qty: qty - orderedQty }),
+      label: t('round.door.extra', {
+        qty: formatQuantity(qty - orderedQty, unit),
+      }),
       tone: 'active',
     },
   ];

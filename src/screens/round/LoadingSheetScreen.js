@@ -20,10 +20,15 @@ import { formatDay, formatQuantity, joinParts } from '../../i18n/format.js';
 import { CheckRow } from '../deliveries/CheckRow.js';
 import { ListMissing } from '../deliveries/ListMissing.js';
 import { Goods } from './Goods.js';
+import { useLoaded } from './useLoaded.js';
 
-function StopLoad({ stop: { seq, clientName, lines } }) {
+function StopLoad({ stop: { seq, clientName, note, lines } }) {
   return (
-    <ListRow leading={<NumberBadge number={seq} />} title={clientName}>
+    <ListRow
+      leading={<NumberBadge number={seq} />}
+      title={clientName}
+      subtitle={note}
+    >
       <Goods lines={lines} />
     </ListRow>
   );
@@ -35,14 +40,15 @@ export function LoadingSheetScreen({ navigation, route }) {
   const query = useQuery(loadingSheet, { listId });
   const paper = usePaper({ kind: 'loadingSheet', id: listId });
   const [tab, setTab] = useState('products');
-  const [loadedIds, setLoadedIds] = useState([]);
+  const [loadedIds, setLoadedIds] = useLoaded(listId);
 
   if (!query.data) {
     return <ListMissing title={t('round.loading.title')} query={query} />;
   }
   const { list, totals, stops } = query.data;
+  const loaded = totals.filter(total => loadedIds.includes(total.productId));
   const progress = t('round.loading.progress', {
-    loaded: loadedIds.length,
+    loaded: loaded.length,
     all: totals.length,
   });
 
@@ -99,7 +105,7 @@ export function LoadingSheetScreen({ navigation, route }) {
         <AppText variant="heading">{progress}</AppText>
         <ProgressBar
           label={progress}
-          value={loadedIds.length}
+          value={loaded.length}
           total={totals.length}
         />
         <AppText variant="secondary">

@@ -1,4 +1,7 @@
-import { NAVIGATION_LINKS } from '@dalguji/core/deliveries/navigationLinks.js';
+import {
+  NAVIGATION_APPS,
+  navigationLink,
+} from '@dalguji/core/deliveries/navigationLinks.js';
 import { Problem } from '@dalguji/core/Problem.js';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +19,7 @@ export function NavigateButton({ stop }) {
   const nameOf = app => t(`settings.navigationApps.${app}`);
 
   async function navigateWith(app) {
-    const link = NAVIGATION_LINKS[app](stop);
+    const link = navigationLink(app, stop);
     const isInstalled = await links.canOpen(link);
     setUsualApp(isInstalled ? app : null);
     if (!isInstalled) {
@@ -36,7 +39,7 @@ export function NavigateButton({ stop }) {
       <OptionSheet
         {...sheet.props}
         title={t('round.whichApp')}
-        options={Object.keys(NAVIGATION_LINKS).map(app => ({
+        options={NAVIGATION_APPS.map(app => ({
           value: app,
           label: nameOf(app),
           icon: Navigation,

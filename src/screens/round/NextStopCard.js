@@ -36,7 +36,11 @@ export function NextStopCard({ stop }) {
           </AppText>
           {chip && <StatusChip {...chip} />}
         </Row>
-        {stop.eta && <AppText variant="strong">{formatTime(stop.eta)}</AppText>}
+        {stop.eta && (
+          <AppText variant="strong">
+            {t('round.planned', { clock: formatTime(stop.eta) })}
+          </AppText>
+        )}
       </Row>
       <Row>
         <AppText variant="secondary" grow>
@@ -61,7 +65,7 @@ export function NextStopCard({ stop }) {
       </Row>
       {note ? <Notice message={note} /> : null}
       <ButtonRow>
-        {isLocated(stop) ? (
+        {isLocated(stop) || stop.address ? (
           <NavigateButton stop={stop} />
         ) : (
           <Button

@@ -34,6 +34,22 @@ test('a driver at the door of a cancelled order is told before he unloads', asyn
   expect(await screen.findByText(/before you unload/)).toBeOnTheScreen();
 });
 
+test('he is told too if the order of his failed stop has gone to another van', async () => {
+  await renderScreen(ArriveScreen, {
+    as: 'driver',
+    async seed(business) {
+      const day = await aDeliveryDay(business);
+      const order = await day.addOrder();
+      const [stop] = (await day.assign([order])).stops;
+      await day.fail(stop);
+      await day.assign([order], day.clerk);
+      return { stopId: stop.id };
+    },
+  });
+
+  expect(await screen.findByText(/before you unload/)).toBeOnTheScreen();
+});
+
 test('closing a round with a stop left asks first', async () => {
   await open(CloseRoundScreen);
 

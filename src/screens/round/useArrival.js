@@ -53,12 +53,13 @@ export function useArrival(stopId, kept) {
     }
   }
 
-  /** Posts the sale and tells whether it did; if not, `problems` say why. */
-  async function complete() {
+  /** The first thing that stops the sale, if any. From now on `problems` has them all. */
+  function check() {
     setTried(true);
-    if (Object.values(sale.problems).some(Boolean)) {
-      return false;
-    }
+    return Object.values(sale.problems).find(Boolean);
+  }
+
+  async function complete() {
     const date = dayOf(Date.now());
     await db.perform('completeStop', {
       stopId,
@@ -76,7 +77,6 @@ export function useArrival(stopId, kept) {
       },
     });
     await kept.clear();
-    return true;
   }
 
   async function fail(reason) {
@@ -95,6 +95,7 @@ export function useArrival(stopId, kept) {
     setQty,
     addProduct,
     takePhoto,
+    check,
     complete,
     fail,
   };
