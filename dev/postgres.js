@@ -39,7 +39,7 @@ export async function asAdministrator(work) {
   }
 }
 
-export const administer = sql => asAdministrator(client => client.query(sql));
+const administer = sql => asAdministrator(client => client.query(sql));
 
 export const createDatabase = (name, template = 'template0') =>
   administer(`create database ${name} template ${template} encoding utf8`);

@@ -1,11 +1,11 @@
 import { priceLines } from '@dalguji/core/books/lines.js';
+import { METHODS } from '@dalguji/core/books/payments.js';
 import { clientPriceId, priceFor } from '@dalguji/core/catalog/prices.js';
 import { clockOf } from '@dalguji/core/days.js';
 import { WHOLESALER } from '../town/addresses.js';
 import { demoId } from './demoId.js';
 import { DRIVERS } from './team.js';
 
-const METHODS = ['cash', 'card', 'transfer'];
 const FAIL_REASON = '문 닫음';
 const REMARKS = [
   '배송 마쳤습니다. 특이사항 없습니다.',

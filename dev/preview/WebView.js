@@ -9,7 +9,6 @@ export function WebView({ ref, source, onMessage, onLoadEnd, style }) {
 
   useImperativeHandle(ref, () => ({
     postMessage: data => frame.current.contentWindow.postMessage(data),
-    reload: () => frame.current.contentWindow.location.reload(),
   }));
 
   function connect() {

@@ -1,5 +1,5 @@
 /** Later than any day. Unlike Infinity, it keeps the searches' arithmetic in integers. */
-export const NEVER = 500_000_000;
+const NEVER = 500_000_000;
 
 /**
  * A problem with its defaults filled in, in the form that the searches read.

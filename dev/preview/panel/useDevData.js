@@ -12,7 +12,7 @@ export function useDevData(path, everyMs) {
         () => setData(null),
       );
     load();
-    const timer = everyMs && setInterval(load, everyMs);
+    const timer = setInterval(load, everyMs);
     return () => clearInterval(timer);
   }, [path, everyMs]);
 
