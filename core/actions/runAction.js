@@ -12,9 +12,10 @@ import { actionsByOp } from './index.js';
  *   user        {id, role} of the row's author
  *   nextNumber  (series, day) gives the next document number, or null on a phone
  *   keepsStock  false on a driver's phone, which holds no lots
- *   arrivedAt   when the row reached the server; a phone leaves it out
+ *
+ * `at` is by the phone's clock, as on paper. `trueAt` is that time by the server's.
  */
-export async function runAction(side, { id, op, payload, at }) {
+export async function runAction(side, { id, op, payload, at, trueAt = at }) {
   const action = actionsByOp.get(op);
   if (!action) {
     throw new Problem('common.unknownAction');
@@ -39,7 +40,7 @@ export async function runAction(side, { id, op, payload, at }) {
     });
 
   const runWith = (changes, row) => runAction({ ...side, ...changes }, row);
-  const context = { actionId: id, at, flag, runWith, ...side };
+  const context = { actionId: id, at, trueAt, flag, runWith, ...side };
   const result = await action.run(context, validate(action.payload, payload));
   await side.store.insert('attention', flags);
   return result ?? null;

@@ -75,7 +75,9 @@ export async function describeAction(store, { op, payload }) {
   const stored = first?.id
     ? await store.get(action.collection, first.id)
     : null;
-  const { lines = [], payment = null, amount } = data.sale ?? data;
+  // A count or an adjustment is its own one line.
+  const ownLine = 'qty' in data ? [data] : [];
+  const { lines = ownLine, payment = null, amount } = data.sale ?? data;
   const isPriced = lines.some(line => 'unitPrice' in line);
   return {
     name: (await nameOf(store, first)) ?? (await nameOf(store, stored)),

@@ -33,6 +33,21 @@ test('a void is told by the document that it names', async () => {
   });
 });
 
+test('a stock count is told by what was counted', async () => {
+  const { store, add } = await aBusiness();
+  const product = await add('products', { name: '간장' });
+  const payload = {
+    id: anId(),
+    productId: product.id,
+    qty: 7000,
+    reason: '실사',
+  };
+
+  expect(
+    await describeAction(store, { op: 'countStock', payload }),
+  ).toMatchObject({ lines: [{ name: '간장', qty: 7000 }] });
+});
+
 test('a bulk save is told by its first record and its count', async () => {
   const { store } = await aBusiness();
   const payload = {

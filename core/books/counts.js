@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { reviveRows } from '../actions/rows.js';
 import { sumOf } from '../amounts.js';
-import { earliest, latest } from '../days.js';
+import { latest } from '../days.js';
 import * as field from '../fields.js';
 import { OFFICE } from '../roles.js';
 import { adjustmentFields, changeStock } from './adjustments.js';
@@ -42,20 +42,20 @@ export const countStock = {
     knownUntil: field.optional(field.time),
   }),
   async run(context, { id, productId, qty, reason, knownUntil }) {
-    const { store, at, arrivedAt = at } = context;
+    const { store, trueAt } = context;
     const products = await reviveRows(context, 'products', [productId]);
-    // However wrong its phone's clock, a count was made after all that the
-    // phone knew of, and before it reached the server.
-    const moment = latest([at, knownUntil ?? at]);
-    const countedAt = earliest([at, arrivedAt]);
+    // Whatever the clocks say, a count comes after all that its phone knew of.
+    const moment = latest([trueAt, knownUntil ?? trueAt]);
     if (wasCountedAfter(products.get(productId), moment)) {
       return;
     }
-    const change = qty - (await stockAt(store, productId, moment));
-    await store.update('products', [{ id: productId, countedAt }]);
-    await changeStock(
-      { store, at: countedAt },
-      { id, productId, qty: change, reason, cause: 'count' },
-    );
+    await store.update('products', [{ id: productId, countedAt: trueAt }]);
+    await changeStock(context, {
+      id,
+      productId,
+      reason,
+      qty: qty - (await stockAt(store, productId, moment)),
+      cause: 'count',
+    });
   },
 };

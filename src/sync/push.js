@@ -6,10 +6,11 @@ import { countAttempt, nextBatch, removeAnswered } from './outbox.js';
 const timeoutFor = rows =>
   TIMEOUT_MS * Math.ceil(JSON.stringify(rows).length / 1_000_000);
 
-async function pushBatch({ db, api, signal }, rows) {
+async function pushBatch({ db, api, clock, signal }, rows) {
   try {
     const options = { signal, timeout: timeoutFor(rows) };
-    const { data } = await api.post('/sync/push', { rows }, options);
+    const sentAt = clock.now().toISOString();
+    const { data } = await api.post('/sync/push', { rows, sentAt }, options);
     await db.transaction(execute => removeAnswered(execute, data.results));
   } catch (error) {
     await db.transaction(execute => countAttempt(execute, rows));

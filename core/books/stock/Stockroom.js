@@ -12,10 +12,10 @@ import { keepCounts } from './keepCounts.js';
  */
 export class Stockroom {
   /** New lots and moves get ids that start with `idPrefix`. */
-  static async open({ store, at }, productIds, idPrefix) {
+  static async open({ store, trueAt }, productIds, idPrefix) {
     const ids = [...new Set(productIds)];
     const products = await store.getMany('products', ids);
-    const room = new Stockroom({ store, at, products, idPrefix });
+    const room = new Stockroom({ store, at: trueAt, products, idPrefix });
     room.hold(
       await store.find('lots', { productId: ids, qtyLeft: { not: 0 } }),
     );

@@ -26,4 +26,13 @@ export const scenes = [
       await phone.tap('Damaged');
     },
   },
+  {
+    ...scene,
+    name: 'count',
+    async act(phone) {
+      await phone.tap('Adjust stock');
+      await phone.tap('Counted');
+      await phone.fill('Quantity', '12');
+    },
+  },
 ];

@@ -41,13 +41,7 @@ async function run(business, userId, row) {
   if (!user.active) {
     throw new Problem('sync.deactivated');
   }
-  const side = {
-    store,
-    user,
-    nextNumber,
-    keepsStock: true,
-    arrivedAt: row.arrivedAt,
-  };
+  const side = { store, user, nextNumber, keepsStock: true };
   return accepted(row, await runAction(side, row));
 }
 

@@ -6,6 +6,7 @@ import compression from 'compression';
 import { Router } from 'express';
 import { z } from 'zod';
 import { jsonBody } from '../http/jsonBody.js';
+import { clockCorrection } from './clockCorrection.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 
@@ -18,7 +19,10 @@ const outboxRow = z.object({
   epoch: z.int32().optional(),
 });
 
-const pushBody = z.object({ rows: field.listOf(outboxRow, MAX_PUSH_ROWS) });
+const pushBody = z.object({
+  rows: field.listOf(outboxRow, MAX_PUSH_ROWS),
+  sentAt: field.time.optional(),
+});
 
 const count = z
   .string()
@@ -37,12 +41,13 @@ export function syncRoutes(deps) {
   const router = Router();
 
   router.post('/sync/push', jsonBody, async (req, res) => {
-    const { rows } = validate(pushBody, req.body);
+    const { rows, sentAt } = validate(pushBody, req.body);
     const now = deps.clock.now().toISOString();
+    const correctTime = clockCorrection(now, sentAt);
     const timed = rows.map(row => ({
       ...row,
       at: row.at ?? now,
-      arrivedAt: now,
+      trueAt: row.at ? correctTime(row.at) : now,
     }));
     res.json({ results: await push(deps, req.user, timed) });
   });
