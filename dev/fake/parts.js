@@ -127,6 +127,7 @@ export function createFakeParts() {
       tables.forEach(table => table.remove({ businessId })),
 
     async refreshStatistics() {},
+    async checkForeignKeys() {},
 
     async ping() {},
   };

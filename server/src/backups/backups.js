@@ -98,8 +98,10 @@ export function restoreBackup({ store, clock }, user, backupId, typed) {
     const undo = await fillBackup(parts, clock, begun, pages);
 
     await replaceRecords(business, backup.header, pagesOnShelf(parts, backup));
-    await keepSurvivors(business.store, pagesOnShelf(parts, undo));
     await parts.refreshStatistics();
+    // Now, or a survivor could stand in for a client that a damaged backup lacks.
+    await parts.checkForeignKeys();
+    await keepSurvivors(business.store, pagesOnShelf(parts, undo));
     return undo;
   }
 

@@ -7,7 +7,7 @@ import { insertMissing } from './insertMissing.js';
 const FROM_SIGNING_UP = ['business', 'users'];
 
 // A repeated id, or PostgreSQL's class for a bad value, a broken rule or an
-// outsize key. A missing client or product shows only when the restore commits.
+// outsize key.
 const REFUSED_ROW = /^(sync\.alreadyRecorded|(22|23|54)\w{3})$/;
 
 export const blameBackupFor = error =>

@@ -49,6 +49,10 @@ export const createParts = knex => ({
     await knex.raw(`set local lock_timeout = 0; analyze ${names}`);
   },
 
+  async checkForeignKeys() {
+    await knex.raw('set constraints all immediate');
+  },
+
   async ping() {
     await knex.raw('select 1');
   },
