@@ -68,6 +68,13 @@ export async function aShop(business) {
         ...fields,
       }),
     reverse: ({ id }, options) => perform('reversePayment', { id }, options),
+    adjustBalance: (amount, fields) =>
+      record('adjustBalance', 'ledger', {
+        direction: 'receivable',
+        reason: '절사',
+        amount,
+        ...fields,
+      }),
     adjust: (qty, productId = product.id) =>
       perform('adjustStock', {
         id: anId(),

@@ -1,4 +1,5 @@
 import { adjustStock } from './adjustments.js';
+import { adjustBalance } from './balanceAdjustments.js';
 import { correctDocument } from './correctDocument.js';
 import { countStock } from './counts.js';
 import { discardDraft, saveDraft } from './drafts.js';
@@ -19,6 +20,7 @@ export const actions = [
   correctDocument,
   recordPayment,
   reversePayment,
+  adjustBalance,
   adjustStock,
   countStock,
   openStock,

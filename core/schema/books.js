@@ -53,7 +53,7 @@ export const bookCollections = {
   // One entry for each document, payment and opening balance, under the same id.
   // Payments and returns are negative, and are used up as they settle the others.
   ledger: {
-    kind: 'text', // a document's kind, or payment, refund, reversal, opening
+    kind: 'text', // a document's kind, or payment, refund, reversal, opening, adjustment
     clientId: 'text',
     docId: 'text',
     direction: 'text', // receivable, payable
@@ -63,6 +63,8 @@ export const bookCollections = {
     paid: 'won',
     dueDate: 'day',
     state: 'text', // open, partial, settled, cancelled
+    reason: 'text', // an adjustment's
+    adjustedBy: 'text',
   },
   payments: {
     clientId: 'text',

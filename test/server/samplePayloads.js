@@ -34,6 +34,7 @@ const books = ({ productId, clientId, document, ...day }) => ({
   },
   recordPayment: { id: anId(), ...day.payment },
   reversePayment: { id: day.paymentId },
+  adjustBalance: { id: anId(), ...day.payment, reason: '절사' },
   countStock: { id: anId(), productId, qty: 1000, reason: '실사' },
   adjustStock: { id: anId(), productId, qty: 1000, reason: '실사' },
   openStock: { date: TODAY, rows: [{ productId, qty: 1000, unitCost: 900 }] },

@@ -47,7 +47,8 @@ function checkAccount(books, { clientId, direction }) {
   assert.equal(
     sumOf(entries, 'amount') - sumOf(entries, 'paid'),
     sumOf(having(postedOn(books, direction), { clientId }), 'total') -
-      sumOf(having(books.payments, { clientId, direction }), 'amount'),
+      sumOf(having(books.payments, { clientId, direction }), 'amount') +
+      sumOf(having(entries, { kind: 'adjustment' }), 'amount'),
     'A balance is not its documents less its payments',
   );
 }

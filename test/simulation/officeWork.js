@@ -64,6 +64,12 @@ export const aPayment = direction => async desk => ({
   direction,
 });
 
+const aBalanceAdjustment = async desk => ({
+  ...(await aPayment('receivable')(desk)),
+  amount: desk.chance.pick([-180, 5000]),
+  reason: '조정',
+});
+
 export async function aReturn({ any, chance, date }) {
   const original = await any('documents', {
     status: 'posted',
@@ -159,6 +165,7 @@ export const OFFICE_WORK = [
   [3, 'recordPayment', aPayment('receivable')],
   [1, 'recordPayment', aPayment('payable')],
   [2, 'reversePayment', idOfAny('payments', { reversesId: null })],
+  [1, 'adjustBalance', aBalanceAdjustment],
   [2, 'adjustStock', anAdjustment],
   [2, 'countStock', aCount],
   [2, 'saveProducts', newProduct],

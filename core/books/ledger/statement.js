@@ -2,19 +2,28 @@ import { sumOf } from '../../amounts.js';
 
 const MONEY_KINDS = ['payment', 'refund', 'reversal'];
 
+function columnOf({ kind }) {
+  if (kind === 'adjustment') {
+    return 'adjusted';
+  }
+  return MONEY_KINDS.includes(kind) ? 'paid' : 'billed';
+}
+
 /**
- * Ledger entries as a statement's rows: goods in `billed`, money in `paid`, and
- * the balance after each. A return is billed negative, a reversal paid negative.
+ * Ledger entries as a statement's rows: goods in `billed`, money in `paid`, the
+ * rest in `adjusted`, and the balance after each. A return is billed negative, a
+ * reversal paid negative.
  */
 export function statementOf(opening, entries) {
   let balance = opening;
   const rows = entries.map(entry => {
-    const isMoney = MONEY_KINDS.includes(entry.kind);
+    const column = columnOf(entry);
     balance += entry.amount;
     return {
       ...entry,
-      billed: isMoney ? null : entry.amount,
-      paid: isMoney ? -entry.amount : null,
+      billed: column === 'billed' ? entry.amount : null,
+      paid: column === 'paid' ? -entry.amount : null,
+      adjusted: column === 'adjusted' ? entry.amount : null,
       balance,
     };
   });
@@ -23,6 +32,7 @@ export function statementOf(opening, entries) {
     rows,
     billed: sumOf(rows, 'billed'),
     paid: sumOf(rows, 'paid'),
+    adjusted: sumOf(rows, 'adjusted'),
     closing: balance,
   };
 }

@@ -7,6 +7,12 @@ async function largestDebtor(phone) {
 
 const enterAmount = phone => phone.fill('Received', '500000');
 
+async function roundOff(phone) {
+  await phone.tap('Adjust the balance');
+  await phone.fill('Amount', '180');
+  await phone.tap('Rounded off');
+}
+
 export const scenes = [
   { name: 'collections', screen: 'Collections' },
   { name: 'collections-empty', screen: 'Collections', business: 'empty' },
@@ -34,4 +40,15 @@ export const scenes = [
     },
   },
   { name: 'statement', screen: 'Statement', params: largestDebtor },
+  { name: 'adjust', screen: 'Statement', params: largestDebtor, act: roundOff },
+  {
+    name: 'statement-adjusted',
+    screen: 'Statement',
+    params: largestDebtor,
+    async act(phone) {
+      await roundOff(phone);
+      await phone.tap('Save');
+      await phone.see('Balance adjusted');
+    },
+  },
 ];

@@ -1,6 +1,7 @@
 import * as accounts from './accounts.js';
 import * as addresses from './addresses.js';
 import * as attention from './attention.js';
+import * as balanceAdjustments from './balanceAdjustments.js';
 import * as books from './books.js';
 import * as businesses from './businesses.js';
 import * as catalog from './catalog.js';
@@ -29,6 +30,7 @@ const migrations = {
   replacedOrders,
   neighbourhoodSpots,
   stockCounts,
+  balanceAdjustments,
 };
 
 async function down() {

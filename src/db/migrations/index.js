@@ -1,4 +1,5 @@
 import { statements as attention } from './attention.js';
+import { statements as balanceAdjustments } from './balanceAdjustments.js';
 import { statements as books } from './books.js';
 import { statements as bookSummaries } from './bookSummaries.js';
 import { statements as catalog } from './catalog.js';
@@ -34,4 +35,5 @@ export const migrations = [
   replacedOrders,
   hometaxExports,
   stockCounts,
+  balanceAdjustments,
 ];

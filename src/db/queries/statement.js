@@ -17,14 +17,27 @@ export async function clientStatement(db, { clientId, direction, from, to }) {
     `SELECT
        l.id, l.kind, l.docId, l.date, l.amount, d.number, d.provisionalNumber,
        d.lines ->> '$[0].name' AS firstItem,
-       json_array_length(d.lines) AS lineCount, p.method
+       json_array_length(d.lines) AS lineCount, p.method,
+       l.reason, u.displayName AS adjusterName
      FROM ledger l
      LEFT JOIN documents d ON d.id = l.id
      LEFT JOIN payments p ON p.id = l.id
+     LEFT JOIN users u ON u.id = l.adjustedBy
      WHERE ${OF_ACCOUNT} AND l.date BETWEEN ? AND ? AND l.kind <> 'opening'
      ORDER BY l.date, l.at, l.id`,
     [clientId, direction, from, to],
   );
   const client = await db.store.get('clients', clientId);
   return { client, direction, from, to, ...statementOf(opening, entries) };
+}
+
+/** The statement with each document's `lines`. */
+export async function withLines(db, statement) {
+  const ids = statement.rows.map(row => row.id);
+  const documents = await db.store.getMany('documents', ids);
+  const rows = statement.rows.map(row => ({
+    ...row,
+    lines: documents.get(row.id)?.lines,
+  }));
+  return { ...statement, rows };
 }

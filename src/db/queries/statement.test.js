@@ -46,3 +46,15 @@ test('an opening balance dated within the period does not count as sales', async
     closing: 307_000,
   });
 });
+
+test('an adjustment counts as neither sales nor money received', async () => {
+  await shop.sell({ unitPrice: 7180 });
+  await shop.adjustBalance(-180);
+
+  expect(await january()).toMatchObject({
+    billed: 7180,
+    paid: 0,
+    adjusted: -180,
+    closing: 7000,
+  });
+});

@@ -1,34 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Scale from 'lucide-react-native/icons/scale';
 import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
   ButtonRow,
   Card,
+  Checkbox,
   Divider,
   KeyValue,
+  LinkButton,
   ListRow,
   PagedList,
+  Row,
   Screen,
 } from '../../components/index.js';
 import { PeriodPicker } from '../../components/period/PeriodPicker.js';
 import { clientStatement } from '../../db/queries/statement.js';
 import { usePeriod } from '../../hooks/usePeriod.js';
 import { useQuery } from '../../hooks/useQuery.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { formatShortDay, formatWon, joinParts } from '../../i18n/format.js';
+import { AdjustBalanceSheet } from './AdjustBalanceSheet.js';
 import { useStatementFiles } from './useStatementFiles.js';
 import { entryDetails, entryName } from './wording.js';
 
-function Summary({ statement }) {
+function Summary({ statement, onAdjust }) {
   const { t } = useTranslation();
-  const files = useStatementFiles(statement);
-  const { client, direction, opening, billed, paid, closing } = statement;
+  const [itemised, setItemised] = useState(false);
+  const files = useStatementFiles(statement, { itemised });
+  const { client, direction, opening, billed, paid, adjusted, closing } =
+    statement;
   return (
     <Card>
-      <AppText variant="heading">{client.name}</AppText>
+      <Row spread wrap>
+        <AppText variant="heading">{client.name}</AppText>
+        <LinkButton
+          icon={Scale}
+          label={t('money.adjust.title')}
+          onPress={onAdjust}
+        />
+      </Row>
       <KeyValue
         label={t('money.statement.opening')}
         value={formatWon(opening)}
@@ -42,11 +58,19 @@ function Summary({ statement }) {
         value={formatWon(paid)}
         tone="done"
       />
+      {adjusted !== 0 && (
+        <KeyValue label={entryName('adjustment')} value={formatWon(adjusted)} />
+      )}
       <Divider />
       <KeyValue
         strong
         label={t('money.statement.closing')}
         value={formatWon(closing)}
+      />
+      <Checkbox
+        label={t('money.statement.itemised')}
+        value={itemised}
+        onChange={setItemised}
       />
       <ButtonRow>
         <Button
@@ -77,11 +101,15 @@ function EntryCard({ row, direction }) {
   return (
     <ListRow
       title={entryName(row.kind, direction)}
-      subtitle={joinParts(formatShortDay(row.date), entryDetails(row))}
+      subtitle={joinParts(
+        formatShortDay(row.date),
+        entryDetails(row),
+        row.adjusterName,
+      )}
       value={formatWon(row.amount)}
       valueTone={row.amount < 0 ? 'done' : undefined}
       valueNote={t('money.statement.balance', { amount: row.balance })}
-      onPress={open}
+      onPress={row.kind === 'adjustment' ? undefined : open}
     />
   );
 }
@@ -95,6 +123,7 @@ export function StatementScreen({ route, navigation }) {
     direction,
     ...period.days,
   });
+  const adjustSheet = useSheet();
   const newestFirst = [...(data?.rows ?? [])].reverse();
 
   return (
@@ -117,7 +146,7 @@ export function StatementScreen({ route, navigation }) {
         header={
           <>
             <PeriodPicker {...period.picker} />
-            <Summary statement={data} />
+            <Summary statement={data} onAdjust={adjustSheet.open} />
           </>
         }
         empty={{
@@ -127,6 +156,12 @@ export function StatementScreen({ route, navigation }) {
         }}
         renderRow={row => <EntryCard row={row} direction={direction} />}
       />
+      {adjustSheet.visible && (
+        <AdjustBalanceSheet
+          account={{ clientId, direction }}
+          onClose={adjustSheet.close}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,63 +1,10 @@
 import { formatNumber } from '@dalguji/core/amounts.js';
-import { formatRegNo } from '@dalguji/core/regNo.js';
-import { useTranslation } from 'react-i18next';
+import { withLines } from '../../db/queries/statement.js';
 import { useBusiness } from '../../hooks/useBusiness.js';
+import { useDb } from '../../hooks/useDb.js';
 import { useShareWorkbook } from '../../hooks/useExcelExport.js';
 import { useSharePdf } from '../../hooks/useSharePdf.js';
-import { numberOf } from '../documents/wording.js';
-import { entryDetails, entryName } from './wording.js';
-
-const TEXT_COLUMNS = 4;
-
-/** One table for both files, so that their figures cannot differ. */
-function tableOf(t, business, statement) {
-  const { client, direction, from, to, opening, billed, paid, closing } =
-    statement;
-  const title = t('money.statement.title');
-  return {
-    title,
-    name: `${title} ${client.name} ${from} ${to}`,
-    subtitle: `${from} ~ ${to}`,
-    facts: [
-      [t('common.client'), client.name],
-      [t('money.statement.regNo'), formatRegNo(client.regNo)],
-      [t('money.balance'), closing],
-      direction === 'receivable'
-        ? [t('money.statement.bankAccount'), business.bankAccount]
-        : [t('common.phone'), client.phone],
-    ],
-    header: [
-      t('common.date'),
-      t('documents.kind'),
-      t('documents.number'),
-      t('money.statement.details'),
-      t(`money.${direction}.billed`),
-      t(`money.${direction}.paid`),
-      t('money.balance'),
-    ],
-    rows: [
-      [from, t('money.statement.opening'), null, null, null, null, opening],
-      ...statement.rows.map(row => [
-        row.date,
-        entryName(row.kind, direction),
-        numberOf(row),
-        entryDetails(row),
-        row.billed,
-        row.paid,
-        row.balance,
-      ]),
-    ],
-    totalRow: [
-      to,
-      t('money.statement.closing'),
-      null,
-      null,
-      billed,
-      paid,
-      closing,
-    ],
-  };
-}
+import { statementTable, TEXT_COLUMNS } from './statementTable.js';
 
 const asText = row =>
   row.map(cell =>
@@ -65,18 +12,20 @@ const asText = row =>
   );
 
 /** Shares a client's statement as a PDF or as an Excel file. */
-export function useStatementFiles(statement) {
-  const { t } = useTranslation();
+export function useStatementFiles(statement, { itemised }) {
+  const db = useDb();
   const business = useBusiness();
   const sharePdf = useSharePdf();
   const shareWorkbook = useShareWorkbook();
 
-  async function asPdf() {
-    const { name, header, facts, rows, totalRow, ...heading } = tableOf(
-      t,
+  const table = async () =>
+    statementTable(
       business,
-      statement,
+      itemised ? await withLines(db, statement) : statement,
     );
+
+  async function asPdf() {
+    const { name, header, facts, rows, totalRow, ...heading } = await table();
     const { reportPage } = await import('@dalguji/core/paper/a4/reportPage.js');
     const html = reportPage({
       ...heading,
@@ -92,12 +41,9 @@ export function useStatementFiles(statement) {
     await sharePdf(html, name);
   }
 
-  function asExcel() {
-    const { name, title, subtitle, facts, header, rows, totalRow } = tableOf(
-      t,
-      business,
-      statement,
-    );
+  async function asExcel() {
+    const { name, title, subtitle, facts, header, rows, totalRow } =
+      await table();
     const top = [[title, subtitle], [business.name], ...facts, []];
     return shareWorkbook(name, [
       { name: title, rows: [...top, header, ...rows, totalRow] },

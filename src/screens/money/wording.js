@@ -8,9 +8,10 @@ export const entryName = (kind, direction) =>
     ? i18n.t(`money.${direction}.${kind}`)
     : i18n.t(`documents.kinds.${kind}`);
 
-/** A statement row's goods, or how it was paid. */
+/** A statement row's goods, how it was paid, or why it was adjusted. */
 export const entryDetails = row =>
   joinParts(
     itemsText(row),
     row.method && i18n.t(`common.methods.${row.method}`),
+    row.reason,
   );
