@@ -20,6 +20,9 @@ const KINDS = {
   },
 };
 
+const numberOf = document =>
+  document.number ?? document.provisionalNumber ?? '';
+
 /** The time of day, unless the record was entered on another day than its own. */
 const clockFor = ({ at, date }) =>
   at && dayOf(at) === date ? clockOf(at) : null;
@@ -31,10 +34,12 @@ function balanceRows({ previous, added, paid, method, isSelling }) {
   if (previous === null) {
     return paid ? [[label, paid]] : [];
   }
+  const advance = isSelling ? '선수금' : '선급금';
+  const balance = (name, won) => [won < 0 ? `${name}(${advance})` : name, won];
   return [
-    ['전잔액', previous],
+    balance('전잔액', previous),
     [label, paid],
-    ['현잔액', previous + added - paid],
+    balance('현잔액', previous + added - paid),
   ];
 }
 
@@ -45,8 +50,15 @@ const wordsToCustomer = business => ({
   bankAccount: business.bankAccount,
 });
 
-/** Every figure comes from the stored document, so a reprint matches the first. */
-export function describeDocument(document, business, { reprint = false } = {}) {
+/**
+ * Every figure comes from the stored document, so a reprint matches the first.
+ * `replaces` is the voided document that it is a corrected copy of.
+ */
+export function describeDocument(
+  document,
+  business,
+  { reprint = false, replaces } = {},
+) {
   const kind = KINDS[document.kind];
   const supplyOf = taxType =>
     sumOf(
@@ -59,9 +71,10 @@ export function describeDocument(document, business, { reprint = false } = {}) {
     marks: [
       document.status === 'voided' && '취소된 전표',
       document.status === 'draft' && '작성 중',
+      replaces && `${numberOf(replaces)} 정정`,
       reprint && '재발행',
     ].filter(Boolean),
-    number: document.number ?? document.provisionalNumber ?? '',
+    number: numberOf(document),
     formerNumber: document.number ? document.provisionalNumber : null,
     date: document.date,
     clock: clockFor(document),

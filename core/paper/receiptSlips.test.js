@@ -131,3 +131,9 @@ test('a payment receipt shows what is left to pay', async () => {
     ]),
   );
 });
+
+test('a balance in the client’s favour is called an advance', async () => {
+  expect(await receipt({ previousBalance: -5000 })).toEqual(
+    expect.arrayContaining(['전잔액(선수금) -5,000', '현잔액(선수금) -3,900']),
+  );
+});

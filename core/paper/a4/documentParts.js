@@ -85,7 +85,7 @@ const balanceTable = ({ balance }) =>
     <tr>
       ${balance.map(
         ([label, won]) =>
-          html`<th style="width: 11.5%">${label}</th>
+          html`<th style="width: 11.5%; padding: 0">${label}</th>
             <td class="right strong">${formatNumber(won)}</td>`,
       )}
     </tr>
@@ -115,6 +115,11 @@ export const closingOverflow = paper =>
   linesIn(paper.footer, 100) -
   3;
 
+const lastLine = ({ footer, business }) =>
+  [footer, business.phone && `전화 ${business.phone}`]
+    .filter(Boolean)
+    .join(' · ');
+
 export const closing = (paper, signerLabel) =>
   html`${balanceTable(paper)}
     <table class="gap">
@@ -130,6 +135,4 @@ export const closing = (paper, signerLabel) =>
         <td>${paper.note}</td>
       </tr>
     </table>
-    <div class="small center gap">
-      ${[paper.footer, paper.business.phone && `전화 ${paper.business.phone}`].filter(Boolean).join(' · ')}
-    </div>`;
+    <div class="small center gap">${lastLine(paper)}</div>`;

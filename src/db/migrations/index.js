@@ -4,6 +4,7 @@ import { statements as books } from './books.js';
 import { statements as bookSummaries } from './bookSummaries.js';
 import { statements as catalog } from './catalog.js';
 import { statements as clientRhythms } from './clientRhythms.js';
+import { statements as correctedDocuments } from './correctedDocuments.js';
 import { statements as deliveries } from './deliveries.js';
 import { statements as geocoding } from './geocoding.js';
 import { statements as hometaxExports } from './hometaxExports.js';
@@ -36,4 +37,5 @@ export const migrations = [
   hometaxExports,
   stockCounts,
   balanceAdjustments,
+  correctedDocuments,
 ];

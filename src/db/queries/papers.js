@@ -4,12 +4,21 @@ import {
 } from '@dalguji/core/paper/describe.js';
 import { businessOf } from '@dalguji/core/team/business.js';
 
+/** The voided document that the client may hold in place of this one. */
+async function replacedBy(db, { id, clientId }) {
+  const [voided] = await db.store.find('documents', { correctionId: id });
+  return voided?.clientId === clientId ? voided : null;
+}
+
 export async function documentPaper(db, { id, reprint }) {
   const document = await db.store.get('documents', id);
   if (!document?.parties) {
     return null;
   }
-  return describeDocument(document, await businessOf(db.store), { reprint });
+  return describeDocument(document, await businessOf(db.store), {
+    reprint,
+    replaces: await replacedBy(db, document),
+  });
 }
 
 export async function paymentPaper(db, { id, reprint }) {
@@ -35,5 +44,11 @@ export async function listPapers(db, { id }) {
     { listId: id, status: 'posted' },
     { orderBy: ['at'] },
   );
-  return documents.map(document => describeDocument(document, business));
+  return Promise.all(
+    documents.map(async document =>
+      describeDocument(document, business, {
+        replaces: await replacedBy(db, document),
+      }),
+    ),
+  );
 }
