@@ -26,3 +26,8 @@ export const collections = {
   ...taxCollections,
   ...attentionCollections,
 };
+
+/** Fields are only ever added, so their number tells an older app from a newer one. */
+export const FIELD_COUNT = Object.values(collections).flatMap(
+  Object.keys,
+).length;

@@ -1,3 +1,4 @@
+import { FIELD_COUNT } from '@dalguji/core/schema/index.js';
 import { restoreBeforeImages } from './beforeImages.js';
 import { addToInbox, applyInbox, emptyInbox, inboxCursor } from './inbox.js';
 import { countUnsent } from './outbox.js';
@@ -67,8 +68,10 @@ async function keepPage(db, page) {
 
 /** Downloads and keeps every page. Gives the last, or null if one must wait. */
 async function keepAllPages({ db, api, signal }) {
-  const fetchPage = async cursor =>
-    (await api.get('/sync/pull', { params: cursor, signal })).data;
+  async function fetchPage(cursor) {
+    const params = { ...cursor, fields: FIELD_COUNT };
+    return (await api.get('/sync/pull', { params, signal })).data;
+  }
 
   let page = await fetchPage(await db.transaction(cursorToPullFrom));
   while (page.more) {

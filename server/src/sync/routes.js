@@ -7,7 +7,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { jsonBody } from '../http/jsonBody.js';
 import { clockCorrection } from './clockCorrection.js';
-import { pull } from './pull.js';
+import { pullForApp } from './olderApps.js';
 import { push } from './push.js';
 
 // Only the envelope. A bad payload refuses its own row, not the whole push.
@@ -35,6 +35,8 @@ const cursor = z.object({
   role: z.enum(EVERYONE).optional(),
   day: z.string().max(10).optional(),
   held: z.string().max(1000).optional(),
+  partSince: count.optional(),
+  fields: count.default(0),
 });
 
 export function syncRoutes(deps) {
@@ -54,7 +56,7 @@ export function syncRoutes(deps) {
 
   // Rows repeat themselves so much that the quickest level is enough.
   router.get('/sync/pull', compression({ level: 1 }), async (req, res) => {
-    res.json(await pull(deps, req.user, validate(cursor, req.query)));
+    res.json(await pullForApp(deps, req.user, validate(cursor, req.query)));
   });
 
   return router;
