@@ -63,7 +63,7 @@ async function countWaiting(db, { date, today }) {
 }
 
 /** The first past day with stops still open: their orders cannot be planned again. */
-const leftOpenBefore = (db, today) =>
+export const leftOpenBefore = (db, today) =>
   db.first(
     `SELECT deliveryLists.date, count(*) AS count
      FROM deliveryLists INDEXED BY deliveryListsByState

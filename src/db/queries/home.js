@@ -1,6 +1,8 @@
-import { addDays } from '@dalguji/core/days.js';
-import { listWithStops } from './deliveries.js';
+import { addDays, monthOf } from '@dalguji/core/days.js';
+import { monthToClose } from '@dalguji/core/tax/deadline.js';
+import { leftOpenBefore, listWithStops } from './deliveries.js';
 import { homeFigures, salesTrend } from './figures.js';
+import { awaitsMonthEnd } from './monthEnd.js';
 import { invoicesToFile } from './taxInvoices.js';
 
 const TREND_DAYS = 14;
@@ -97,11 +99,23 @@ async function currentRound(db, { userId, today }) {
   return list && listWithStops(db, { listId: list.id });
 }
 
+/** Only the owner issues invoices, and last month's are due by the 10th. */
+function isMonthEndDue(db, today) {
+  const month = monthToClose(today);
+  return (
+    db.user.role === 'owner' &&
+    month < monthOf(today) &&
+    awaitsMonthEnd(db, { month })
+  );
+}
+
 export const officeHome = async (db, { userId, today }) => ({
   figures: await homeFigures(db, { today }),
   setup: await setupProgress(db),
   deliveries: await deliveryProgress(db, { today }),
   waiting: await waitingCounts(db, today),
+  leftOpen: await leftOpenBefore(db, today),
+  monthEndDue: await isMonthEndDue(db, today),
   unfiled: await invoicesToFile(db),
   trend: await salesTrend(db, {
     from: addDays(today, 1 - TREND_DAYS),

@@ -1,6 +1,12 @@
 import { anId, TODAY } from '../../../test/builders.js';
+import { anInvoicingBusiness } from '../../../test/invoicing.js';
 import { aPhoneBusiness } from '../../../test/phone.js';
-import { deliveryProgress, driverHome, recentActivity } from './home.js';
+import {
+  deliveryProgress,
+  driverHome,
+  officeHome,
+  recentActivity,
+} from './home.js';
 
 let business;
 let client;
@@ -127,4 +133,32 @@ test('a sale paid on the spot is one line of recent activity', async () => {
   expect(await recentActivity(business.db)).toMatchObject([
     { kind: 'sale', amount: 3300 },
   ]);
+});
+
+describe("the reminder of January's month end", () => {
+  let shop, saleId;
+
+  beforeEach(async () => {
+    shop = await anInvoicingBusiness(aPhoneBusiness);
+    saleId = await shop.sell(1);
+  });
+
+  const showsOn = async today =>
+    (await officeHome(shop.db, { userId: shop.owner.id, today })).monthEndDue;
+
+  test.each([
+    ['2027-01-31', false],
+    ['2027-02-01', true],
+    ['2027-02-10', true],
+    ['2027-02-11', false],
+  ])('shows on %s: %s', async (today, shows) => {
+    expect(await showsOn(today)).toBe(shows);
+  });
+
+  test('goes once it is done, even with a sale left out', async () => {
+    await shop.sell(2);
+    await shop.issueMonth([saleId], { at: '2027-02-01T01:00:00.000Z' });
+
+    expect(await showsOn('2027-02-01')).toBe(false);
+  });
 });

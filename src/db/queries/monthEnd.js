@@ -1,5 +1,5 @@
 // A month's sales that are on no invoice yet, and its returns of no known sale.
-import { monthRange } from '@dalguji/core/days.js';
+import { monthRange, timeAt } from '@dalguji/core/days.js';
 
 const AWAITS_INVOICE = `d.kind IN ('sale', 'saleReturn') AND d.date BETWEEN ? AND ?
   AND d.status = 'posted' AND d.taxInvoiceId IS NULL AND d.originalId IS NULL`;
@@ -53,4 +53,21 @@ export async function documentsToInvoice(db, choice) {
     paramsOf(choice),
   );
   return clients.map(client => JSON.parse(client.docIds));
+}
+
+/** Whether a month has sales to invoice, and none of its invoices was issued from its last day on. */
+export async function awaitsMonthEnd(db, { month }) {
+  const { from, to } = monthRange(month);
+  const issued = await db.first(
+    'SELECT 1 FROM taxInvoices WHERE date BETWEEN ? AND ? AND issuedAt >= ? LIMIT 1',
+    [from, to, timeAt(to, '00:00')],
+  );
+  if (issued) {
+    return false;
+  }
+  const sale = await db.first(
+    `SELECT 1 ${OF_CLIENTS_NOT_LEFT_OUT} AND c.regNo IS NOT NULL LIMIT 1`,
+    paramsOf({ month, leftOutIds: [] }),
+  );
+  return Boolean(sale);
 }

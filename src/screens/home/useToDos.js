@@ -12,7 +12,8 @@ import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 const LATE_CLIENTS_SHOWN = 3;
 
 /** What is waiting for the office, most urgent first, and the clients whose usual order has not come. */
-export function useToDos({ figures, waiting, unfiled }, today) {
+export function useToDos(home, today) {
+  const { figures, waiting, leftOpen, monthEndDue, unfiled } = home;
   const { attention } = useSyncStatus();
   const { data: late = [] } = useQuery(lateClients, {
     today,
@@ -26,6 +27,13 @@ export function useToDos({ figures, waiting, unfiled }, today) {
       icon: TriangleAlert,
       tone: 'error',
       opens: ['Attention'],
+    },
+    {
+      name: 'leftOpen',
+      count: leftOpen?.count,
+      icon: Truck,
+      tone: 'error',
+      opens: ['Deliveries', { date: leftOpen?.date }],
     },
     {
       name: 'noDriver',
@@ -58,6 +66,12 @@ export function useToDos({ figures, waiting, unfiled }, today) {
       icon: HandCoins,
       tone: 'error',
       opens: ['Collections', { tab: 'overdue' }],
+    },
+    {
+      name: 'monthEnd',
+      count: monthEndDue ? 1 : 0,
+      icon: FileCheck,
+      opens: ['TaxMonthEnd'],
     },
     {
       name: 'unfiled',
