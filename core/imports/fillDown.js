@@ -118,7 +118,8 @@ export function fillDown(blocks) {
       above = complete.cells;
       namedAbove = clientText(above) ? complete : runsOn && namedAbove;
       if (!introduces(line, block.lines[index + 1])) {
-        filled.push({ ...complete, namedAbove });
+        complete.namedAbove = namedAbove;
+        filled.push(complete);
       }
     });
   }

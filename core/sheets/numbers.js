@@ -65,7 +65,8 @@ export function readWon(cell, sheetUnit = '원') {
 }
 
 /** How people write "nothing", also as an account's '₩ -' or the '- -' of an empty phone number. */
-export const isDash = ({ text }) => /^[₩￦\\]?[- ]+$/.test(text);
+export const isDash = ({ text }) =>
+  text.endsWith('-') && /^[₩￦\\]?[- ]+$/.test(text);
 
 /** Nothing ordered, in stock or owed is written 0 or as a dash. */
 export const isZero = cell =>

@@ -115,10 +115,7 @@ export const scenes = [
   scene('done', choosing(goodSheet, 'Create * orders', '* orders created')),
   scene('repeated', choosing(goodSheet)),
   scene('revised', choosing(revisedSheet)),
-  scene(
-    'replacing',
-    choosing(revisedSheet, 'Replace all', "Show the sheet's rows"),
-  ),
+  scene('replacing', choosing(revisedSheet, 'Replace all', 'Replace')),
   scene('two-earlier', async (phone, world) => {
     await orderByPhone(phone);
     await choosing(revisedSheet)(phone, world);

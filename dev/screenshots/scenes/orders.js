@@ -14,6 +14,19 @@ const anOrderThatIs = state => async phone => ({
   orderId: (await latestOrder(phone, state)).id,
 });
 
+async function anOrderDeliveredShort(phone, world) {
+  const { stopId, orderId, lines } = await phone.first(
+    `SELECT stops.id AS stopId, orderId, lines FROM stops JOIN orders ON orders.id = orderId
+     WHERE result = 'pending' AND json_array_length(lines) > 1`,
+  );
+  const line = { ...JSON.parse(lines)[0], unitPrice: 9000, taxType: 'exempt' };
+  await phone.perform('completeStop', {
+    stopId,
+    sale: { id: randomUUID(), date: world.today, lines: [line] },
+  });
+  return { orderId };
+}
+
 async function aRegular(phone, world) {
   const { clientId } = await latestOrder(phone, 'delivered');
   return { clientId, date: addDays(world.today, 3) };
@@ -71,6 +84,7 @@ export const scenes = [
     screen: 'Order',
     params: anOrderThatIs('delivered'),
   },
+  { name: 'detail-short', screen: 'Order', params: anOrderDeliveredShort },
   { name: 'needs', screen: 'OrderNeeds', params: tomorrow },
   {
     name: 'needs-suppliers',

@@ -1,5 +1,5 @@
 import { requireRow } from '@dalguji/core/actions/rows.js';
-import { mergeLines } from '@dalguji/core/orders/lines.js';
+import { linesBeyond, mergeLines } from '@dalguji/core/orders/lines.js';
 import { halfEntered } from './halfEntered.js';
 import { productsByIds } from './products.js';
 import { usualProducts } from './usualProducts.js';
@@ -31,10 +31,10 @@ async function lastTime(db, clientId) {
   return lines.length > 0 ? { day: last.day, lines } : null;
 }
 
-/** An order to edit or copy, the client's last one, or nothing. */
+/** An order to edit or copy, what one was delivered short, the client's last one, or nothing. */
 async function freshStart(
   db,
-  { orderId, copyOf, clientId = null, repeatLast },
+  { orderId, copyOf, restOf, clientId = null, repeatLast },
 ) {
   if (orderId) {
     const order = await requireRow(db.store, 'orders', orderId);
@@ -49,6 +49,12 @@ async function freshStart(
       clientId: original.clientId,
       lines: await stillSold(db, original.lines),
     };
+  }
+  if (restOf) {
+    const order = await requireRow(db.store, 'orders', restOf);
+    const sale = await requireRow(db.store, 'documents', order.saleDocId);
+    const rest = linesBeyond(mergeLines(sale.lines), order.lines);
+    return { clientId: order.clientId, lines: await stillSold(db, rest) };
   }
   const last = repeatLast ? await lastTime(db, clientId) : null;
   return { clientId, lines: last?.lines ?? [] };

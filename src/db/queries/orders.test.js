@@ -124,6 +124,17 @@ describe('same as last time', () => {
   });
 });
 
+test('the rest of an order is what its sale fell short of it', async () => {
+  const sale = await business.add('documents', {
+    lines: [{ productId: rice.id, qty: 18_000 }],
+  });
+  const { id } = await order(rice, 25_000, { saleDocId: sale.id });
+
+  expect((await orderStart(db, { restOf: id })).lines).toEqual([
+    { productId: rice.id, qty: 7000 },
+  ]);
+});
+
 describe('a client’s calendar', () => {
   beforeEach(async () => {
     const other = await business.add('clients');

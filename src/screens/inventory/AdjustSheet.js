@@ -1,7 +1,7 @@
 import { stockKnownUntil } from '@dalguji/core/books/counts.js';
 import { useTranslation } from 'react-i18next';
 import {
-  ChoiceField,
+  Choice,
   FilterChips,
   FormSheet,
   Notice,
@@ -15,7 +15,7 @@ import { useZodForm } from '../../hooks/useZodForm.js';
 import { formatQuantity } from '../../i18n/format.js';
 import { adjustmentRules, changeOf, MODES } from './adjustment.js';
 
-const USUAL_REASONS = ['damaged', 'expired', 'lost', 'counted'];
+const USUAL_REASONS = ['damaged', 'expired', 'lost'];
 
 export function AdjustSheet({ product, onClose }) {
   const { t } = useTranslation();
@@ -39,6 +39,15 @@ export function AdjustSheet({ product, onClose }) {
     t(`inventory.adjust.reasons.${name}`),
   );
 
+  /** A count brings its own reason, unless another was given. */
+  function setMode(mode) {
+    const counted = t('inventory.adjust.reasons.counted');
+    form.setValue('mode', mode, { shouldValidate: true });
+    if (['', counted].includes(values.reason)) {
+      form.setValue('reason', mode === 'count' ? counted : '');
+    }
+  }
+
   async function save(fields) {
     const entry = { id: newId(), productId, reason: fields.reason };
     if (fields.mode === 'count') {
@@ -59,12 +68,12 @@ export function AdjustSheet({ product, onClose }) {
       onSave={form.handleSubmit(save)}
       onClose={onClose}
     >
-      <ChoiceField
-        control={control}
-        name="mode"
+      <Choice
         hideLabel
         label={t('inventory.adjust.how')}
         options={modes}
+        value={values.mode}
+        onChange={setMode}
       />
       {values.mode === 'count' && (
         <Notice tone="active" message={t('inventory.adjust.countVans')} />

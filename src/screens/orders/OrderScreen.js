@@ -25,6 +25,11 @@ export function OrderScreen({ navigation, route }) {
     label: t('orders.actions.again'),
     onPress: () => navigation.push('OrderForm', { copyOf: orderId }),
   };
+  const orderRest = {
+    label: t('orders.actions.rest'),
+    onPress: () => navigation.push('OrderForm', { restOf: orderId }),
+  };
+  const isShort = detail.totals.lines.some(line => line.qty < line.orderedQty);
   const footers = {
     new: (
       <ButtonRow>
@@ -34,7 +39,12 @@ export function OrderScreen({ navigation, route }) {
     ),
     confirmed: <Button {...edit} />,
     assigned: <Button {...edit} />,
-    delivered: <Button {...repeat} />,
+    delivered: (
+      <ButtonRow>
+        {isShort && <Button variant="secondary" {...orderRest} />}
+        <Button {...repeat} />
+      </ButtonRow>
+    ),
     cancelled: (
       <Button label={t('orders.actions.reopen')} onPress={changes.reopen} />
     ),
