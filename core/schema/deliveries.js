@@ -13,6 +13,7 @@ export const deliveryCollections = {
     shape: 'text', // the road line, as an encoded polyline
     closedAt: 'time',
     deleted: 'bool',
+    timedAt: 'time', // when it was last routed, or its van set out
   },
   // A stop never changes list or driver. Handing it over marks it removed and
   // makes a new one, so its first driver can still report having delivered it.
@@ -30,5 +31,6 @@ export const deliveryCollections = {
     arrivedAt: 'time',
     failReason: 'text',
     saleDocId: 'text',
+    driveSeconds: 'int', // from the stop before it, as routed
   },
 };

@@ -1,5 +1,6 @@
 import * as accounts from './accounts.js';
 import * as addresses from './addresses.js';
+import * as arrivalTimes from './arrivalTimes.js';
 import * as attention from './attention.js';
 import * as balanceAdjustments from './balanceAdjustments.js';
 import * as books from './books.js';
@@ -31,6 +32,7 @@ const migrations = {
   neighbourhoodSpots,
   stockCounts,
   balanceAdjustments,
+  arrivalTimes,
 };
 
 async function down() {

@@ -1,3 +1,4 @@
+import { statements as arrivalTimes } from './arrivalTimes.js';
 import { statements as attention } from './attention.js';
 import { statements as balanceAdjustments } from './balanceAdjustments.js';
 import { statements as books } from './books.js';
@@ -38,4 +39,5 @@ export const migrations = [
   stockCounts,
   balanceAdjustments,
   correctedDocuments,
+  arrivalTimes,
 ];
