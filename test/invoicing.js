@@ -47,6 +47,21 @@ export async function anInvoicingBusiness(create = aBusiness) {
         lines: [{ ...lineOf(count), originalLineNo: 1 }],
         ...fields,
       }),
+    async correct(correctsId, count, options) {
+      const { date } = await store.get('documents', correctsId);
+      const copy = {
+        id: anId(),
+        clientId: buyer.id,
+        date,
+        lines: [lineOf(count)],
+      };
+      await perform(
+        'correctDocument',
+        { ...copy, kind: 'sale', correctsId },
+        options,
+      );
+      return copy.id;
+    },
     voidDocument: id => perform('voidDocument', { id }),
     issue: async (docId, options) =>
       (await perform('issueTaxInvoice', { id: anId(), docId }, options)).id,

@@ -12,7 +12,7 @@ import { postPurchase } from './purchases.js';
 import { returnableLines } from './returnLines.js';
 import { postReturn, returnsOf } from './returns.js';
 import { postSale } from './sales.js';
-import { voidDocument } from './voids.js';
+import { voidWithReturns } from './voids.js';
 
 /** A return's lines, each against a line of the copy that has enough of its product left. */
 function linesAgainst(returnable, returned) {
@@ -87,7 +87,7 @@ export const correctDocument = {
     const returns = await returnsOf(store, fields.correctsId);
     // A restore may have taken the original away. Its copy is then simply posted.
     if (original) {
-      await voidDocument.run(context, original);
+      await voidWithReturns(context, original.id, 'correction');
     }
     const result = await (kind === 'sale'
       ? postSale.run(context, { ...fields, keepPrices })

@@ -29,6 +29,8 @@ export const offsetInvoices = (context, invoices) =>
     ),
   );
 
+const isOffset = invoice => invoice.docIds.length === 0;
+
 /** Cancels an invoice with its amendments, so that its sales can be issued again. */
 export const cancelTaxInvoice = {
   op: 'cancelTaxInvoice',
@@ -44,13 +46,12 @@ export const cancelTaxInvoice = {
     if (invoice.amendsId) {
       throw new Problem('taxInvoices.amendmentStays');
     }
-    // An offset stays: it answers a cancelled amendment that Hometax still has.
     const amendments = await store.find('taxInvoices', {
       amendsId: id,
       state: 'issued',
-      amendReason: { not: 'cancel' },
     });
-    const live = [invoice, ...amendments];
+    // An offset stays: it answers a cancelled amendment that Hometax still has.
+    const live = [invoice, ...amendments.filter(row => !isOffset(row))];
     await markCancelled(context, live);
     await freeDocuments(
       store,

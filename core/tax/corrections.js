@@ -37,7 +37,7 @@ async function reissueWithout(context, invoice, voided) {
  * Takes a voided document off its invoice. A filed invoice exists in law and can
  * only be amended. Any other is cancelled, and issued again for its other sales.
  */
-export async function withdrawFromTaxInvoice(context, voided) {
+export async function withdrawFromTaxInvoice(context, voided, purpose) {
   const invoice = await liveInvoiceOf(
     context.store,
     await context.store.get('documents', voided.id),
@@ -48,10 +48,12 @@ export async function withdrawFromTaxInvoice(context, voided) {
   await freeDocuments(context.store, [voided.id]);
 
   if (invoice.filedAt) {
+    // A corrected copy is invoiced in the old month, so that is where this one must go.
+    const isCorrection = purpose === 'correction';
     const amendment = amendmentOf(invoice, {
       id: `${voided.id}:void`,
-      reason: 'void',
-      date: dayOf(context.at),
+      reason: isCorrection ? 'cancel' : 'void',
+      date: isCorrection ? invoice.date : dayOf(context.at),
       docIds: [voided.id],
       lines: negateLines(voided.lines),
     });

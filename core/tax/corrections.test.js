@@ -1,4 +1,5 @@
 import { anInvoicingBusiness } from '../../test/invoicing.js';
+import { sumOf } from '../amounts.js';
 
 let shop;
 beforeEach(async () => {
@@ -116,4 +117,15 @@ test('cancelling an invoice keeps the offset of an amendment that Hometax has', 
   expect(
     await shop.store.find('taxInvoices', { state: 'issued' }),
   ).toMatchObject([{ amendReason: 'cancel', supplyTotal: 1000 }]);
+});
+
+test('a filed sale that is corrected next month is taken out of its own month', async () => {
+  const inFebruary = { at: '2027-02-01T00:00:00.000Z' };
+  const sale = await shop.sell(3);
+  await shop.file(await shop.issueMonth([sale], inFebruary));
+
+  await shop.issueMonth([await shop.correct(sale, 2, inFebruary)], inFebruary);
+
+  const january = await shop.store.find('taxInvoices', { date: '2027-01-31' });
+  expect(sumOf(january, 'supplyTotal')).toBe(2000);
 });

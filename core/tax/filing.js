@@ -37,10 +37,12 @@ export const markTaxInvoiceUnfiled = {
   async run({ store }, { id }) {
     const invoice = await requireRow(store, 'taxInvoices', id);
     const documents = await store.getMany('documents', invoice.docIds);
+    const hasVoided = [...documents.values()].some(
+      row => row.status === 'voided',
+    );
+    const withdrawsThem = ['void', 'cancel'].includes(invoice.amendReason);
     const wasCorrected =
-      invoice.state === 'cancelled' ||
-      (invoice.amendReason !== 'void' &&
-        [...documents.values()].some(row => row.status === 'voided'));
+      invoice.state === 'cancelled' || (hasVoided && !withdrawsThem);
     if (wasCorrected) {
       throw new Problem('taxInvoices.alreadyCorrected');
     }

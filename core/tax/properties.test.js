@@ -8,6 +8,7 @@ const STEPS = {
   takeBack: (shop, { docId }) => shop.takeBack(1, { originalId: docId }),
   takeBackLoose: shop => shop.takeBack(2),
   void: (shop, { docId }) => shop.voidDocument(docId),
+  correct: (shop, { docId }) => docId && shop.correct(docId, 4),
   issue: (shop, { docId }) => shop.issue(docId),
   issueMonth: (shop, { docIds }) => shop.issueMonth(docIds),
   file: (shop, { invoiceId }) => shop.file(invoiceId),

@@ -24,7 +24,8 @@ export function clientsToInvoice(
 ) {
   const { from, to } = monthRange(month);
   return db.all(
-    `SELECT c.id, c.name, c.regNo, count(*) AS saleCount, sum(${TOTAL_AFTER_RETURNS}) AS total
+    `SELECT c.id, c.name, c.regNo, count(*) AS saleCount, sum(${TOTAL_AFTER_RETURNS}) AS total,
+       count(*) FILTER (WHERE d.paidMethod = 'card') AS cardCount
      FROM clients c INDEXED BY clientsByName
        CROSS JOIN documents d INDEXED BY documentsByClient ON d.clientId = c.id
      WHERE ${AWAITS_INVOICE} ${onlyWithoutRegNo ? 'AND c.regNo IS NULL' : ''}

@@ -76,3 +76,10 @@ test("an unticked client's sales are not issued", async () => {
 
   expect(await ask(documentsToInvoice, { leftOutIds: [id] })).toEqual([[due]]);
 });
+
+test('month end says how many of a client’s sales were paid by card', async () => {
+  await shop.sell(1, { payment: { method: 'card', amount: 1100 } });
+  await shop.sell(1, { payment: { method: 'cash', amount: 1100 } });
+
+  expect(await ask(clientsToInvoice)).toMatchObject([{ cardCount: 1 }]);
+});

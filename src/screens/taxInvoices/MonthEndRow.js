@@ -16,6 +16,14 @@ export function MonthEndRow({ client, chosen, onToggle, onEnterRegNo }) {
     return (
       <ListRow
         {...row}
+        chip={
+          client.cardCount > 0 && {
+            label: t('taxInvoices.monthEnd.byCard', {
+              total: client.cardCount,
+            }),
+            tone: 'active',
+          }
+        }
         onPress={onToggle}
         leading={
           <Checkbox

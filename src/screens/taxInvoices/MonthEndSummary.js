@@ -1,7 +1,7 @@
 import { formatNumber } from '@dalguji/core/amounts.js';
 import { useTranslation } from 'react-i18next';
 import { Notice, StatStrip } from '../../components/index.js';
-import { formatWonShort } from '../../i18n/format.js';
+import { formatWon } from '../../i18n/format.js';
 
 /** What month end will issue, and a way to the clients that it has to leave out. */
 export function MonthEndSummary({ plan, onlyWithoutRegNo, onFilter }) {
@@ -15,7 +15,7 @@ export function MonthEndSummary({ plan, onlyWithoutRegNo, onFilter }) {
       label: t('taxInvoices.monthEnd.sales'),
       value: formatNumber(plan.saleCount),
     },
-    { label: t('common.total'), value: formatWonShort(plan.total) },
+    { label: t('common.total'), value: formatWon(plan.total) },
   ];
   return (
     <>

@@ -2,7 +2,7 @@ import { filingDeadline } from '@dalguji/core/tax/deadline.js';
 import { useTranslation } from 'react-i18next';
 import { StatStrip } from '../../components/index.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatDay, formatWon } from '../../i18n/format.js';
+import { formatShortDay, formatWon } from '../../i18n/format.js';
 
 /** The sums of the invoices still to be filed, and the first of their deadlines. */
 export function ToFileSummary({ supply, vat, oldest }) {
@@ -16,7 +16,7 @@ export function ToFileSummary({ supply, vat, oldest }) {
         { label: t('common.vat'), value: formatWon(vat) },
         {
           label: t('taxInvoices.fileBy'),
-          value: formatDay(deadline),
+          value: formatShortDay(deadline),
           tone: isLate ? 'error' : 'warning',
         },
       ]}
