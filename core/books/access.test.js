@@ -60,3 +60,9 @@ test('a driver’s return at another price posts as printed, flagged', async () 
   expect(returned.supplyTotal).toBe(-1500);
   expect(await shop.flags()).toEqual(['documents.priceDiffers']);
 });
+
+test('a driver cannot hand money back without a return', async () => {
+  await expect(
+    shop.pay(3000, { ...atTheDoor, isRefund: true }),
+  ).rejects.toThrow('common.notAllowed');
+});

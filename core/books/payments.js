@@ -27,6 +27,8 @@ export const paymentFields = spotPaymentFields.extend({
   previousBalance: previousBalanceField,
   listId: field.optional(field.rowId),
   note: field.optional(field.text(500)),
+  // Money that goes the other way: an advance handed back.
+  isRefund: z.boolean().default(false),
   // The reversed payment that this one is entered in place of.
   correctsId: field.optional(field.rowId),
 });
@@ -65,11 +67,15 @@ export const recordPayment = {
   roles: EVERYONE,
   payload: paymentFields,
   async run(context, payment) {
+    if (payment.isRefund && !OFFICE.includes(context.user.role)) {
+      throw new Problem('common.notAllowed');
+    }
     await assertMayRecord(context, payment);
     await reviveRows(context, 'clients', [payment.clientId]);
     const account = await Account.open(context.store, payment, payment.id);
     const takenOver = await takenOverFrom(context, payment);
-    await enterPayment(context, account, { ...payment, ...takenOver });
+    const amount = payment.isRefund ? -payment.amount : payment.amount;
+    await enterPayment(context, account, { ...payment, ...takenOver, amount });
     await account.save();
   },
 };

@@ -11,6 +11,7 @@ import {
 
 const LINES_ON_PAGE = 40;
 const CHARACTERS_ACROSS = 110;
+const DIGITS_ACROSS = 106;
 const CELL_PADDING = 2;
 const WIDEST_COLUMN = 40;
 const FACTS_IN_ROW = 2;
@@ -24,7 +25,12 @@ function sharesOf(rows) {
     );
     return Math.min(longest, WIDEST_COLUMN) + CELL_PADDING;
   });
-  const total = widths.reduce((sum, width) => sum + width);
+  let total = widths.reduce((sum, width) => sum + width);
+  // On a full page the widest column gives way, so dates and amounts stay on one line.
+  while (total > DIGITS_ACROSS) {
+    widths[widths.indexOf(Math.max(...widths))] -= 1;
+    total -= 1;
+  }
   return widths.map(width => width / total);
 }
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 async function largestDebtor(phone) {
   const { clientId } = await phone.first(
     'SELECT clientId FROM balances ORDER BY receivable DESC',
@@ -37,6 +39,24 @@ export const scenes = [
       await enterAmount(phone);
       await phone.tap('Save payment');
       await phone.see('Payment saved');
+    },
+  },
+  {
+    name: 'refund-form',
+    screen: 'PaymentForm',
+    async params(phone, world) {
+      const account = { ...(await largestDebtor(phone)), direction: 'payable' };
+      const advance = { date: world.today, method: 'cash', amount: 50_000 };
+      await phone.perform('recordPayment', {
+        id: randomUUID(),
+        ...account,
+        ...advance,
+      });
+      return account;
+    },
+    async act(phone) {
+      await phone.tap('Take the advance back');
+      await phone.fill('Refunded', '30000');
     },
   },
   { name: 'statement', screen: 'Statement', params: largestDebtor },

@@ -4,6 +4,7 @@ import {
   AmountField,
   Button,
   Card,
+  Checkbox,
   ChoiceField,
   Divider,
   KeyValue,
@@ -27,6 +28,8 @@ export function PaymentFormScreen({ route }) {
     amount,
     previousBalance,
     newBalance,
+    mayRefund,
+    isRefund,
     set,
     save,
   } = usePaymentForm(route.params);
@@ -49,10 +52,19 @@ export function PaymentFormScreen({ route }) {
         onChange={id => set('clientId', id)}
       />
       <Card>
+        {mayRefund && (
+          <Checkbox
+            label={t(`money.${direction}.refund`)}
+            value={isRefund}
+            onChange={value => set('isRefund', value)}
+          />
+        )}
         <AmountField
           control={control}
           name="amount"
-          label={t(`money.${direction}.paid`)}
+          label={
+            isRefund ? t('money.form.refunded') : t(`money.${direction}.paid`)
+          }
         />
         {previousBalance > 0 && (
           <Row justify="flex-end">
@@ -81,7 +93,7 @@ export function PaymentFormScreen({ route }) {
         />
       </Card>
       <DateAndNote form={form} />
-      {values.clientId ? (
+      {values.clientId && !isRefund ? (
         <SettlementPreview entries={entries} amount={amount} />
       ) : null}
     </Screen>

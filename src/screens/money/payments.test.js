@@ -64,3 +64,20 @@ test('a driver’s payment that is entered again is still his cash, on his round
     ]),
   );
 });
+
+test('part of an advance is paid back', async () => {
+  const { db, seeded } = await renderScreen(PaymentFormScreen, {
+    async seed(business) {
+      const { clientId } = await (await aShop(business)).pay(50_000);
+      return { direction: 'receivable', clientId };
+    },
+  });
+
+  fireEvent.press(await screen.findByText('Pay the advance back'));
+  fireEvent.changeText(await screen.findByLabelText('Refunded'), '30000');
+  fireEvent.press(screen.getByText(/^Save/));
+
+  await waitFor(async () =>
+    expect((await clientBalance(db, seeded)).receivable).toBe(-20_000),
+  );
+});

@@ -1,15 +1,16 @@
 import { nameWithSize } from '@dalguji/core/nameWithSize.js';
 import { formatRegNo } from '@dalguji/core/regNo.js';
-import { formatQuantity, formatWon } from '../../i18n/format.js';
+import { formatQuantity, formatWon, joinParts } from '../../i18n/format.js';
 import { i18n } from '../../i18n/index.js';
+import { numberOf } from '../documents/wording.js';
 import { entryDetails, entryName } from './wording.js';
 
 /** How many columns hold words. The rest hold amounts. */
 export const TEXT_COLUMNS = 4;
 
 // The client's receipt may bear only the provisional number.
-const numbersOf = ({ number, provisionalNumber }) =>
-  [number, provisionalNumber].filter(Boolean).join(' ');
+const detailsOf = row =>
+  joinParts(entryDetails(row), row.number && row.provisionalNumber);
 
 const lineText = line =>
   `${nameWithSize(line)} ${formatQuantity(line.qty, line.unit)} × ${formatWon(line.unitPrice)}`;
@@ -22,7 +23,7 @@ export function statementTable(business, statement) {
   const columns = {
     date: t('common.date'),
     name: t('documents.kind'),
-    numbers: t('documents.number'),
+    number: t('documents.number'),
     details: t('money.statement.details'),
     billed: t(`money.${direction}.billed`),
     paid: t(`money.${direction}.paid`),
@@ -37,8 +38,8 @@ export function statementTable(business, statement) {
     {
       ...row,
       name: entryName(row.kind, direction),
-      numbers: numbersOf(row),
-      details: entryDetails(row),
+      number: numberOf(row),
+      details: detailsOf(row),
     },
     ...(row.lines ?? []).map(line => ({ details: lineText(line) })),
   ]);

@@ -1,5 +1,6 @@
 import { balanceOf } from '@dalguji/core/books/ledger/settle.js';
 import { paymentFields } from '@dalguji/core/books/payments.js';
+import { OFFICE } from '@dalguji/core/roles.js';
 import { useNavigation } from '@react-navigation/native';
 import { newId } from '../../db/newId.js';
 import { unsettledEntries } from '../../db/queries/payments.js';
@@ -7,11 +8,18 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { usePerform } from '../../hooks/usePerform.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useUser } from '../../hooks/useUser.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
 import { pastDay } from './pastDay.js';
 
 const rules = paymentFields
-  .pick({ clientId: true, amount: true, method: true, note: true })
+  .pick({
+    clientId: true,
+    amount: true,
+    method: true,
+    note: true,
+    isRefund: true,
+  })
   .extend({ date: pastDay });
 
 /** With a `mistake`, the form enters that reversed payment again. */
@@ -33,6 +41,7 @@ export function usePaymentForm({
     method: mistake?.method ?? usualMethod,
     date: mistake?.date ?? today,
     note,
+    isRefund: false,
   });
   const values = form.watch();
   const leave = useLeaveGuard(values.amount !== null || values.note !== note);
@@ -41,6 +50,8 @@ export function usePaymentForm({
     [];
   const previousBalance = balanceOf(entries);
   const amount = Math.max(0, values.amount ?? 0);
+  const mayRefund = OFFICE.includes(useUser().role) && previousBalance < 0;
+  const isRefund = mayRefund && values.isRefund;
 
   async function save(fields) {
     const id = newId();
@@ -50,6 +61,7 @@ export function usePaymentForm({
       direction,
       listId,
       previousBalance,
+      isRefund,
       correctsId: mistake?.id,
     });
     leave(() => navigation.replace('Payment', { paymentId: id, saved: true }));
@@ -61,7 +73,9 @@ export function usePaymentForm({
     entries,
     amount,
     previousBalance,
-    newBalance: previousBalance - amount,
+    mayRefund,
+    isRefund,
+    newBalance: previousBalance + (isRefund ? amount : -amount),
     set: (name, value) => form.setValue(name, value, { shouldValidate: true }),
     save: form.handleSubmit(save),
   };
