@@ -31,4 +31,13 @@ export const scenes = [
     screen,
     act: (phone, world) => phone.tap(world.users.driver.displayName),
   },
+  {
+    name: 'deactivate',
+    screen,
+    async act(phone, world) {
+      await phone.tap(world.users.driver.displayName);
+      await phone.tap('Deactivate');
+      await phone.see('Deactivate *?');
+    },
+  },
 ];

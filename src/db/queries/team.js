@@ -6,3 +6,14 @@ export const employees = (db, { limit, offset }) =>
      LIMIT ? OFFSET ?`,
     [limit, offset],
   );
+
+/** How many deliveries still wait on someone's lists. */
+export async function countStopsLeft(db, { userId }) {
+  const { count } = await db.first(
+    `SELECT count(*) AS count
+     FROM deliveryLists list CROSS JOIN stops ON stops.listId = list.id
+     WHERE list.driverId = ? AND list.state <> 'closed' AND stops.result = 'pending'`,
+    [userId],
+  );
+  return count;
+}

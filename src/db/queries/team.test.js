@@ -1,5 +1,5 @@
 import { aPhoneBusiness } from '../../../test/phone.js';
-import { employees } from './team.js';
+import { countStopsLeft, employees } from './team.js';
 
 test('employees are listed by rank, and the deactivated last', async () => {
   const { db, add } = await aPhoneBusiness();
@@ -13,4 +13,16 @@ test('employees are listed by rank, and the deactivated last', async () => {
     'driver',
     'owner',
   ]);
+});
+
+test('a driver on the road has only his undelivered stops left', async () => {
+  const { db, add, driver } = await aPhoneBusiness();
+  const list = await add('deliveryLists', {
+    driverId: driver.id,
+    state: 'inProgress',
+  });
+  await add('stops', { listId: list.id, result: 'done' });
+  await add('stops', { listId: list.id, result: 'pending' });
+
+  expect(await countStopsLeft(db, { userId: driver.id })).toBe(1);
 });

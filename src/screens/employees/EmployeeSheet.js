@@ -11,6 +11,8 @@ import {
   showToast,
   useConfirm,
 } from '../../components/index.js';
+import { countStopsLeft } from '../../db/queries/team.js';
+import { useDb } from '../../hooks/useDb.js';
 import { usePerform } from '../../hooks/usePerform.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { useUser } from '../../hooks/useUser.js';
@@ -19,14 +21,20 @@ import { RoleChoice } from './RoleChoice.js';
 
 function ActiveEmployee({ employee: { id, displayName, role }, change }) {
   const { t } = useTranslation();
+  const db = useDb();
   const confirm = useConfirm();
   const isMe = useUser().id === id;
   const [chosen, setChosen] = useState(role);
 
   async function deactivate() {
+    const count = await countStopsLeft(db, { userId: id });
+    const effect = t('employees.deactivateEffect');
     const isSure = await confirm({
       title: t('employees.deactivateQuestion', { name: displayName }),
-      message: t('employees.deactivateEffect'),
+      message:
+        count > 0
+          ? `${t('employees.stopsLeft', { count })}\n\n${effect}`
+          : effect,
       confirmLabel: t('employees.deactivate'),
       danger: true,
     });

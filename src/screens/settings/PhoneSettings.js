@@ -1,3 +1,4 @@
+import { NAVIGATION_APPS } from '@dalguji/core/deliveries/navigationLinks.js';
 import { useNavigation } from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -16,8 +17,6 @@ import { useSetting } from '../../hooks/useSetting.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { formatAgo, joinParts } from '../../i18n/format.js';
 import { OptionCard } from './OptionCard.js';
-
-const NAVIGATION_APPS = ['kakao', 'naver', 'tmap'];
 
 export function PhoneSettings() {
   const { t, i18n } = useTranslation();
