@@ -26,6 +26,16 @@ test('acceptance 9: Print with no printer paired prompts to pair and offers Shar
   expect(await phone.shared()).toMatchObject([{ type: 'application/pdf' }]);
 });
 
+test('the receipt that asked for a printer comes out as soon as one is paired', async () => {
+  const { phone } = await aWorldWithSale();
+  await phone.tap('Print');
+  await phone.tap('Pair a printer');
+
+  const bytes = await print(phone, /SPP-R200/);
+
+  expect(printedRows(bytes)).toContain('합계                     3,300원');
+});
+
 test('a paired printer prints after the app has been closed and opened', async () => {
   const { phone, openSale } = await aSaleAndAPrinter();
   await phone.reload();

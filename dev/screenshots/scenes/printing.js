@@ -55,6 +55,16 @@ export const scenes = [
     act: printWith(null, 'Pair a printer'),
   },
   {
+    name: 'pair-to-print',
+    screen: 'Document',
+    params: aSale,
+    async act(phone) {
+      await phone.tap('Print');
+      await phone.tap('Pair a printer');
+      await phone.see('LK-P34');
+    },
+  },
+  {
     name: 'search',
     screen,
     async act(phone) {

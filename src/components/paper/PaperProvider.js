@@ -53,7 +53,7 @@ export function PaperProvider({ children }) {
     if (!isExpected) {
       crashes.report(error);
     }
-    setState(paired ? 'failed' : 'idle');
+    setState(recall() ? 'failed' : 'idle');
     setFailure({
       job,
       problem: isExpected ? error : new Problem('printing.notPrepared'),

@@ -1,11 +1,13 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../hooks/useDevice.js';
+import { usePermission } from '../../hooks/usePermission.js';
 import { problemText } from '../../i18n/problemText.js';
-import { navigationRef } from '../../navigation/navigationRef.js';
 import { AppText, Button, ButtonRow, IconBadge, Row, Sheet } from '../index.js';
+import { PrinterSearchSheet } from './PrinterSearchSheet.js';
 
 const ABOUT_BLUETOOTH = [
   'printing.bluetoothOff',
@@ -17,16 +19,24 @@ const ABOUT_BLUETOOTH = [
 export function PrintProblemSheet({ problem, job, onRetry, onClose }) {
   const { t } = useTranslation();
   const { permissions } = useDevice();
+  const askForBluetooth = usePermission('bluetooth');
+  const [searching, setSearching] = useState(false);
   const needsPairing = problem.code === 'printing.notPaired';
 
-  function pair() {
+  const pair = async () => setSearching(await askForBluetooth());
+
+  function printNow() {
     onClose();
-    navigationRef.navigate('PrinterSettings');
+    onRetry();
   }
 
   async function share() {
     await job.sharePdf();
     onClose();
+  }
+
+  if (searching) {
+    return <PrinterSearchSheet visible onPaired={printNow} onClose={onClose} />;
   }
 
   const footer = (

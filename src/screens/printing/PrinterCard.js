@@ -11,8 +11,8 @@ import {
   StatusChip,
   useConfirm,
 } from '../../components/index.js';
+import { printerKind } from '../../components/paper/printerKind.js';
 import { usePrinter } from '../../hooks/usePrinter.js';
-import { printerKind } from './printerKind.js';
 
 /** The paired printer, or what kind to pair. */
 export function PrinterCard({ onSearch }) {

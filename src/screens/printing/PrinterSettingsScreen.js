@@ -3,7 +3,8 @@ import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, SectionTitle, Sheet } from '../../components/index.js';
+import { Button, Screen, SectionTitle } from '../../components/index.js';
+import { PrinterSearchSheet } from '../../components/paper/PrinterSearchSheet.js';
 import { SlipView } from '../../components/paper/SlipView.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { usePrinter } from '../../hooks/usePrinter.js';
@@ -11,7 +12,6 @@ import { useToday } from '../../hooks/useToday.js';
 import { useUser } from '../../hooks/useUser.js';
 import { PrinterCard } from './PrinterCard.js';
 import { PrinterOptionsCard } from './PrinterOptionsCard.js';
-import { PrinterSearch } from './PrinterSearch.js';
 import { ReceiptTextCard } from './ReceiptTextCard.js';
 import { TestPageSheet } from './TestPageSheet.js';
 import { useReceiptText } from './useReceiptText.js';
@@ -58,13 +58,11 @@ export function PrinterSettingsScreen() {
       <SectionTitle title={t('printing.preview')} />
       <SlipView slip={sampleSlip(receiptText.business, today)} />
 
-      <Sheet
+      <PrinterSearchSheet
         visible={searching}
-        title={t('printing.search.title')}
+        onPaired={endSearch}
         onClose={endSearch}
-      >
-        <PrinterSearch onPaired={endSearch} />
-      </Sheet>
+      />
       <TestPageSheet {...testPage.question} />
     </Screen>
   );

@@ -8,15 +8,15 @@ import {
   ListRow,
   Loading,
   Notice,
+  Sheet,
   showToast,
-} from '../../components/index.js';
+} from '../index.js';
 import { usePrinter } from '../../hooks/usePrinter.js';
 import { problemText } from '../../i18n/problemText.js';
 import { printerKind } from './printerKind.js';
 import { usePrinterSearch } from './usePrinterSearch.js';
 
-/** The printers in reach. Tapping one pairs it. */
-export function PrinterSearch({ onPaired }) {
+function PrinterSearch({ onPaired }) {
   const { t } = useTranslation();
   const { printer } = usePrinter();
   const search = usePrinterSearch();
@@ -68,5 +68,15 @@ export function PrinterSearch({ onPaired }) {
         />
       )}
     </>
+  );
+}
+
+/** The printers in reach. Tapping one pairs it. */
+export function PrinterSearchSheet({ onPaired, ...sheet }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheet} title={t('printing.search.title')}>
+      <PrinterSearch onPaired={onPaired} />
+    </Sheet>
   );
 }
