@@ -22,6 +22,7 @@ const STYLES = css`
       'Noto Sans CJK KR',
       sans-serif;
     -webkit-text-size-adjust: none;
+    word-break: keep-all;
   }
   .page {
     width: 210mm;
