@@ -37,7 +37,14 @@ export function TitleRow({ title, action, onBack }) {
         onBrand
         onPress={onBack ?? navigation.goBack}
       />
-      <AppText role="heading" variant="heading" onBrand grow numberOfLines={2}>
+      <AppText
+        role="heading"
+        variant="heading"
+        onBrand
+        grow
+        numberOfLines={2}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {action && <IconButton onBrand {...action} />}
@@ -53,4 +60,5 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     backgroundColor: colors.slate,
   },
+  title: { paddingVertical: space.xs },
 });
