@@ -17,6 +17,18 @@ const WITNESSES = 3;
 
 const isSurveyed = entry => entry.surveyed;
 
+/** Bulk imports heap shops of several numbers on one spot, which says where none of them is. */
+function withoutHeaps(buildings) {
+  const spotOf = ({ lat, lng }) => String([lat, lng]);
+  const mainAt = new Map(buildings.map(entry => [spotOf(entry), entry.main]));
+  const heaps = new Set(
+    buildings
+      .filter(entry => entry.main !== mainAt.get(spotOf(entry)))
+      .map(spotOf),
+  );
+  return buildings.filter(entry => entry.surveyed || !heaps.has(spotOf(entry)));
+}
+
 /** The entries of each number, such as the shops of one building. */
 function groupByNumber(buildings) {
   const groups = new Map();
@@ -39,14 +51,38 @@ function areAsFarAsNumbered(a, b) {
   );
 }
 
+/** Distance alone cannot tell 175 from 225 when all the witnesses are near 200. */
+function liesTheWrongWay(entry, [nearest, ...others]) {
+  const isBeyondNearest = ({ main }) =>
+    (main - nearest.main) * (nearest.main - entry.main) > 0;
+  const isNearer = other =>
+    metersBetween(entry, other) < metersBetween(entry, nearest);
+  return (
+    others.length > 0 &&
+    METERS_PER_NUMBER * Math.abs(entry.main - nearest.main) > SETBACK_METERS &&
+    others.every(other => isBeyondNearest(other) && isNearer(other))
+  );
+}
+
 function fitsWitnesses(entry, witnesses) {
   const agreeing = witnesses.filter(other => areAsFarAsNumbered(entry, other));
-  return 2 * agreeing.length >= witnesses.length;
+  return (
+    2 * agreeing.length >= witnesses.length &&
+    !liesTheWrongWay(entry, witnesses)
+  );
 }
 
 const isByItsRoad = (entry, lines) =>
   nearestOn(lines, entry)?.meters <=
   SETBACK_METERS + entry.sub * METERS_PER_NUMBER;
+
+/** A station or hotel may stand far back from its road, but only behind its own stretch. */
+function fitsAmongBuildings(entry, witnesses, lines) {
+  const frontage = nearestOn(lines, entry);
+  return frontage && !isByItsRoad(entry, lines)
+    ? fitsWitnesses({ ...entry, ...frontage }, witnesses)
+    : witnesses.some(other => areAsFarAsNumbered(entry, other));
+}
 
 /** The entry whose distances to `others` best match their numbers. */
 function bestFitting(entries, others) {
@@ -72,8 +108,7 @@ function believed(entries, places, lines) {
 
   const fitsAsBuilding = entry =>
     entry.surveyed &&
-    (surveyed.length < WITNESSES ||
-      surveyed.some(other => areAsFarAsNumbered(entry, other)));
+    (surveyed.length < WITNESSES || fitsAmongBuildings(entry, surveyed, lines));
   const fitsAsShop = entry =>
     isByItsRoad(entry, lines) &&
     fitsWitnesses(entry, surveyed) &&
@@ -87,7 +122,7 @@ function believed(entries, places, lines) {
 
 /** One believable place for each of the numbers nearest to `number`, the closest first. */
 export function landmarksNear(number, { buildings, lines }) {
-  const groups = groupByNumber(byCloseness(buildings, number));
+  const groups = groupByNumber(byCloseness(withoutHeaps(buildings), number));
   const places = groups.map(
     entries => entries.find(isSurveyed) ?? bestFitting(entries, entries),
   );

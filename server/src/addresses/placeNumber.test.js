@@ -114,6 +114,48 @@ test('a building with a mistyped number misleads no neighbour', async () => {
   expect(await find('중앙로 5', { buildings, lines })).toBeNull();
 });
 
+test('a shop mapped beyond the higher numbers is put back before them', async () => {
+  const buildings = [51, 55, 59].map(main => building(main, [main * 10, 20]));
+  buildings.push(shop(31, [780, 20]));
+
+  expect(await find('중앙로 31', { buildings, lines })).toEqual({
+    at: [expect.closeTo(310, -1), 0],
+    exact: false,
+  });
+});
+
+test('shops of several numbers heaped on one spot do not outvote the one at its door', async () => {
+  const heap = [31, 31, 31, 33, 35].map(main => shop(main, [560, 0]));
+  const buildings = [...heap, shop(31, [310, 20])];
+
+  expect(await find('중앙로 31', { buildings, lines })).toEqual({
+    at: [310, 20],
+    exact: true,
+  });
+});
+
+describe('a building far back from its road', () => {
+  const row = [63, 73, 81].map(main => building(main, [main * 10, 20]));
+
+  test('is exact if it stands behind its own stretch', async () => {
+    const buildings = [...row, building(92, [920, -220])];
+
+    expect(await find('중앙로 92', { buildings, lines })).toEqual({
+      at: [920, -220],
+      exact: true,
+    });
+  });
+
+  test('is not believed if it stands behind quite other numbers', async () => {
+    const buildings = [...row, building(92, [350, -220])];
+
+    expect(await find('중앙로 92', { buildings, lines })).toEqual({
+      at: [expect.closeTo(920, -1), 0],
+      exact: false,
+    });
+  });
+});
+
 test('a drawn building wins over the shops that share its number', async () => {
   const buildings = [
     shop(11, [150, 20]),
