@@ -1,18 +1,21 @@
 // A draft is a list while someone works on it:
 //   {id, date, driverId, start, departAt, returnToStart, stops, route, savedStopIds, resume}
 // Its stops are those still to be made; one that is already saved has a stopId.
-import { isLocated, pointOf } from '../routing/isLocated.js';
-import { isPending } from './stops.js';
+import { latest } from '../days.js';
+import { pointOf } from '../routing/isLocated.js';
+import { isPending, lastVisited } from './stops.js';
 
 export const startOf = list =>
   pointOf({ lat: list.startLat, lng: list.startLng });
 
 /** A round that is under way is timed from its last stop and from now. */
 function resumePoint(list, now) {
-  const lastVisited = list.stops
-    .filter(stop => stop.arrivedAt && isLocated(stop))
-    .sort((a, b) => (a.arrivedAt < b.arrivedAt ? 1 : -1))[0];
-  return { start: pointOf(lastVisited) ?? startOf(list), departAt: now };
+  const stop = lastVisited(list.stops);
+  return {
+    start: pointOf(stop) ?? startOf(list),
+    name: stop?.name,
+    departAt: now,
+  };
 }
 
 export function draftOf(list, now) {
@@ -22,7 +25,7 @@ export function draftOf(list, now) {
     date: list.date,
     driverId: list.driverId,
     start: startOf(list),
-    departAt: list.departAt ?? now,
+    departAt: latest([list.departAt ?? now, now]),
     returnToStart: list.returnToStart,
     stops,
     savedStopIds: stops.map(stop => stop.stopId),
@@ -51,13 +54,21 @@ export const routeRequestOf = ({
   })),
 });
 
+/** What a route says of a stop. */
+export const timesOf = ({
+  driveSeconds = null,
+  eta = null,
+  warning = null,
+}) => ({ driveSeconds, eta, warning });
+
+const NO_TIMES = timesOf({});
+
 /** The draft with the stops that a route names, in its order and at its times. */
 export function withRoute(draft, { stops, ...route }) {
   const byOrder = new Map(draft.stops.map(stop => [stop.orderId, stop]));
-  const timed = stops.map(({ id, eta, warning }) => ({
-    ...byOrder.get(id),
-    eta,
-    warning,
+  const timed = stops.map(visit => ({
+    ...byOrder.get(visit.id),
+    ...timesOf(visit),
   }));
   return { ...draft, route, stops: timed };
 }
@@ -66,7 +77,7 @@ export function withRoute(draft, { stops, ...route }) {
 export const withoutRoute = draft => ({
   ...draft,
   route: undefined,
-  stops: draft.stops.map(stop => ({ ...stop, eta: null, warning: null })),
+  stops: draft.stops.map(stop => ({ ...stop, ...NO_TIMES })),
 });
 
 export const withoutOrders = (draft, orderIds) =>
@@ -92,11 +103,10 @@ export const listPayloadOf = (draft, newId) => ({
   departAt: draft.departAt,
   returnToStart: draft.returnToStart,
   route: draft.route,
-  stops: draft.stops.map(({ stopId, orderId, eta, warning }) => ({
-    id: stopId ?? newId(),
-    orderId,
-    eta,
-    warning,
+  stops: draft.stops.map(stop => ({
+    id: stop.stopId ?? newId(),
+    orderId: stop.orderId,
+    ...timesOf(stop),
   })),
   removedStopIds: draft.savedStopIds?.filter(
     id => !draft.stops.some(stop => stop.stopId === id),

@@ -54,3 +54,9 @@ test('a stop that joins from another list gets an id of its own', () => {
     { id: 'new' },
   ]);
 });
+
+test('a list that should have left by now is timed from now', () => {
+  const departAt = '2027-01-07T23:00:00.000Z';
+
+  expect(aDraft({ state: 'planned', departAt }).departAt).toBe(NOW);
+});

@@ -109,7 +109,7 @@ async function putOn(context, list, wanted) {
 }
 
 async function saveList(context, fields) {
-  const { store } = context;
+  const { store, at } = context;
   const { id, startLat, startLng, departAt, returnToStart, route } = fields;
   const list = await openList(context, fields);
   await takeOff(context, list, fields.removedStopIds);
@@ -123,6 +123,7 @@ async function saveList(context, fields) {
       departAt,
       returnToStart,
       ...route,
+      timedAt: at,
       deleted: false,
     },
   ]);

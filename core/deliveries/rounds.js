@@ -71,7 +71,7 @@ export const startRound = {
     load: z.array(loadedStopFields).max(field.MAX_LINES).default([]),
   }),
   async run(context, { listId, load }) {
-    const { store } = context;
+    const { store, at } = context;
     const list = await ownList(context, listId);
     if (list.state !== 'planned') {
       return;
@@ -79,7 +79,9 @@ export const startRound = {
     const stops = await store.find('stops', { listId });
     const isOnList = ({ id }) => stops.some(stop => stop.id === id);
     await store.update('stops', load.filter(isOnList));
-    await store.update('deliveryLists', [{ id: listId, state: 'inProgress' }]);
+    await store.update('deliveryLists', [
+      { id: listId, state: 'inProgress', timedAt: at },
+    ]);
   },
 };
 
@@ -95,7 +97,9 @@ export const reorderStops = {
   async run(context, { listId, route, stops }) {
     await ownList(context, listId);
     await arrangeStops(context.store, listId, stops);
-    await context.store.update('deliveryLists', [{ id: listId, ...route }]);
+    await context.store.update('deliveryLists', [
+      { id: listId, ...route, timedAt: context.at },
+    ]);
   },
 };
 

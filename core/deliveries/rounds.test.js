@@ -47,6 +47,14 @@ test('reordering puts what is left after what is finished', async () => {
   expect(await stopsOf(day.store, list.id)).toMatchObject([b, c, a]);
 });
 
+test('starting a round notes when the van set out', async () => {
+  const at = '2027-01-07T22:03:00.000Z';
+
+  await day.perform('startRound', { listId: list.id }, { at });
+
+  expect((await day.stored('deliveryLists', list)).timedAt).toBe(at);
+});
+
 test('closing a round frees the orders that were not reached', async () => {
   await day.deliver(list.stops[0]);
 

@@ -18,6 +18,7 @@ export const routeFields = z
 /** What it said of one stop. */
 export const timedStopFields = z.object({
   id: field.id,
+  driveSeconds: total,
   eta: optional(field.time),
   warning: optional(field.oneOf('noLocation', 'offMap', 'late')),
 });

@@ -1,9 +1,20 @@
+import { isLocated } from '../routing/isLocated.js';
+
 export const isPending = stop => stop.result === 'pending';
 
 export const isRemoved = stop => stop.result === 'removed';
 
 export const isFinished = stop =>
   stop.result === 'done' || stop.result === 'failed';
+
+const byArrival = (a, b) => new Date(a.arrivedAt) - new Date(b.arrivedAt);
+
+/** The stop at which the van was last seen, if any. */
+export const lastVisited = stops =>
+  stops
+    .filter(stop => stop.arrivedAt && isLocated(stop))
+    .sort(byArrival)
+    .pop();
 
 /** The stops that are on a list, in visiting order. */
 export const stopsOf = (store, listId) =>
@@ -42,22 +53,23 @@ export async function removeStopsOf({ store }, orderIds, changes) {
 }
 
 /**
- * Numbers a list's stops: the finished ones first, then the pending ones in the
- * order and with the times given, then any that the author did not know of.
+ * Numbers a list's stops: the finished ones as they were made, then the pending ones
+ * in the order and with the times given, then any that the author did not know of.
  */
 export async function arrangeStops(store, listId, timedStops) {
   const stops = await stopsOf(store, listId);
   const pendingIds = new Set(stops.filter(isPending).map(stop => stop.id));
   const timedIds = new Set(timedStops.map(stop => stop.id));
   const arranged = [
-    ...stops.filter(isFinished),
+    ...stops.filter(isFinished).sort(byArrival),
     ...timedStops.filter(stop => pendingIds.has(stop.id)),
     ...stops.filter(stop => isPending(stop) && !timedIds.has(stop.id)),
   ];
   await store.update(
     'stops',
-    arranged.map(({ id, eta, warning }, index) => ({
+    arranged.map(({ id, driveSeconds, eta, warning }, index) => ({
       id,
+      driveSeconds,
       eta,
       warning,
       seq: index + 1,

@@ -25,35 +25,53 @@ export const endOf = ({ start, end, returnToStart }) =>
 export const pointsOf = (request, stops) =>
   [request.start, ...stops, endOf(request)].filter(Boolean);
 
+export const secondsAfter = (time, seconds) =>
+  new Date(Date.parse(time) + seconds * 1000).toISOString();
+
+/** When the van is at each stop, given the `driveSeconds` to it from the one before. */
+export function timeVisits(stops, departAt) {
+  let elapsed = 0;
+  return stops.map(stop => {
+    const { id, driveSeconds } = stop;
+    const [opens, closes] = hoursOf(stop, departAt);
+    const begins = Math.max(elapsed + driveSeconds, opens);
+    elapsed = begins + SERVICE_SECONDS;
+    // Times are shown to the minute, and 09:00 is not late for "by 09:00".
+    const isLate = begins >= closes + 60;
+    return {
+      id,
+      driveSeconds,
+      eta: secondsAfter(departAt, begins),
+      warning: isLate ? 'late' : null,
+    };
+  });
+}
+
 /** Drives the stops in the order given and tells when the van is at each. */
 export async function timetable(router, request, stops) {
   const { departAt } = request;
-  const timeAfter = seconds =>
-    new Date(Date.parse(departAt) + seconds * 1000).toISOString();
   const { legs, shape } =
     stops.length > 0
       ? await router.drive(pointsOf(request, stops))
       : { legs: [], shape: null };
 
-  let elapsed = 0;
-  const visits = stops.map((stop, index) => {
-    const [opens, closes] = hoursOf(stop, departAt);
-    const begins = Math.max(elapsed + legs[index].seconds, opens);
-    elapsed = begins + SERVICE_SECONDS;
-    // Times are shown to the minute, and 09:00 is not late for "by 09:00".
-    const isLate = begins >= closes + 60;
-    return {
-      id: stop.id,
-      eta: timeAfter(begins),
-      warning: isLate ? 'late' : null,
-    };
-  });
+  const visits = timeVisits(
+    stops.map((stop, index) => ({
+      ...stop,
+      driveSeconds: legs[index].seconds,
+    })),
+    departAt,
+  );
+  const lastVisit = visits[visits.length - 1];
+  const doneAt = lastVisit
+    ? secondsAfter(lastVisit.eta, SERVICE_SECONDS)
+    : departAt;
 
   return {
     stops: visits,
     seconds: sumOf(legs, 'seconds'),
     meters: sumOf(legs, 'meters'),
-    finishAt: timeAfter(elapsed + (legs[stops.length]?.seconds ?? 0)),
+    finishAt: secondsAfter(doneAt, legs[stops.length]?.seconds ?? 0),
     shape,
     approximate: router.approximate,
   };

@@ -36,6 +36,12 @@ export const scenes = [
   { name: 'builder-stops', screen: 'ListBuilder', act: optimise },
   { name: 'builder-map', screen: 'ListBuilder', act: then(optimise, 'Map') },
   { ...savedList, name: 'list' },
+  {
+    ...savedList,
+    name: 'list-edit',
+    screen: 'ListBuilder',
+    act: phone => phone.see('By road'),
+  },
   { ...savedList, name: 'list-papers', act: tap('Papers') },
   { ...savedList, name: 'list-hand-over', act: tap('Hand over') },
   {

@@ -81,12 +81,12 @@ export const deliveryDay = async (db, { date, today }) => ({
   waitingCount: await countWaiting(db, { date, today }),
 });
 
-/** Everyone who can take a van out, drivers first, with the stops they still have that day and when the last is due. */
+/** Everyone who can take a van out, drivers first, with the stops they still have that day. */
 export const possibleDrivers = (db, { date }) =>
   db.all(
-    `SELECT id, displayName, role, coalesce(pendingCount, 0) AS pendingCount, lastEta
+    `SELECT id, displayName, role, coalesce(pendingCount, 0) AS pendingCount
      FROM users LEFT JOIN (
-       SELECT driverId, count(*) AS pendingCount, max(eta) AS lastEta
+       SELECT driverId, count(*) AS pendingCount
        FROM stops WHERE date = ? AND result = 'pending' GROUP BY driverId
      ) ON driverId = users.id
      WHERE active = 1 ORDER BY role <> 'driver', displayName`,
@@ -94,8 +94,9 @@ export const possibleDrivers = (db, { date }) =>
   );
 
 const STOPS = `
-  SELECT stops.id AS stopId, stops.listId, stops.eta, stops.warning, stops.result,
-    stops.arrivedAt, stops.failReason, stops.saleDocId, ${VISIT_COLUMNS},
+  SELECT stops.id AS stopId, stops.listId, stops.seq, stops.driveSeconds, stops.eta,
+    stops.warning, stops.result, stops.arrivedAt, stops.failReason, stops.saleDocId,
+    ${VISIT_COLUMNS},
     coalesce(balances.receivable, 0) AS balance, documents.total AS saleTotal
   FROM stops
   JOIN orders ON orders.id = stops.orderId

@@ -158,7 +158,7 @@ export async function orderDetail(db, { orderId }) {
     totals: priceLines(await linesOf(db, order, sold)),
     history: await historyOf(db, orderId),
     stop: await db.first(
-      `SELECT stops.listId, stops.eta, users.displayName AS driverName
+      `SELECT stops.listId, users.displayName AS driverName
        FROM stops LEFT JOIN users ON users.id = stops.driverId
        WHERE stops.orderId = ? AND stops.result = 'pending'`,
       [orderId],

@@ -8,7 +8,7 @@ import {
   totalsByProduct,
 } from '@dalguji/core/deliveries/vanLoad.js';
 import { nameWithSize } from '@dalguji/core/nameWithSize.js';
-import { listWithStops, stopById } from './deliveries.js';
+import { listsOfDay, listWithStops, stopById } from './deliveries.js';
 
 const ordersOf = (db, stops) =>
   db.store.getMany(
@@ -87,6 +87,17 @@ export async function roundSummary(db, { listId }) {
     ...takingsOf(posted, payments),
     comingBack: leftInVan(named(load, await productsOf(db, load)), posted),
   };
+}
+
+/** These drivers' lists of a day that still have stops to make. */
+export async function unfinishedLists(db, { date, driverIds }) {
+  const lists = [];
+  for (const { id, driverId, pendingCount } of await listsOfDay(db, { date })) {
+    if (pendingCount > 0 && driverIds.includes(driverId)) {
+      lists.push(await listWithStops(db, { listId: id }));
+    }
+  }
+  return lists.filter(Boolean);
 }
 
 /** The clients whose stop has gone to another van, or was taken off after loading. */

@@ -9,7 +9,7 @@ import {
   Screen,
   Tabs,
 } from '../../components/index.js';
-import { listWithStops, possibleDrivers } from '../../db/queries/deliveries.js';
+import { possibleDrivers } from '../../db/queries/deliveries.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { useUser } from '../../hooks/useUser.js';
@@ -21,6 +21,7 @@ import { MapCard } from './MapCard.js';
 import { MoveStopsSheet } from './MoveStopsSheet.js';
 import { StopRow } from './StopRow.js';
 import { useListChanges } from './useListChanges.js';
+import { useLiveList } from './useLiveList.js';
 
 function DeliveryList({ list }) {
   const { t } = useTranslation();
@@ -112,7 +113,7 @@ function DeliveryList({ list }) {
 
 export function DeliveryListScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const query = useQuery(listWithStops, { listId: params.listId });
+  const query = useLiveList(params.listId);
   return query.data ? (
     <DeliveryList list={query.data} />
   ) : (

@@ -51,7 +51,7 @@ function ListBuilder({ list, firstDate }) {
   );
   const notice = !list && (
     <StillOutNotice
-      drivers={builder.drivers}
+      date={draft.date}
       driverIds={[draft.driverId]}
       departAt={draft.departAt}
     />

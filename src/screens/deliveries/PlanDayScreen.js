@@ -117,7 +117,7 @@ export function PlanDayScreen({ navigation, route: { params } }) {
         />
       )}
       <StillOutNotice
-        drivers={drivers}
+        date={date}
         driverIds={driverIds}
         departAt={departure.fields.departAt}
       />

@@ -17,6 +17,7 @@ test('a plan that would leave while its driver is on another list says so', asyn
     const stop = day.stopFor(await day.addOrder());
     await day.saveList({
       date,
+      departAt: timeAt(date, '11:00'),
       stops: [{ ...stop, eta: timeAt(date, '11:20') }],
     });
   });

@@ -39,6 +39,12 @@ function hoursOf({ receiveFrom: from, receiveUntil: until }) {
 
 export const needsPin = stop => !isLocated(stop) || stop.warning === 'offMap';
 
+export const lateChip = stop =>
+  stop.warning === 'late' && {
+    label: joinParts(i18n.t('deliveries.stop.late'), hoursOf(stop)),
+    tone: 'error',
+  };
+
 /** The one thing that matters most about a stop, as a chip. */
 export function stopChip(stop) {
   const { t } = i18n;
@@ -60,10 +66,7 @@ export function stopChip(stop) {
       label: t('deliveries.stop.offMap'),
       tone: 'warning',
     },
-    stop.warning === 'late' && {
-      label: joinParts(t('deliveries.stop.late'), hours),
-      tone: 'error',
-    },
+    lateChip(stop),
     stop.overdue && { label: t('deliveries.stop.overdue'), tone: 'error' },
     hours && { label: hours, tone: 'active' },
   ];

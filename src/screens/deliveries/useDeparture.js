@@ -64,6 +64,7 @@ export function useDeparture(date, saved) {
   return {
     fields: { start, departAt: timeAt(date, clock), returnToStart },
     clock,
+    resume: saved?.resume,
     choose,
     findPhone,
     pickStart,

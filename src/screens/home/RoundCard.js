@@ -1,3 +1,4 @@
+import { followVan } from '@dalguji/core/deliveries/followVan.js';
 import { isPending } from '@dalguji/core/deliveries/stops.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +13,9 @@ import {
   Row,
   Stack,
 } from '../../components/index.js';
-import {
-  formatDistance,
-  formatDuration,
-  formatTime,
-  joinParts,
-} from '../../i18n/format.js';
-import { streetOf } from '../deliveries/stopWords.js';
+import { useNow } from '../../hooks/useNow.js';
+import { formatDistance, formatTime, joinParts } from '../../i18n/format.js';
+import { drivingTime, lateChip, streetOf } from '../deliveries/stopWords.js';
 
 const SCREEN_BY_STATE = {
   planned: 'LoadingSheet',
@@ -45,7 +42,9 @@ export function RoundButton({ round, today, large }) {
 /** How far a round has got, and the next few of its stops. */
 export function RoundCard({ round, today, stopsShown = 1, children }) {
   const { t } = useTranslation();
-  const coming = round.stops.filter(isPending).slice(0, stopsShown);
+  const { stops } = followVan(round, { now: useNow() });
+  const coming = stops.filter(isPending).slice(0, stopsShown);
+  const nextChip = { label: t('common.next'), tone: 'accent' };
   const headline =
     round.state === 'planned'
       ? t('home.round.stops', { count: round.stopCount })
@@ -63,7 +62,7 @@ export function RoundCard({ round, today, stopsShown = 1, children }) {
           <AppText variant="display">{headline}</AppText>
           <AppText variant="secondary">
             {joinParts(
-              round.seconds && formatDuration(round.seconds),
+              drivingTime(round),
               round.meters && formatDistance(round.meters),
               round.failedCount &&
                 t('home.round.failed', { failed: round.failedCount }),
@@ -91,7 +90,7 @@ export function RoundCard({ round, today, stopsShown = 1, children }) {
             />
           }
           title={stop.name}
-          chip={index === 0 && { label: t('common.next'), tone: 'accent' }}
+          chip={lateChip(stop) || (index === 0 && nextChip)}
           subtitle={streetOf(stop.address)}
           value={stop.eta && formatTime(stop.eta)}
         />

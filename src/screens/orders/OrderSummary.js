@@ -6,7 +6,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Phone from 'lucide-react-native/icons/phone';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -19,8 +18,9 @@ import {
 } from '../../components/index.js';
 import { useCall } from '../../hooks/useCall.js';
 import { useSheet } from '../../hooks/useSheet.js';
-import { formatDayTime, formatTime } from '../../i18n/format.js';
+import { formatDayTime } from '../../i18n/format.js';
 import { chipOf, numberOf } from '../documents/wording.js';
+import { OrderStopCard } from './OrderStopCard.js';
 import { orderChip } from './wording.js';
 
 /** Whose order it is, what can be done with it, and where it has gone. */
@@ -65,19 +65,7 @@ export function OrderSummary({
         {isOpen(order) && <TileGrid tiles={tiles.filter(Boolean)} />}
       </Card>
       {order.note ? <Notice message={order.note} /> : null}
-      {stop && (
-        <MenuCard
-          icon={Truck}
-          tone="active"
-          title={t('orders.detail.list', { name: stop.driverName })}
-          subtitle={
-            stop.eta && t('orders.detail.eta', { time: formatTime(stop.eta) })
-          }
-          onPress={() =>
-            navigation.push('DeliveryList', { listId: stop.listId })
-          }
-        />
-      )}
+      {stop && <OrderStopCard orderId={order.id} stop={stop} />}
       {sale && (
         <MenuCard
           icon={ReceiptText}

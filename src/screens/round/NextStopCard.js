@@ -1,3 +1,4 @@
+import { isPending } from '@dalguji/core/deliveries/stops.js';
 import { isLocated } from '@dalguji/core/routing/isLocated.js';
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -36,7 +37,7 @@ export function NextStopCard({ stop }) {
           </AppText>
           {chip && <StatusChip {...chip} />}
         </Row>
-        {stop.eta && (
+        {isPending(stop) && stop.eta && (
           <AppText variant="strong">
             {t('round.planned', { clock: formatTime(stop.eta) })}
           </AppText>

@@ -3,11 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen, SuccessTick } from '../../components/index.js';
-import { listWithStops } from '../../db/queries/deliveries.js';
-import { useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
 import { ListMissing } from '../deliveries/ListMissing.js';
 import { ListsMap } from '../deliveries/ListsMap.js';
+import { useLiveList } from '../deliveries/useLiveList.js';
 import { NextStopCard } from './NextStopCard.js';
 import { RoundProgress } from './RoundProgress.js';
 import { useOpenStop } from './useOpenStop.js';
@@ -69,7 +68,7 @@ function Round({ list, chosenStopId }) {
 
 export function RoundScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const query = useQuery(listWithStops, { listId: params.listId });
+  const query = useLiveList(params.listId, params.stopId);
   return query.data ? (
     <Round list={query.data} chosenStopId={params.stopId} />
   ) : (

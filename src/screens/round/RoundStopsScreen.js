@@ -11,12 +11,11 @@ import {
   showProblem,
   showToast,
 } from '../../components/index.js';
-import { listWithStops } from '../../db/queries/deliveries.js';
-import { useQuery } from '../../hooks/useQuery.js';
 import { DraggableStops } from '../deliveries/DraggableStops.js';
 import { ListCard } from '../deliveries/ListCard.js';
 import { ListMissing } from '../deliveries/ListMissing.js';
 import { StopRow } from '../deliveries/StopRow.js';
+import { useLiveList } from '../deliveries/useLiveList.js';
 import { useOpenStop } from './useOpenStop.js';
 import { useReorder } from './useReorder.js';
 
@@ -94,7 +93,7 @@ function RoundStops({ list }) {
 
 export function RoundStopsScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const query = useQuery(listWithStops, { listId: params.listId });
+  const query = useLiveList(params.listId);
   return query.data ? (
     <RoundStops list={query.data} />
   ) : (

@@ -1,4 +1,8 @@
-import { draftOf, withoutRoute } from '@dalguji/core/deliveries/drafts.js';
+import {
+  draftOf,
+  timesOf,
+  withoutRoute,
+} from '@dalguji/core/deliveries/drafts.js';
 import { Problem } from '@dalguji/core/Problem.js';
 import { useRef, useState } from 'react';
 import { useDevice } from '../../hooks/useDevice.js';
@@ -21,11 +25,7 @@ export function useReorder(list) {
     perform('reorderStops', {
       listId: list.id,
       route,
-      stops: stops.map(({ stopId, eta, warning }) => ({
-        id: stopId,
-        eta,
-        warning,
-      })),
+      stops: stops.map(stop => ({ id: stop.stopId, ...timesOf(stop) })),
     });
 
   // The new order is saved at once. Its times follow, unless it has changed again.
