@@ -1,5 +1,4 @@
 import { requireRow } from '@dalguji/core/actions/rows.js';
-import { openingEntryId } from '@dalguji/core/books/opening.js';
 import { clientsByIds } from './clients.js';
 import { documentRows } from './documents.js';
 import { clientBalance } from './figures.js';
@@ -20,8 +19,8 @@ export async function clientOverview(db, { clientId, today }) {
 }
 
 /**
- * A client's documents, payments, orders and opening balances, newest first, each
- * with its `type`. A delivered order shows as its sale.
+ * A client's documents, payments, orders and balances set by hand, newest first,
+ * each with its `type`. A delivered order shows as its sale.
  */
 export async function clientHistory(db, { clientId, limit, offset = 0 }) {
   const newest = select =>
@@ -29,17 +28,12 @@ export async function clientHistory(db, { clientId, limit, offset = 0 }) {
   const events = await db.all(
     `${newest(`SELECT 'document' AS type, id, date, at FROM documents WHERE clientId = ?1 AND NOT deleted`)}
      UNION ALL ${newest(`SELECT 'payment', id, date, at FROM payments WHERE clientId = ?1`)}
-     UNION ALL SELECT 'opening', id, date, at FROM ledger WHERE id IN (?4, ?5)
+     UNION ALL ${newest(`SELECT 'balance', id, date, at FROM ledger
+       WHERE clientId = ?1 AND kind IN ('opening', 'adjustment')`)}
      UNION ALL ${newest(`SELECT 'order', id, deliveryDate AS date, createdAt AS at FROM orders
        WHERE clientId = ?1 AND NOT deleted AND state <> 'delivered'`)}
      ORDER BY date DESC, at DESC, type DESC LIMIT ?2 OFFSET ?3`,
-    [
-      clientId,
-      limit,
-      offset,
-      openingEntryId(clientId, 'receivable'),
-      openingEntryId(clientId, 'payable'),
-    ],
+    [clientId, limit, offset],
   );
   const idsOf = type =>
     events.filter(event => event.type === type).map(event => event.id);
@@ -50,7 +44,7 @@ export async function clientHistory(db, { clientId, limit, offset = 0 }) {
     document: new Map(documents.map(document => [document.id, document])),
     payment: await db.store.getMany('payments', idsOf('payment')),
     order: await db.store.getMany('orders', idsOf('order')),
-    opening: await db.store.getMany('ledger', idsOf('opening')),
+    balance: await db.store.getMany('ledger', idsOf('balance')),
   };
   return events.map(event => ({
     ...records[event.type].get(event.id),

@@ -69,7 +69,8 @@ export const recentActivity = db =>
        )
        UNION ALL
        SELECT * FROM (
-         SELECT 'payment', iif(reversesId IS NULL, direction, 'reversal'),
+         SELECT 'payment',
+           CASE WHEN reversesId IS NOT NULL THEN 'reversal' WHEN amount < 0 THEN 'refund' ELSE direction END,
            id, clientId, date, at, amount
          FROM payments WHERE docId IS NULL
          ORDER BY date DESC, at DESC LIMIT ?1

@@ -135,6 +135,12 @@ test('a sale paid on the spot is one line of recent activity', async () => {
   ]);
 });
 
+test('money handed back is a refund in the recent activity', async () => {
+  await addPayment({ amount: -5000 });
+
+  expect(await recentActivity(business.db)).toMatchObject([{ kind: 'refund' }]);
+});
+
 describe("the reminder of January's month end", () => {
   let shop, saleId;
 

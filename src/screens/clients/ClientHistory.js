@@ -1,3 +1,4 @@
+import { paymentKindOf } from '@dalguji/core/books/payments.js';
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,11 @@ import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { formatShortDay, formatWon, joinParts } from '../../i18n/format.js';
 import { chipOf, itemsText } from '../documents/wording.js';
 import { orderChip } from '../orders/wording.js';
+
+function paymentNameOf(payment) {
+  const kind = paymentKindOf(payment);
+  return kind === 'payment' ? payment.direction : kind;
+}
 
 // Each type of event as the name it goes by, its row, and where a tap leads.
 const DESCRIPTIONS = {
@@ -23,11 +29,11 @@ const DESCRIPTIONS = {
         : ['Document', { docId: document.id }],
   }),
   payment: (t, payment) => ({
-    name: payment.reversesId ? 'reversal' : payment.direction,
+    name: paymentNameOf(payment),
     row: {
       subtitle: joinParts(t(`common.methods.${payment.method}`), payment.note),
       value: formatWon(payment.amount),
-      valueTone: payment.reversesId ? 'error' : 'done',
+      valueTone: paymentKindOf(payment) === 'payment' ? 'done' : 'error',
     },
     opens: ['Payment', { paymentId: payment.id }],
   }),
@@ -39,10 +45,10 @@ const DESCRIPTIONS = {
     },
     opens: ['Order', { orderId: order.id }],
   }),
-  opening: (t, { clientId, direction, amount }) => ({
-    name: 'opening',
+  balance: (t, { kind, clientId, direction, amount, reason }) => ({
+    name: kind,
     row: {
-      subtitle: t(`clients.balance.${direction}`),
+      subtitle: joinParts(t(`clients.balance.${direction}`), reason),
       value: formatWon(amount),
     },
     opens: ['Statement', { clientId, direction }],

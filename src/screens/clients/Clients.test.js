@@ -138,6 +138,25 @@ test("an opening balance is in the client's history", async () => {
   expect(await screen.findByText('Opening balance')).toBeOnTheScreen();
 });
 
+test("a balance adjustment is in the client's history, with its reason", async () => {
+  await renderScreen(ClientScreen, {
+    async seed(business) {
+      const { clientId } = await seed(business);
+      await business.perform('adjustBalance', {
+        id: anId(),
+        clientId,
+        date: TODAY,
+        direction: 'receivable',
+        amount: -300,
+        reason: '끝전 정리',
+      });
+      return { clientId };
+    },
+  });
+
+  expect(await screen.findByText(/끝전 정리/)).toBeOnTheScreen();
+});
+
 test('Call dials the number without the words around it', async () => {
   const { controls } = await renderScreen(ClientScreen, { seed });
   await tap('Call');
