@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ONE, sumOf } from '../amounts.js';
 import { resultOf } from '../books/documents.js';
 import { recordSale, saleFields } from '../books/sales.js';
 import * as field from '../fields.js';
@@ -31,6 +32,13 @@ function missedChangeIn({ loadedLines }, order, sale) {
     !areSameLines(sale.lines, order.lines);
   return isMissed ? 'round.missedChange' : null;
 }
+
+/** Weighed goods seldom match the order, so only a whole unit missing counts. */
+const isShort = (order, sale) =>
+  order.lines.some(({ productId, qty }) => {
+    const sold = sale.lines.filter(line => line.productId === productId);
+    return qty - sumOf(sold, 'qty') >= ONE;
+  });
 
 async function markDelivered(context, order, saleDocId) {
   await removeStopsOf(context, [order.id]);
@@ -116,11 +124,14 @@ export const completeStop = {
 
     const surprise =
       surpriseIn(stop, order) ?? missedChangeIn(stop, order, sale);
+    const details = { name: document.parties.client.name };
     if (surprise) {
-      flag(surprise, {
-        collection: 'documents',
-        id: saleDocId,
-        details: { name: document.parties.client.name },
+      flag(surprise, { collection: 'documents', id: saleDocId, details });
+    } else if (isShort(order, sale)) {
+      flag('round.deliveredShort', {
+        collection: 'orders',
+        id: orderId,
+        details,
       });
     }
     return resultOf(document);

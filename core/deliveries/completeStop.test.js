@@ -132,12 +132,18 @@ describe('with 3 loaded', () => {
 
     expect(await day.flags()).toEqual([]);
   });
+});
 
-  test('a short delivery of an unchanged order is not', async () => {
-    await day.deliver(stop, { units: 2 });
+test('the office hears of a delivery that is a whole unit short', async () => {
+  await day.deliver(stop, { units: 2 });
 
-    expect(await day.flags()).toEqual([]);
-  });
+  expect(await day.flags()).toEqual(['round.deliveredShort']);
+});
+
+test('goods that weigh a little under the order trouble nobody', async () => {
+  await day.deliver(stop, { units: 2.8 });
+
+  expect(await day.flags()).toEqual([]);
 });
 
 describe('a delivery whose stop a restore has taken', () => {

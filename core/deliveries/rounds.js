@@ -6,7 +6,7 @@ import { EVERYONE } from '../roles.js';
 import { assertOwnsList } from './access.js';
 import { markOrders } from './orderStates.js';
 import { routeFields, timedStopFields } from './routeFields.js';
-import { arrangeStops, isPending, stopsOf } from './stops.js';
+import { arrangeStops, isPending, isRemoved, stopsOf } from './stops.js';
 
 export const failReasonField = field.text(200);
 
@@ -103,6 +103,19 @@ export const reorderStops = {
   },
 };
 
+/** Another van may be on its way to the same closed door. */
+async function flagIfHandedOver({ store, flag }, stop, reason) {
+  const order = await store.get('orders', stop.orderId);
+  if (isRemoved(stop) && order.state === 'assigned') {
+    const { name } = await store.get('clients', stop.clientId);
+    flag('round.failedReassigned', {
+      collection: 'orders',
+      id: order.id,
+      details: { name, reason },
+    });
+  }
+}
+
 export const failStop = {
   op: 'failStop',
   collection: 'stops',
@@ -115,6 +128,7 @@ export const failStop = {
     }
     await failStops(context, [stop], { reason, arrivedAt: context.at });
     await markUnderWay(context, stop.listId);
+    await flagIfHandedOver(context, stop, reason);
   },
 };
 

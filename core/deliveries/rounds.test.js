@@ -38,6 +38,14 @@ test('a failure does not bring a cancelled order back', async () => {
   expect((await day.stored('orders', orders[0])).state).toBe('cancelled');
 });
 
+test('the office hears of a closed door that it has sent another van to', async () => {
+  await day.assign([orders[0]], day.owner);
+
+  await day.fail(list.stops[0]);
+
+  expect(await day.flags()).toEqual(['round.failedReassigned']);
+});
+
 test('reordering puts what is left after what is finished', async () => {
   const [a, b, c] = list.stops;
   await day.deliver(b);
