@@ -48,9 +48,11 @@ const scale = Number(values.scale ?? 1);
 const languages = values.language ? [values.language] : ['ko', 'en'];
 let failures = 0;
 for (const scenes of byWorld(areas)) {
-  for (const language of languages) {
-    failures += await shoot(scenes, { host, folder, language, scale });
-  }
+  // A scene mostly waits for its screen to settle, so the languages play side by side.
+  const counts = await Promise.all(
+    languages.map(language => shoot(scenes, { host, folder, language, scale })),
+  );
+  failures += counts.reduce((sum, count) => sum + count);
 }
 const missing = values.only ? [] : await screensWithoutScene(host, all);
 await host.close();

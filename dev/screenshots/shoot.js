@@ -26,8 +26,10 @@ async function stage({ screen, shows, params, act }, phone, world) {
     screen,
     typeof params === 'function' ? await params(phone, world) : params,
   );
-  await phone.settle();
-  await act?.(phone, world);
+  if (act) {
+    await phone.settle();
+    await act(phone, world);
+  }
   if (shows) {
     await phone.reach(shows);
   }
