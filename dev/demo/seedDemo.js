@@ -86,7 +86,7 @@ async function livePastDay(shop, run, day) {
 async function liveToday(shop, run, now) {
   const { today: day } = shop;
   const tomorrow = addDays(day, 1);
-  const departAt = minutesAfter(now, -25);
+  const departAt = minutesAfter(now, -35);
   const [first, second] = await loadVans(shop, run, { day, departAt });
   await run([
     ...drive(shop, first, { made: 3 }),
