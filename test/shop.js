@@ -59,6 +59,11 @@ export async function aShop(business) {
         { originalLineNo: 1, ...line },
         fields,
       ),
+    correct: ({ id, kind, clientId, date }, lines, fields) =>
+      poster('correctDocument', { kind, clientId, date, correctsId: id })(
+        lines,
+        fields,
+      ),
     void: ({ id }, options) => perform('voidDocument', { id }, options),
     pay: (amount, fields) =>
       record('recordPayment', 'payments', {

@@ -1,6 +1,9 @@
+import { earliest } from '../days.js';
 import { Problem } from '../Problem.js';
 import { validate } from '../validate.js';
 import { actionsByOp } from './index.js';
+
+const NOT_YET = '9999-01-01T00:00:00.000Z';
 
 /**
  * Runs one outbox row. The phone calls this at once and the server again when
@@ -13,9 +16,11 @@ import { actionsByOp } from './index.js';
  *   nextNumber  (series, day) gives the next document number, or null on a phone
  *   keepsStock  false on a driver's phone, which holds no lots
  *
- * `at` is by the phone's clock, as on paper. `trueAt` is that time by the server's.
+ * `at` is by the phone's clock, as on paper. `trueAt` is that time by the server's,
+ * and `arrivedAt` is when the row reached the server: nothing has happened later.
  */
-export async function runAction(side, { id, op, payload, at, trueAt = at }) {
+export async function runAction(side, row) {
+  const { id, op, payload, at, trueAt = at, arrivedAt = NOT_YET } = row;
   const action = actionsByOp.get(op);
   if (!action) {
     throw new Problem('common.unknownAction');
@@ -39,8 +44,20 @@ export async function runAction(side, { id, op, payload, at, trueAt = at }) {
       at,
     });
 
-  const runWith = (changes, row) => runAction({ ...side, ...changes }, row);
-  const context = { actionId: id, at, trueAt, flag, runWith, ...side };
+  const runWith = (changes, parked) =>
+    runAction(
+      { ...side, ...changes },
+      { ...parked, trueAt: earliest([parked.at, trueAt]), arrivedAt },
+    );
+  const context = {
+    actionId: id,
+    at,
+    trueAt,
+    arrivedAt,
+    flag,
+    runWith,
+    ...side,
+  };
   const result = await action.run(context, validate(action.payload, payload));
   await side.store.insert('attention', flags);
   return result ?? null;

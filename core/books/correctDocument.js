@@ -2,6 +2,7 @@ import { dayOf } from '../days.js';
 import * as field from '../fields.js';
 import { Problem } from '../Problem.js';
 import { OFFICE } from '../roles.js';
+import { resultOf } from './documents.js';
 import {
   recordPayment,
   reversalIdOf,
@@ -12,7 +13,8 @@ import { postPurchase } from './purchases.js';
 import { returnableLines } from './returnLines.js';
 import { postReturn, returnsOf } from './returns.js';
 import { postSale } from './sales.js';
-import { voidWithReturns } from './voids.js';
+import { asOneMovement } from './stock/moveGoods.js';
+import { putGoodsBack, strikeOutWithReturns } from './voids.js';
 
 /** A return's lines, each against a line of the copy that has enough of its product left. */
 function linesAgainst(returnable, returned) {
@@ -47,6 +49,7 @@ async function carryOver(context, returned, copy, id) {
     listId,
     note,
     provisionalNumber,
+    correctsId: returned.id,
     originalId: copy.id,
     date: returned.date > copy.date ? returned.date : copy.date,
     lines: linesAgainst(returnable, returned),
@@ -73,6 +76,29 @@ async function movePayment(context, original, copy) {
   });
 }
 
+async function replace(context, original, { kind, keepPrices, ...fields }) {
+  const { store } = context;
+  const returns = await returnsOf(store, fields.correctsId);
+  // A restore may have taken the original away. Its copy is then simply posted.
+  const struck = original
+    ? await strikeOutWithReturns(context, original, 'correction')
+    : [];
+
+  // Goods come in before any go out, so that each sale keeps its place among the lots.
+  if (kind === 'sale') {
+    await putGoodsBack(context, struck);
+    await postSale.run(context, { ...fields, keepPrices });
+  } else {
+    await postPurchase.run(context, fields);
+    await putGoodsBack(context, struck);
+  }
+
+  const copy = await store.get('documents', fields.id);
+  for (const [index, returned] of returns.entries()) {
+    await carryOver(context, returned, copy, `${copy.id}:return${index + 1}`);
+  }
+}
+
 /** Voids a sale or purchase and posts its corrected copy: both or neither. */
 export const correctDocument = {
   op: 'correctDocument',
@@ -81,25 +107,16 @@ export const correctDocument = {
   payload: postSale.payload
     .omit({ draftId: true, signature: true, photoFileId: true })
     .extend({ kind: field.oneOf('sale', 'purchase'), correctsId: field.rowId }),
-  async run(context, { kind, keepPrices, ...fields }) {
+  async run(context, fields) {
     const { store } = context;
     const original = await store.get('documents', fields.correctsId);
-    const returns = await returnsOf(store, fields.correctsId);
-    // A restore may have taken the original away. Its copy is then simply posted.
-    if (original) {
-      await voidWithReturns(context, original.id, 'correction');
-    }
-    const result = await (kind === 'sale'
-      ? postSale.run(context, { ...fields, keepPrices })
-      : postPurchase.run(context, fields));
-
+    await asOneMovement(context, `${fields.id}:corrected`, moving =>
+      replace(moving, original, fields),
+    );
     const copy = await store.get('documents', fields.id);
-    for (const [index, returned] of returns.entries()) {
-      await carryOver(context, returned, copy, `${copy.id}:return${index + 1}`);
-    }
     if (original && original.clientId !== copy.clientId) {
       await movePayment(context, original, copy);
     }
-    return result;
+    return resultOf(copy);
   },
 };

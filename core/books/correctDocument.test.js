@@ -1,57 +1,62 @@
-import { anId } from '../../test/builders.js';
 import { aShop } from '../../test/shop.js';
 import { sumOf, toQty } from '../amounts.js';
 
-let shop, sale;
+let shop, purchase, sale;
 
 beforeEach(async () => {
   shop = await aShop();
-  await shop.buy({ qty: 20 });
+  purchase = await shop.buy({ qty: 20 });
   sale = await shop.sell({ qty: 10, unitPrice: 1000 });
 });
-
-const correct = (original, { qty, unitPrice = 1000, ...fields }) =>
-  shop.perform('correctDocument', {
-    id: anId(),
-    correctsId: original.id,
-    kind: original.kind,
-    clientId: original.clientId,
-    date: original.date,
-    lines: [{ ...original.lines[0], qty: toQty(qty), unitPrice }],
-    ...fields,
-  });
 
 const onHand = async () => sumOf(await shop.lots(), 'qtyLeft') / toQty(1);
 
 test('a corrected sale is owed in place of its original', async () => {
-  await correct(sale, { qty: 4 });
+  await shop.correct(sale, { qty: 4 });
 
   expect(await shop.balance()).toBe(4000);
 });
 
 test('a corrected purchase is in stock in place of its original', async () => {
-  await correct(await shop.buy({ qty: 50 }), { qty: 5 });
+  await shop.correct(await shop.buy({ qty: 50 }), { qty: 5 });
 
   expect(await onHand()).toBe(15);
+});
+
+test('a purchase’s corrected price becomes the cost of what was sold from it', async () => {
+  await shop.buy({ qty: 20, unitPrice: 5000 });
+
+  await shop.correct(purchase, { qty: 20, unitPrice: 1200 });
+
+  expect(await shop.costOf(sale)).toBe(12_000);
+});
+
+test('a purchase that is corrected twice still goes out before a later one', async () => {
+  await shop.buy({ qty: 20, unitPrice: 5000 });
+  const copy = await shop.correct(purchase, { qty: 20, unitPrice: 1200 });
+
+  await shop.correct(copy, { qty: 20, unitPrice: 1100 });
+
+  expect(await shop.costOf(await shop.sell({ qty: 1 }))).toBe(1100);
 });
 
 describe('of a sale from which three came back', () => {
   beforeEach(() => shop.returnPartOf(sale, { qty: 3 }));
 
   test('the three are still credited, at the corrected price', async () => {
-    await correct(sale, { qty: 10, unitPrice: 900 });
+    await shop.correct(sale, { qty: 10, unitPrice: 900 });
 
     expect(await shop.balance()).toBe(7 * 900);
   });
 
   test('the three are still in stock', async () => {
-    await correct(sale, { qty: 12 });
+    await shop.correct(sale, { qty: 12 });
 
     expect(await onHand()).toBe(20 - 12 + 3);
   });
 
   test('a copy for two is refused', async () => {
-    await expect(correct(sale, { qty: 2 })).rejects.toThrow(
+    await expect(shop.correct(sale, { qty: 2 })).rejects.toThrow(
       'documents.lessThanReturned',
     );
   });
@@ -59,7 +64,7 @@ describe('of a sale from which three came back', () => {
   test('a copy for another client is refused', async () => {
     const { id: clientId } = await shop.add('clients');
 
-    await expect(correct(sale, { qty: 10, clientId })).rejects.toThrow(
+    await expect(shop.correct(sale, { qty: 10 }, { clientId })).rejects.toThrow(
       'documents.returnedByAnother',
     );
   });
@@ -73,7 +78,7 @@ test('a refund is not paid out again with its return', async () => {
   );
   const before = await shop.balance();
 
-  await correct(sale, { qty: 10 });
+  await shop.correct(sale, { qty: 10 });
 
   expect(await shop.balance()).toBe(before);
 });
@@ -83,7 +88,7 @@ test('cash paid on a sale to the wrong client moves to the right one', async () 
   const payment = { method: 'cash', amount: 2000 };
   const mistake = await shop.sell({ qty: 2 }, { clientId: wrong.id, payment });
 
-  await correct(mistake, { qty: 2, clientId: right.id });
+  await shop.correct(mistake, { qty: 2 }, { clientId: right.id });
 
   expect(await shop.balance('receivable', wrong.id)).toBe(0);
   expect(await shop.balance('receivable', right.id)).toBe(0);

@@ -19,9 +19,19 @@ export async function stockKnownUntil(store, productId) {
   return times.length > 0 ? latest(times) : null;
 }
 
-async function stockAt(store, productId, time) {
+/**
+ * A count comes after all that its phone knew of, whatever the clocks say. But
+ * version 1.0.0 trusted a wrong clock, so a move may bear a time yet to come.
+ */
+const momentOf = ({ trueAt, arrivedAt }, knownUntil) =>
+  knownUntil && knownUntil <= arrivedAt ? latest([trueAt, knownUntil]) : trueAt;
+
+async function stockAt({ store, arrivedAt }, productId, time) {
   const lots = await store.find('lots', { productId, qtyLeft: { not: 0 } });
-  const since = await store.find('moves', { productId, at: { gt: time } });
+  const since = await store.find('moves', {
+    productId,
+    at: { gt: time, lte: arrivedAt },
+  });
   return sumOf(lots, 'qtyLeft') - sumOf(since, 'qty');
 }
 
@@ -44,8 +54,7 @@ export const countStock = {
   async run(context, { id, productId, qty, reason, knownUntil }) {
     const { store, trueAt } = context;
     const products = await reviveRows(context, 'products', [productId]);
-    // Whatever the clocks say, a count comes after all that its phone knew of.
-    const moment = latest([trueAt, knownUntil ?? trueAt]);
+    const moment = momentOf(context, knownUntil);
     if (wasCountedAfter(products.get(productId), moment)) {
       return;
     }
@@ -54,7 +63,7 @@ export const countStock = {
       id,
       productId,
       reason,
-      qty: qty - (await stockAt(store, productId, moment)),
+      qty: qty - (await stockAt(context, productId, moment)),
       cause: 'count',
     });
   },

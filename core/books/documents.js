@@ -92,7 +92,10 @@ async function enterInLedger(context, account, { document, client }) {
  * Posts a document of any kind from its priced lines: numbers it, enters it and
  * its payment in the client's ledger, and moves its goods.
  */
-export async function postDocument(context, { lines, payment, ...fields }) {
+export async function postDocument(
+  context,
+  { lines, payment, correctsId, ...fields },
+) {
   const { store, user, at } = context;
   const { id, kind, clientId, date } = fields;
   const client = (await reviveRows(context, 'clients', [clientId])).get(
@@ -116,7 +119,7 @@ export async function postDocument(context, { lines, payment, ...fields }) {
   await store.insert('documents', [document]);
   await enterInLedger(context, account, { document, client });
   if (context.keepsStock) {
-    await moveGoods(context, document);
+    await moveGoods(context, document, correctsId);
   }
   return document;
 }

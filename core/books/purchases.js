@@ -14,14 +14,14 @@ export const postPurchase = {
   collection: 'documents',
   roles: OFFICE,
   payload: documentFields.extend(sourceFields),
-  async run(context, { draftId, correctsId, ...purchase }) {
+  async run(context, { draftId, ...purchase }) {
     const document = await postDocument(context, {
       ...purchase,
       kind: 'purchase',
       lines: purchase.lines.map(priceLine),
     });
     await closeDraft(context, draftId, document);
-    await markCorrected(context, correctsId, document);
+    await markCorrected(context, purchase.correctsId, document);
     return resultOf(document);
   },
 };

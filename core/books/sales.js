@@ -58,8 +58,8 @@ export const postSale = {
     // The products whose price on this sale is the client's from now on.
     keepPrices: z.array(field.id).max(field.MAX_LINES).default([]),
   }),
-  async run(context, { draftId, correctsId, keepPrices, ...sale }) {
-    const stop = await stopCorrectedBy(context.store, { correctsId, ...sale });
+  async run(context, { draftId, keepPrices, ...sale }) {
+    const stop = await stopCorrectedBy(context.store, sale);
     const document = await recordSale(context, {
       orderId: stop?.orderId,
       listId: stop?.listId,
@@ -70,7 +70,7 @@ export const postSale = {
     }
     await keepAsFinalPrices(context, sale, keepPrices);
     await closeDraft(context, draftId, document);
-    await markCorrected(context, correctsId, document);
+    await markCorrected(context, sale.correctsId, document);
     return resultOf(document);
   },
 };

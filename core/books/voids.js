@@ -10,7 +10,7 @@ import { Account } from './ledger/Account.js';
 import { returnsOf } from './returns.js';
 import { moveGoodsBack } from './stock/moveGoods.js';
 
-async function undo(context, id, purpose) {
+async function strikeOut(context, id, purpose) {
   const { store, at } = context;
   // Read now: voiding a return may have moved its original to another invoice.
   const document = await store.get('documents', id);
@@ -22,32 +22,44 @@ async function undo(context, id, purpose) {
   await account.cancel(id);
   await account.save();
 
-  await moveGoodsBack(context, document);
   await withdrawFromTaxInvoice(context, document, purpose);
 }
 
 /**
- * Voids a document, its returns first. Voiding it again changes nothing. The
- * `purpose` is 'void' if the deal is off, or 'correction' if a copy replaces it.
+ * Voids a document, its returns first, in the ledger and the tax invoices, and gives
+ * those whose goods are now to be put back. The `purpose` is 'void' if the deal is
+ * off, or 'correction' if a copy replaces it.
  */
-export async function voidWithReturns(context, id, purpose) {
-  const document = await requireRow(context.store, 'documents', id);
+export async function strikeOutWithReturns(context, document, purpose) {
   if (document.status === 'draft') {
     throw new Problem('documents.isDraft');
   }
-  if (document.status === 'posted') {
-    for (const returned of await returnsOf(context.store, id)) {
-      await undo(context, returned.id, purpose);
-    }
-    await undo(context, id, purpose);
+  if (document.status !== 'posted') {
+    return [];
   }
-  return resultOf(document);
+  const struck = [...(await returnsOf(context.store, document.id)), document];
+  for (const { id } of struck) {
+    await strikeOut(context, id, purpose);
+  }
+  return struck;
 }
 
+export async function putGoodsBack(context, documents) {
+  for (const document of documents) {
+    await moveGoodsBack(context, document);
+  }
+}
+
+/** Voiding a document again changes nothing. */
 export const voidDocument = {
   op: 'voidDocument',
   collection: 'documents',
   roles: OFFICE,
   payload: z.object({ id: field.rowId }),
-  run: (context, { id }) => voidWithReturns(context, id, 'void'),
+  async run(context, { id }) {
+    const document = await requireRow(context.store, 'documents', id);
+    const struck = await strikeOutWithReturns(context, document, 'void');
+    await putGoodsBack(context, struck);
+    return resultOf(document);
+  },
 };

@@ -1,4 +1,5 @@
 import { toQty } from '@dalguji/core/amounts.js';
+import { stockKnownUntil } from '@dalguji/core/books/counts.js';
 import { HOUR_MS } from '../../server/src/durations.js';
 import { newId } from '../../src/db/newId.js';
 import { aSharedServer } from '../server/sharedServer.js';
@@ -11,12 +12,13 @@ async function withTenInStock() {
   await team.buy(team.owner, 10);
   await syncAll(team.owner, team.clerk);
 
-  const count = (phone, units) =>
+  const count = async (phone, units) =>
     phone.perform('countStock', {
       id: newId(),
       productId: team.product.id,
       qty: toQty(units),
       reason: '실사',
+      knownUntil: await stockKnownUntil(phone.db.store, team.product.id),
     });
   return { ...team, count };
 }
@@ -56,4 +58,36 @@ test('a sale after a count comes off it, though the counter’s clock is fast', 
   await syncAll(clerk, owner);
 
   expect(await stockOn(books)).toBe(6);
+});
+
+describe('with a move that version 1.0.0 timed years ahead', () => {
+  async function withMoveAhead() {
+    const team = await withTenInStock();
+    const [{ id }] = await team.books.find('moves');
+    await server.store.writeBusiness(team.owner.user.businessId, ({ store }) =>
+      store.update('moves', [{ id, at: '2099-01-01T00:00:00.000Z' }]),
+    );
+    await syncAll(team.owner, team.clerk);
+    return team;
+  }
+
+  test('a sale after a count still comes off it', async () => {
+    const { owner, clerk, books, sell, count } = await withMoveAhead();
+    await count(owner, 9);
+
+    await sell(clerk, 3);
+    await syncAll(clerk, owner);
+
+    expect(await stockOn(books)).toBe(6);
+  });
+
+  test('the later of two counts still stands', async () => {
+    const { owner, clerk, books, count } = await withMoveAhead();
+    await count(owner, 9);
+
+    await count(clerk, 8);
+    await syncAll(clerk, owner);
+
+    expect(await stockOn(books)).toBe(8);
+  });
 });

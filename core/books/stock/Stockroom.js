@@ -12,19 +12,21 @@ import { keepCounts } from './keepCounts.js';
  */
 export class Stockroom {
   /** New lots and moves get ids that start with `idPrefix`. */
-  static async open({ store, trueAt }, productIds, idPrefix) {
+  static async open(context, productIds, idPrefix) {
+    const { store } = context;
     const ids = [...new Set(productIds)];
     const products = await store.getMany('products', ids);
-    const room = new Stockroom({ store, at: trueAt, products, idPrefix });
+    const room = new Stockroom(context, products, idPrefix);
     room.hold(
       await store.find('lots', { productId: ids, qtyLeft: { not: 0 } }),
     );
     return room;
   }
 
-  constructor({ store, at, products, idPrefix }) {
+  constructor({ store, trueAt, gatheredMoves }, products, idPrefix) {
     this.store = store;
-    this.at = at;
+    this.at = trueAt;
+    this.gatheredMoves = gatheredMoves;
     this.products = products;
     this.idPrefix = idPrefix;
     this.lots = new Map();
@@ -71,12 +73,12 @@ export class Stockroom {
     lot.negative = lot.qtyLeft < 0;
     this.moves.push({
       cause: 'post',
+      at: this.at,
       ...line,
       id: this.idOf(this.moves.length + 1),
       lotId: lot.id,
       qty,
       value,
-      at: this.at,
     });
   }
 
@@ -145,7 +147,11 @@ export class Stockroom {
   }
 
   async save() {
-    keepCounts(this);
+    if (this.gatheredMoves) {
+      this.gatheredMoves.push(...this.moves);
+    } else {
+      keepCounts(this, this.moves);
+    }
     await this.fillNegativeLots();
     const moved = new Set(this.moves.map(move => this.lots.get(move.lotId)));
     const changed = [...moved].filter(lot => !this.newLots.has(lot));

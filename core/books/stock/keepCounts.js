@@ -1,20 +1,28 @@
-import { sumOf } from '../../amounts.js';
+import { shareOf, sumOf } from '../../amounts.js';
 import { dayOf } from '../../days.js';
 import { newestFirst } from './fifo.js';
 
 export const wasCountedAfter = ({ countedAt }, time) =>
   countedAt !== null && countedAt > time;
 
+/** What `qty` of the goods that these moves took out was worth. */
+function valueTakenOut(moves, qty) {
+  const out = moves.filter(move => move.qty < 0 && move.cause !== 'recost');
+  return shareOf(0 - sumOf(out, 'value'), qty, -sumOf(out, 'qty'));
+}
+
 /**
- * Work from an offline phone can arrive after a count that already saw its goods
- * come or go. An opposite adjustment then leaves the stock as it was counted.
+ * Moves can be entered after a count that already saw their goods come or go.
+ * An opposite adjustment then leaves the stock as it was counted.
  */
-export function keepCounts(room) {
-  const counted = [...room.products.values()].filter(product =>
-    wasCountedAfter(product, room.at),
+export function keepCounts(room, allMoves) {
+  const late = allMoves.filter(move =>
+    wasCountedAfter(room.products.get(move.productId), move.at),
   );
-  counted.forEach(({ id: productId, countedAt }, index) => {
-    const moves = room.moves.filter(move => move.productId === productId);
+  const productIds = [...new Set(late.map(move => move.productId))];
+  productIds.forEach((productId, index) => {
+    const { countedAt } = room.products.get(productId);
+    const moves = late.filter(move => move.productId === productId);
     const qty = sumOf(moves, 'qty');
     const line = {
       productId,
@@ -23,11 +31,12 @@ export function keepCounts(room) {
       refId: `${room.idPrefix}:counted`,
       lineNo: index + 1,
       date: dayOf(countedAt),
+      at: countedAt,
     };
     if (qty > 0) {
       room.take(line, qty, newestFirst);
     } else if (qty < 0) {
-      const value = 0 - sumOf(moves, 'value');
+      const value = valueTakenOut(moves, -qty);
       room.receive(line, { qty: -qty, value, receivedAt: countedAt });
     }
   });

@@ -1,7 +1,8 @@
 import { amountOf, shareOf, sumOf } from '../../amounts.js';
-import { clockOf, dayOf, timeAt } from '../../days.js';
+import { clockOf, dayOf, earliest, timeAt } from '../../days.js';
 import { drawsOf, upTo } from './draws.js';
 import { newestFirst, oldestFirst, startingWith } from './fifo.js';
+import { keepCounts } from './keepCounts.js';
 import { latestCostOf } from './latestCost.js';
 import { Stockroom } from './Stockroom.js';
 
@@ -19,8 +20,8 @@ const itemsOf = ({ id, kind, date, lines }) =>
     },
   }));
 
-// Back-dated goods take their place among the lots of their own day.
-const arrivalOf = ({ date, at }) =>
+// Goods take their place among the lots of their document's day, whatever a clock said.
+const arrivalOf = ({ at }, { date }) =>
   dayOf(at) === date ? at : timeAt(date, clockOf(at));
 
 function sell(room, document) {
@@ -33,7 +34,7 @@ function buy(room, document) {
       qty,
       value: supply,
       unitCost: unitPrice,
-      receivedAt: arrivalOf(document),
+      receivedAt: arrivalOf(room, document),
       purchaseId: document.id,
     });
   }
@@ -52,7 +53,7 @@ function lotAsSold(room, saleDraws, { originalLineNo, qty }) {
 async function lotAtLatestCost(room, document, { productId, qty }) {
   const unitCost = await latestCostOf(room, productId);
   const value = amountOf(qty, unitCost);
-  return { value, unitCost, receivedAt: arrivalOf(document) };
+  return { value, unitCost, receivedAt: arrivalOf(room, document) };
 }
 
 async function takeBackFromClient(room, document) {
@@ -126,21 +127,47 @@ const MOVE_GOODS = {
 
 const productIdsOf = document => document.lines.map(line => line.productId);
 
+async function firstMoveOf(store, refId) {
+  const where = { refId, cause: 'post' };
+  const [move] = await store.find('moves', where, { limit: 1 });
+  return move;
+}
+
+/**
+ * When a document's goods moved: with those of the one that it corrects, at the
+ * end of the day that it is back-dated to, or else as it was entered.
+ */
+async function timeOfGoods({ store, trueAt }, { date, at }, correctsId) {
+  const corrected = correctsId && (await firstMoveOf(store, correctsId));
+  if (corrected?.date === date) {
+    return corrected.at;
+  }
+  return date < dayOf(at) ? earliest([trueAt, timeAt(date, '23:59')]) : trueAt;
+}
+
 /** Takes a posted document's goods out of stock, or brings them in. */
-export async function moveGoods(context, document) {
-  const productIds = productIdsOf(document);
-  const room = await Stockroom.open(context, productIds, document.id);
+export async function moveGoods(context, document, correctsId) {
+  const trueAt = await timeOfGoods(context, document, correctsId);
+  const room = await Stockroom.open(
+    { ...context, trueAt },
+    productIdsOf(document),
+    document.id,
+  );
   await MOVE_GOODS[document.kind](room, document);
   await room.save();
 }
 
 /**
- * Undoes `moveGoods`. What the document took goes back to the same lots. The
- * lots that it brought are emptied, and whoever drew on them moves to the next.
+ * Undoes `moveGoods`, as of the same time. What the document took goes back to the
+ * same lots. Those that it brought are emptied, and whoever drew on them moves to the next.
  */
 export async function moveGoodsBack(context, document) {
-  const productIds = productIdsOf(document);
-  const room = await Stockroom.open(context, productIds, `${document.id}:void`);
+  const { at } = await firstMoveOf(context.store, document.id);
+  const room = await Stockroom.open(
+    { ...context, trueAt: at },
+    productIdsOf(document),
+    `${document.id}:void`,
+  );
   const moves = await room.recall(document.id);
   room.giveBack(drawsOf(moves), 'void');
 
@@ -156,5 +183,15 @@ export async function moveGoodsBack(context, document) {
     lot.qtyIn = 0;
   }
   room.takeAgain(displaced);
+  await room.save();
+}
+
+/** Runs `work` that moves goods to and fro, and sets only the difference against later counts. */
+export async function asOneMovement(context, idPrefix, work) {
+  const gatheredMoves = [];
+  await work({ ...context, gatheredMoves });
+  const productIds = gatheredMoves.map(move => move.productId);
+  const room = await Stockroom.open(context, productIds, idPrefix);
+  keepCounts(room, gatheredMoves);
   await room.save();
 }

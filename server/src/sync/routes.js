@@ -50,6 +50,7 @@ export function syncRoutes(deps) {
       ...row,
       at: row.at ?? now,
       trueAt: row.at ? correctTime(row.at) : now,
+      arrivedAt: now,
     }));
     res.json({ results: await push(deps, req.user, timed) });
   });

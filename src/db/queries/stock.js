@@ -28,12 +28,15 @@ export const productLots = (db, { productId, limit, offset }) =>
     [productId, productId, limit, offset],
   );
 
-/** What came and went, newest first. A change of lot that moved no goods is left out. */
+/**
+ * What came and went, newest first. A change of lot that moved no goods is left out.
+ * A document and its void add up to one row of nothing, whose cause is 'void'.
+ */
 export const productMoves = (db, { productId, limit, offset }) =>
   db.all(
     `SELECT m.*, d.id AS docId, c.name AS clientName
      FROM (
-       SELECT min(id) AS id, at, refId, kind, date, cause, reason, sum(qty) AS qty
+       SELECT min(id) AS id, at, refId, kind, date, max(cause) AS cause, reason, sum(qty) AS qty
        FROM moves WHERE productId = ? AND cause <> 'recost'
        GROUP BY at, refId, kind
        ORDER BY at DESC, refId DESC, kind DESC LIMIT ? OFFSET ?
