@@ -3,12 +3,7 @@ import * as field from '../fields.js';
 import { Problem } from '../Problem.js';
 import { OFFICE } from '../roles.js';
 import { resultOf } from './documents.js';
-import {
-  recordPayment,
-  reversalIdOf,
-  reversePayment,
-  spotPaymentIdOf,
-} from './payments.js';
+import { paymentsOn, recordPayment, reversePayment } from './payments.js';
 import { postPurchase } from './purchases.js';
 import { returnableLines } from './returnLines.js';
 import { postReturn, returnsOf } from './returns.js';
@@ -56,24 +51,34 @@ async function carryOver(context, returned, copy, id) {
   });
 }
 
-/** What was paid on the spot was paid by the right client, if the original named the wrong one. */
-async function movePayment(context, original, copy) {
-  const { store, at } = context;
-  const paid = await store.get('payments', spotPaymentIdOf(original.id));
-  if (!paid || (await store.get('payments', reversalIdOf(paid.id)))) {
-    return;
-  }
+/** Enters a payment again for another client, and gives the new one's id. */
+async function payAgainAs(context, paid, { id, clientId }) {
   const { direction, method, amount } = paid;
   await reversePayment.run(context, paid);
   await recordPayment.run(context, {
-    id: `${copy.id}:moved`,
-    clientId: copy.clientId,
-    date: dayOf(at),
+    id,
+    clientId,
+    date: dayOf(context.at),
     direction,
     method,
     amount,
     correctsId: paid.id,
   });
+  return id;
+}
+
+/** What was paid on the spot was paid for the copy, and by its client. */
+async function movePayments(context, original, copy) {
+  const { store } = context;
+  const { clientId } = copy;
+  for (const [index, paid] of (await paymentsOn(store, original)).entries()) {
+    const moved = { id: `${copy.id}:moved${index + 1}`, clientId };
+    const id =
+      paid.clientId === clientId
+        ? paid.id
+        : await payAgainAs(context, paid, moved);
+    await store.update('payments', [{ id, docId: copy.id }]);
+  }
 }
 
 async function replace(context, original, { kind, keepPrices, ...fields }) {
@@ -114,8 +119,8 @@ export const correctDocument = {
       replace(moving, original, fields),
     );
     const copy = await store.get('documents', fields.id);
-    if (original && original.clientId !== copy.clientId) {
-      await movePayment(context, original, copy);
+    if (original) {
+      await movePayments(context, original, copy);
     }
     return resultOf(copy);
   },

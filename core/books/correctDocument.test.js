@@ -83,13 +83,41 @@ test('a refund is not paid out again with its return', async () => {
   expect(await shop.balance()).toBe(before);
 });
 
-test('cash paid on a sale to the wrong client moves to the right one', async () => {
-  const [wrong, right] = [await shop.add('clients'), await shop.add('clients')];
-  const payment = { method: 'cash', amount: 2000 };
-  const mistake = await shop.sell({ qty: 2 }, { clientId: wrong.id, payment });
+describe('cash paid on a sale to the wrong client', () => {
+  let wrong, right, mistake;
 
-  await shop.correct(mistake, { qty: 2 }, { clientId: right.id });
+  beforeEach(async () => {
+    [wrong, right] = [await shop.add('clients'), await shop.add('clients')];
+    const payment = { method: 'cash', amount: 2000 };
+    mistake = await shop.sell({ qty: 2 }, { clientId: wrong.id, payment });
+  });
 
-  expect(await shop.balance('receivable', wrong.id)).toBe(0);
-  expect(await shop.balance('receivable', right.id)).toBe(0);
+  const makeOutTo = ({ id }, original) =>
+    shop.correct(original, { qty: 2 }, { clientId: id });
+
+  const balancesOf = (...clients) =>
+    Promise.all(clients.map(({ id }) => shop.balance('receivable', id)));
+
+  test('moves to the right one', async () => {
+    await makeOutTo(right, mistake);
+
+    expect(await balancesOf(wrong, right)).toEqual([0, 0]);
+  });
+
+  test('moves although the sale has been corrected before', async () => {
+    const copy = await makeOutTo(wrong, mistake);
+
+    await makeOutTo(right, copy);
+
+    expect(await balancesOf(wrong, right)).toEqual([0, 0]);
+  });
+
+  test('moves again if the second client was wrong too', async () => {
+    const second = await shop.add('clients');
+    const copy = await makeOutTo(second, mistake);
+
+    await makeOutTo(right, copy);
+
+    expect(await balancesOf(second, right)).toEqual([0, 0]);
+  });
 });

@@ -4,15 +4,15 @@ async function findVoided(store, id) {
 }
 
 /**
- * The stop whose voided sale this one replaces, if it is for the same client and
- * no other copy has taken the stop over.
+ * The stop whose voided sale this one replaces, unless another copy has taken it
+ * over. The goods left the van there, whichever client they are now billed to.
  */
-export async function stopCorrectedBy(store, { correctsId, clientId }) {
+export async function stopCorrectedBy(store, { correctsId }) {
   const voided = await findVoided(store, correctsId);
   if (!voided?.orderId) {
     return null;
   }
-  const where = { orderId: voided.orderId, saleDocId: correctsId, clientId };
+  const where = { orderId: voided.orderId, saleDocId: correctsId };
   const [stop = null] = await store.find('stops', where);
   return stop;
 }

@@ -42,8 +42,8 @@ test('a second copy is an ordinary office sale', async () => {
   expect((await shop.sell({}, { correctsId })).listId).toBeNull();
 });
 
-test('a copy made out to another client is an ordinary office sale', async () => {
+test('a copy made out to another client stays on the round, since the goods left its van', async () => {
   const { id: clientId } = await shop.add('clients');
 
-  expect((await shop.sell({}, { correctsId, clientId })).listId).toBeNull();
+  expect((await shop.sell({}, { correctsId, clientId })).listId).toBe(listId);
 });

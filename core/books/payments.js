@@ -84,6 +84,15 @@ export const spotPaymentIdOf = docId => `${docId}:payment`;
 
 export const reversalIdOf = paymentId => `${paymentId}:reversal`;
 
+/** What was paid on the spot for a document, and has not been reversed. */
+export async function paymentsOn(store, { id, clientId }) {
+  const payments = await store.find('payments', { clientId, docId: id });
+  const reversedIds = payments.map(payment => payment.reversesId);
+  return payments.filter(
+    payment => !payment.reversesId && !reversedIds.includes(payment.id),
+  );
+}
+
 /** A mistake stays in the history, and an opposite payment cancels it. */
 export const reversePayment = {
   op: 'reversePayment',

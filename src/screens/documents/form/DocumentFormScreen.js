@@ -108,7 +108,12 @@ function DocumentForm({ start }) {
       <TotalsCard totals={totals} previousBalance={balance} />
       {paidBefore > 0 && (
         <Notice
-          message={t('documents.form.paidBefore', { amount: paidBefore })}
+          message={t(
+            entry.movesPayment
+              ? 'documents.form.paidMoves'
+              : 'documents.form.paidBefore',
+            { amount: paidBefore },
+          )}
         />
       )}
       <EntryPayment

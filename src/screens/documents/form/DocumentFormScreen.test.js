@@ -149,6 +149,25 @@ test('the copy of a sale paid on the spot warns against entering that money twic
   expect(await screen.findByText(/^The ₩700 paid on/)).toBeTruthy();
 });
 
+test('a paid sale made out to another client is not printed as owed', async () => {
+  const app = await renderScreen(DocumentFormScreen, {
+    language: 'en',
+    async seed(business) {
+      const shop = await aShop(business);
+      await shop.add('clients', { name: '을식당' });
+      const payment = { method: 'cash', amount: 700 };
+      return { kind: 'sale', copyOf: (await shop.sell({}, { payment })).id };
+    },
+  });
+
+  fireEvent.press(await screen.findByText('달빛분식'));
+  fireEvent.press(await screen.findByText('을식당'));
+  await screen.findByText(/moves to this client/);
+  await screen.findByText('−₩700');
+
+  expect((await save(app)).previousBalance).toBe(-700);
+});
+
 describe('the correction of a sale that took the last of the stock', () => {
   const openCorrection = () =>
     renderScreen(DocumentFormScreen, {

@@ -1,6 +1,6 @@
 // The first values of the forms, from their routes' params.
 import { sumOf } from '@dalguji/core/amounts.js';
-import { reversalIdOf, spotPaymentIdOf } from '@dalguji/core/books/payments.js';
+import { paymentsOn } from '@dalguji/core/books/payments.js';
 import { returnsOf } from '@dalguji/core/books/returns.js';
 import { dayOf } from '@dalguji/core/days.js';
 import { mergeLines } from '@dalguji/core/orders/lines.js';
@@ -15,11 +15,6 @@ export const NO_ORIGINAL = {
   originalNumber: null,
   lines: [],
 };
-
-async function stillPaidOn({ store }, { id, paidAmount }) {
-  const reversalId = reversalIdOf(spotPaymentIdOf(id));
-  return (await store.get('payments', reversalId)) ? 0 : paidAmount;
-}
 
 /** A form's lines for some [{productId, qty}], at the usual price unless they name one. */
 async function formLinesFor(db, { kind, clientId }, lines) {
@@ -59,7 +54,8 @@ async function copiedFrom(db, source) {
     lines: await formLinesFor(db, source, source.lines),
     replaces:
       source.status === 'posted' ? await replacedDocument(db, source) : null,
-    paidBefore: await stillPaidOn(db, source),
+    paidBefore: sumOf(await paymentsOn(db.store, source), 'amount'),
+    paidBy: source.clientId,
   };
 }
 

@@ -22,15 +22,19 @@ const BLANK = {
   amountTyped: false,
 };
 
-/** A client's balance, without the document that a correction `replaces`. */
-function usePreviousBalance({ clientId, direction }, replaces) {
+/** What was paid on a corrected document comes along if its copy is for another client. */
+const movedPaymentOf = ({ clientId, paidBy, paidBefore }) =>
+  paidBy && paidBy !== clientId ? paidBefore : 0;
+
+/** A client's balance, with the payment that a correction moves and without what it `replaces`. */
+function usePreviousBalance({ clientId, direction }, values) {
+  const { replaces } = values;
   const { data, loading } = useQuery(clientBalance, { clientId });
   if (!clientId || loading || !data) {
     return undefined;
   }
-  return (
-    data[direction] - (replaces?.clientId === clientId ? replaces.total : 0)
-  );
+  const replaced = replaces?.clientId === clientId ? replaces.total : 0;
+  return data[direction] - replaced - movedPaymentOf(values);
 }
 
 /** What the forms for sales, purchases and returns share: a client, lines and a payment. */
@@ -46,7 +50,7 @@ export function useEntry(rules, start) {
   const priceKind = priceKindOf(kind);
   const account = { clientId: values.clientId, direction };
   const pricing = { clientId: values.clientId, priceKind };
-  const balance = usePreviousBalance(account, values.replaces);
+  const balance = usePreviousBalance(account, values);
 
   const lines = () => form.getValues('lines');
   function set(changes) {
@@ -94,6 +98,7 @@ export function useEntry(rules, start) {
     form,
     values,
     balance,
+    movesPayment: movedPaymentOf(values) > 0,
     errors: errorTextsOf(errors, values.lines),
     set,
     setClient,
