@@ -16,7 +16,7 @@ const goodsOf = orders =>
   mergeLines(orders.flatMap(order => order.soldLines ?? order.lines));
 
 const saysTheSame = (orders, { lines, note }) =>
-  areSameLines(orderedIn(orders), lines) &&
+  [orderedIn(orders), goodsOf(orders)].some(had => areSameLines(had, lines)) &&
   orders.some(order => (order.note ?? '').includes(note));
 
 /** The order that a sheet most likely revises. Of two that are as likely, the later. */
@@ -27,6 +27,18 @@ function closestTo({ lines }, orders) {
   );
 }
 
+/** The orders that start ticked: the closest and, if it is delivered, those for its rest. */
+function likelyRevised(order, earlier) {
+  const closest = closestTo(order, earlier);
+  if (isOpen(closest)) {
+    return [closest];
+  }
+  const rest = linesBeyond(goodsOf([closest]), order.lines);
+  const isForRest = other =>
+    isOpen(other) && linesMissingFrom(rest, other.lines).length === 0;
+  return [closest, ...earlier.filter(isForRest)];
+}
+
 /**
  * What it takes to make the `replaced` orders say what the sheet says: the `changes`,
  * and the lines that are then `toDeliver`. A line that the sheet lacks comes off unless
@@ -34,7 +46,7 @@ function closestTo({ lines }, orders) {
  */
 function revisionOf(order, earlier, answer) {
   const ticked = earlier.filter(({ id }) => answer.replacedIds?.includes(id));
-  const replaced = ticked.length > 0 ? ticked : [closestTo(order, earlier)];
+  const replaced = ticked.length > 0 ? ticked : likelyRevised(order, earlier);
   const open = replaced.filter(isOpen);
   const delivered = goodsOf(replaced.filter(other => !isOpen(other)));
 

@@ -161,6 +161,22 @@ describe('after the delivery', () => {
     expect(orders[0].lines).toEqual(linesOf({ pork: 2 }));
   });
 
+  describe('once the rest is on order', () => {
+    const WITH_REST = [...DELIVERED, earlier({ pork: 2 }, { id: 'rest' })];
+
+    test('the same sheet again is left out', () => {
+      const { item } = plan(sheet({ pork: 5, leek: 1 }), WITH_REST);
+
+      expect(item.choice).toBe('skip');
+    });
+
+    test('a sheet for still more changes that order', () => {
+      const { orders } = plan(sheet({ pork: 6, leek: 1 }), WITH_REST, REPLACE);
+
+      expect(orders.map(replacedBy)).toEqual([['rest']]);
+    });
+  });
+
   test('a sheet for less has no rest to add', () => {
     expect(plan(sheet({ pork: 1 }), DELIVERED).item.choices).toEqual([
       'add',
