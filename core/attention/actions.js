@@ -11,6 +11,16 @@ const numberingFor = (entry, nextNumber) => async (series, day) =>
     ? entry.details.formerNumber
     : nextNumber(series, day);
 
+/** What an entry cannot find, such as a new client, may be in one that is still waiting. */
+async function explained(store, { userId, at }, error) {
+  if (error.code !== 'common.notFound') {
+    return error;
+  }
+  const where = { kind: 'refused', state: 'open', userId, at: { lt: at } };
+  const earlier = await store.find('attention', where, { limit: 1 });
+  return earlier.length > 0 ? new Problem('sync.applyEarlierFirst') : error;
+}
+
 /**
  * Runs a refused action after all. It stays its author's, of the time he did it,
  * but has the owner's rights. If it still cannot be done, the entry stays open.
@@ -32,10 +42,14 @@ const applyAttention = {
       { id, state: 'applied', resolvedBy: user.id },
     ]);
     const author = { id: entry.userId, role: user.role };
-    return runWith(
-      { user: author, nextNumber: numberingFor(entry, nextNumber) },
-      entry,
-    );
+    try {
+      return await runWith(
+        { user: author, nextNumber: numberingFor(entry, nextNumber) },
+        entry,
+      );
+    } catch (error) {
+      throw await explained(store, entry, error);
+    }
   },
 };
 

@@ -1,4 +1,5 @@
-import { aBusiness, aProduct } from '../../test/builders.js';
+import { aBusiness, anId, aProduct, TODAY } from '../../test/builders.js';
+import { timeAt } from '../days.js';
 
 async function withEntry(fields) {
   const business = await aBusiness();
@@ -71,4 +72,21 @@ test('a clerk can mark a flag as seen', async () => {
     state: 'dismissed',
     resolvedBy: clerk.id,
   });
+});
+
+test('an entry that needs its author’s earlier one says to apply that first', async () => {
+  const { add, driver, apply } = await withEntry({
+    op: 'adjustStock',
+    payload: { id: anId(), productId: anId(), qty: 1000, reason: '실사' },
+    at: timeAt(TODAY, '08:10'),
+  });
+  await add('attention', {
+    kind: 'refused',
+    state: 'open',
+    op: 'saveProducts',
+    userId: driver.id,
+    at: timeAt(TODAY, '08:00'),
+  });
+
+  await expect(apply()).rejects.toThrow('sync.applyEarlierFirst');
 });
