@@ -28,6 +28,7 @@ export function PaymentFormScreen({ route }) {
     amount,
     previousBalance,
     newBalance,
+    everything,
     mayRefund,
     isRefund,
     set,
@@ -66,11 +67,11 @@ export function PaymentFormScreen({ route }) {
             isRefund ? t('money.form.refunded') : t(`money.${direction}.paid`)
           }
         />
-        {previousBalance > 0 && (
+        {everything > 0 && (
           <Row justify="flex-end">
             <LinkButton
-              label={t('money.everything', { amount: previousBalance })}
-              onPress={() => set('amount', previousBalance)}
+              label={t('money.everything', { amount: everything })}
+              onPress={() => set('amount', everything)}
             />
           </Row>
         )}

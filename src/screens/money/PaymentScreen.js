@@ -63,16 +63,22 @@ function PaymentFacts({ payment, client, author, advance }) {
   );
 }
 
-function ReverseCard({ payment: { id, amount, direction } }) {
+/** Where the words for saving and reversing a payment are. */
+const wordsFor = ({ amount, direction }) =>
+  `money.${amount < 0 ? 'refund' : direction}`;
+
+function ReverseCard({ payment }) {
   const { t } = useTranslation();
+  const { id, amount } = payment;
+  const words = wordsFor(payment);
   const perform = usePerform();
   const confirm = useConfirm();
 
   async function reverse() {
     const isSure = await confirm({
-      title: t(`money.${direction}.reverseTitle`, { amount }),
-      message: t('money.payment.reverseMessage'),
-      confirmLabel: t(`money.${direction}.reverseConfirm`),
+      title: t(`${words}.reverseTitle`, { amount: Math.abs(amount) }),
+      message: t([`${words}.reverseMessage`, 'money.payment.reverseMessage']),
+      confirmLabel: t(`${words}.reverseConfirm`),
       cancelLabel: t('documents.actions.keep'),
       danger: true,
     });
@@ -86,7 +92,7 @@ function ReverseCard({ payment: { id, amount, direction } }) {
       <LinkButton
         icon={Undo2}
         tone="error"
-        label={t(`money.${direction}.reverse`)}
+        label={t(`${words}.reverse`)}
         onPress={reverse}
       />
     </Card>
@@ -128,7 +134,7 @@ export function PaymentScreen({ route, navigation }) {
     >
       {saved && !reversal && (
         <SuccessTick
-          title={t(`money.${direction}.saved`)}
+          title={t(`${wordsFor(payment)}.saved`)}
           message={t('money.payment.savedHint')}
         />
       )}

@@ -65,13 +65,28 @@ test('a driver’s payment that is entered again is still his cash, on his round
   );
 });
 
-test('part of an advance is paid back', async () => {
-  const { db, seeded } = await renderScreen(PaymentFormScreen, {
+const withAdvanceOf50000 = () =>
+  renderScreen(PaymentFormScreen, {
     async seed(business) {
       const { clientId } = await (await aShop(business)).pay(50_000);
       return { direction: 'receivable', clientId };
     },
   });
+
+test('no more than the advance is paid back', async () => {
+  await withAdvanceOf50000();
+
+  fireEvent.press(await screen.findByText('Pay the advance back'));
+  fireEvent.changeText(await screen.findByLabelText('Refunded'), '500000');
+  fireEvent.press(screen.getByText(/^Save/));
+
+  expect(
+    await screen.findByText('That is more than the advance.'),
+  ).toBeTruthy();
+});
+
+test('part of an advance is paid back', async () => {
+  const { db, seeded } = await withAdvanceOf50000();
 
   fireEvent.press(await screen.findByText('Pay the advance back'));
   fireEvent.changeText(await screen.findByLabelText('Refunded'), '30000');

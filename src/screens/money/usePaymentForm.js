@@ -54,6 +54,10 @@ export function usePaymentForm({
   const isRefund = mayRefund && values.isRefund;
 
   async function save(fields) {
+    if (isRefund && fields.amount > -previousBalance) {
+      form.setError('amount', { message: 'money.overAdvance' });
+      return;
+    }
     const id = newId();
     await perform('recordPayment', {
       ...fields,
@@ -75,6 +79,7 @@ export function usePaymentForm({
     previousBalance,
     mayRefund,
     isRefund,
+    everything: isRefund ? -previousBalance : previousBalance,
     newBalance: previousBalance + (isRefund ? amount : -amount),
     set: (name, value) => form.setValue(name, value, { shouldValidate: true }),
     save: form.handleSubmit(save),
