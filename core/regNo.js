@@ -17,3 +17,6 @@ export function isRegNo(text) {
 /** '1168200276' as '116-82-00276', and no number as ''. */
 export const formatRegNo = regNo =>
   (regNo ?? '').replace(/^(\d{3})(\d{2})(\d{5})$/, '$1-$2-$3');
+
+/** The two middle digits tell what kind of taxpayer holds the number. */
+export const isCorporation = regNo => /^\d{3}8[1-8]/.test(regNo);
