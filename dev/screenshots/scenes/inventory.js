@@ -35,4 +35,16 @@ export const scenes = [
       await phone.fill('Quantity', '12');
     },
   },
+  { name: 'stocktake', screen: 'Stocktake' },
+  {
+    name: 'stocktake-count',
+    screen: 'Stocktake',
+    async act(phone) {
+      await phone.tap(/VG-040/);
+      await phone.fill('Counted', '6');
+      await phone.tap('Save and next');
+      await phone.see('Skip');
+      await phone.fill('Counted', '80');
+    },
+  },
 ];

@@ -1,4 +1,3 @@
-import { stockKnownUntil } from '@dalguji/core/books/counts.js';
 import { useTranslation } from 'react-i18next';
 import {
   Choice,
@@ -14,6 +13,7 @@ import { useDb } from '../../hooks/useDb.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
 import { formatQuantity } from '../../i18n/format.js';
 import { adjustmentRules, changeOf, MODES } from './adjustment.js';
+import { saveCount } from './saveCount.js';
 
 const USUAL_REASONS = ['damaged', 'expired', 'lost'];
 
@@ -49,13 +49,12 @@ export function AdjustSheet({ product, onClose }) {
   }
 
   async function save(fields) {
-    const entry = { id: newId(), productId, reason: fields.reason };
+    const { reason } = fields;
     if (fields.mode === 'count') {
-      const knownUntil = await stockKnownUntil(db.store, productId);
-      await db.perform('countStock', { ...entry, qty: fields.qty, knownUntil });
+      await saveCount(db, { productId, qty: fields.qty, reason });
     } else {
       const qty = changeOf(fields, onHand);
-      await db.perform('adjustStock', { ...entry, qty });
+      await db.perform('adjustStock', { id: newId(), productId, qty, reason });
     }
     onClose();
     showToast(t('inventory.adjust.saved'));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ExcelSheet } from '../../components/catalog/ExcelSheet.js';
 import {
   Button,
+  ButtonRow,
   Screen,
   SearchBar,
   Tabs,
@@ -52,11 +53,18 @@ export function ProductsScreen({ navigation, route }) {
         onPress: excel.open,
       }}
       footer={
-        <Button
-          icon={Plus}
-          label={t('products.add')}
-          onPress={() => navigation.navigate('ProductForm')}
-        />
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('inventory.count.title')}
+            onPress={() => navigation.navigate('Stocktake')}
+          />
+          <Button
+            icon={Plus}
+            label={t('products.add')}
+            onPress={() => navigation.navigate('ProductForm')}
+          />
+        </ButtonRow>
       }
     >
       <SearchBar
