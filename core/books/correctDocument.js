@@ -81,26 +81,33 @@ async function movePayments(context, original, copy) {
   }
 }
 
+async function carryAllOver(context, returns, copyId) {
+  const copy = await context.store.get('documents', copyId);
+  for (const [index, returned] of returns.entries()) {
+    await carryOver(context, returned, copy, `${copyId}:return${index + 1}`);
+  }
+}
+
 async function replace(context, original, { kind, keepPrices, ...fields }) {
-  const { store } = context;
-  const returns = await returnsOf(store, fields.correctsId);
   // A restore may have taken the original away. Its copy is then simply posted.
   const struck = original
     ? await strikeOutWithReturns(context, original, 'correction')
     : [];
+  const returns = struck.filter(({ id }) => id !== original.id);
 
-  // Goods come in before any go out, so that each sale keeps its place among the lots.
+  // A new lot comes in before the one that it replaces goes, so its sales move to it.
   if (kind === 'sale') {
-    await putGoodsBack(context, struck);
+    await putGoodsBack(
+      context,
+      struck.filter(({ id }) => id === original.id),
+    );
     await postSale.run(context, { ...fields, keepPrices });
+    await carryAllOver(context, returns, fields.id);
+    await putGoodsBack(context, returns);
   } else {
     await postPurchase.run(context, fields);
     await putGoodsBack(context, struck);
-  }
-
-  const copy = await store.get('documents', fields.id);
-  for (const [index, returned] of returns.entries()) {
-    await carryOver(context, returned, copy, `${copy.id}:return${index + 1}`);
+    await carryAllOver(context, returns, fields.id);
   }
 }
 

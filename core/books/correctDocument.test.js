@@ -55,6 +55,16 @@ describe('of a sale from which three came back', () => {
     expect(await onHand()).toBe(20 - 12 + 3);
   });
 
+  test('whoever bought the three next still has them at their cost', async () => {
+    await shop.sell({ qty: 10 });
+    const resale = await shop.sell({ qty: 3 });
+    await shop.buy({ qty: 10, unitPrice: 5000 });
+
+    await shop.correct(sale, { qty: 10, unitPrice: 900 });
+
+    expect(await shop.costOf(resale)).toBe(3000);
+  });
+
   test('a copy for two is refused', async () => {
     await expect(shop.correct(sale, { qty: 2 })).rejects.toThrow(
       'documents.lessThanReturned',
