@@ -21,7 +21,7 @@ const SOURCES = {
     day: 'date',
     counts: "e.direction = 'receivable'",
     amount: 'e.amount',
-    columns: 'e.method',
+    columns: 'e.method, e.reversesId',
   },
 };
 

@@ -1,3 +1,4 @@
+import { paymentKindOf } from '@dalguji/core/books/payments.js';
 import { useNavigation } from '@react-navigation/native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -17,6 +18,15 @@ const TYPES = {
   },
 };
 
+/** Among the collections, a refund or a reversal goes by its own name. */
+function nameKeyOf(event) {
+  const isOtherWay =
+    event.type === 'collection' && paymentKindOf(event) !== 'payment';
+  return isOtherWay
+    ? `documents.kinds.${paymentKindOf(event)}`
+    : `calendar.events.${event.type}`;
+}
+
 export function EventCard({ event }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,7 +38,7 @@ export function EventCard({ event }) {
       title={event.clientName}
       chip={event.state && orderChip(event)}
       subtitle={joinParts(
-        t(`calendar.events.${type}`),
+        t(nameKeyOf(event)),
         method
           ? t(`common.methods.${method}`)
           : t('common.items', { count: lineCount }),
