@@ -73,15 +73,16 @@ export const startRound = {
   async run(context, { listId, load }) {
     const { store, at } = context;
     const list = await ownList(context, listId);
-    if (list.state !== 'planned') {
-      return;
-    }
     const stops = await store.find('stops', { listId });
-    const isOnList = ({ id }) => stops.some(stop => stop.id === id);
-    await store.update('stops', load.filter(isOnList));
-    await store.update('deliveryLists', [
-      { id: listId, state: 'inProgress', timedAt: at },
-    ]);
+    const awaitsLoad = ({ id }) =>
+      stops.some(stop => stop.id === id && !stop.loadedLines);
+    // The office may have finished a stop, or closed the list, while he was offline.
+    await store.update('stops', load.filter(awaitsLoad));
+    if (list.state === 'planned') {
+      await store.update('deliveryLists', [
+        { id: listId, state: 'inProgress', timedAt: at },
+      ]);
+    }
   },
 };
 

@@ -88,3 +88,26 @@ test("a driver's load names only his own stops", async () => {
 
   expect((await day.stored('stops', other)).loadedLines).toBeNull();
 });
+
+test('the load is kept though the office finished a stop before it arrived', async () => {
+  const [first, second] = list.stops;
+  const loadedLines = [{ productId: day.rice.id, qty: 1000 }];
+  await day.deliver(first, { as: day.clerk });
+
+  await asDriver('startRound', { load: [{ id: second.id, loadedLines }] });
+
+  expect(await day.stored('stops', second)).toMatchObject({ loadedLines });
+});
+
+test('a second start does not change the load', async () => {
+  const [{ id }] = list.stops;
+  const loadOf = qty => ({
+    id,
+    loadedLines: [{ productId: day.rice.id, qty }],
+  });
+  await asDriver('startRound', { load: [loadOf(1000)] });
+
+  await asDriver('startRound', { load: [loadOf(5000)] });
+
+  expect(await day.stored('stops', { id })).toMatchObject(loadOf(1000));
+});
