@@ -1,5 +1,6 @@
 import { actionsByOp } from '../actions/index.js';
 import { priceLines } from '../books/lines.js';
+import { text } from '../fields.js';
 
 const NOTHING = {
   name: null,
@@ -20,7 +21,7 @@ const REFERENCES = {
 };
 
 /** The name of whoever or whatever a payload, or a row, is about. */
-async function nameOf(store, record) {
+export async function nameOf(store, record) {
   const own = record?.name ?? record?.displayName ?? record?.fileName;
   const key = Object.keys(REFERENCES).find(field => record?.[field]);
   if (own || !key) {
@@ -28,6 +29,9 @@ async function nameOf(store, record) {
   }
   return nameOf(store, await store.get(REFERENCES[key], record[key]));
 }
+
+const carriedName = ({ subjectName }) =>
+  text(100).safeParse(subjectName).data ?? null;
 
 // The fields in which an action carries many records at once.
 const LISTS = [
@@ -80,7 +84,10 @@ export async function describeAction(store, { op, payload }) {
   const { lines = ownLine, payment = null, amount } = data.sale ?? data;
   const isPriced = lines.some(line => 'unitPrice' in line);
   return {
-    name: (await nameOf(store, first)) ?? (await nameOf(store, stored)),
+    name:
+      (await nameOf(store, first)) ??
+      (await nameOf(store, stored)) ??
+      carriedName(payload),
     count: records.length,
     amount: isPriced
       ? priceLines(lines).total
@@ -88,4 +95,10 @@ export async function describeAction(store, { op, payload }) {
     payment,
     lines: await namedLines(store, lines),
   };
+}
+
+/** An action's payload with the name that it is about, for a phone that may lose that record. */
+export async function withSubjectName(store, action) {
+  const { name } = await describeAction(store, action);
+  return { ...action.payload, subjectName: name ?? undefined };
 }

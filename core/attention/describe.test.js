@@ -69,3 +69,20 @@ test('a payload that makes no sense tells nothing', async () => {
     lines: [],
   });
 });
+
+test('a delivery keeps its name when its client has left the phone', async () => {
+  const { store } = await aBusiness();
+  const lines = [
+    { productId: anId(), qty: 1000, unitPrice: 1000, taxType: 'exempt' },
+  ];
+  const payload = {
+    stopId: anId(),
+    clientId: anId(),
+    subjectName: '바다횟집',
+    sale: { id: anId(), date: TODAY, lines },
+  };
+
+  expect(
+    await describeAction(store, { op: 'completeStop', payload }),
+  ).toMatchObject({ name: '바다횟집' });
+});

@@ -1,5 +1,6 @@
 import { actionsByOp } from '@dalguji/core/actions/index.js';
 import { runAction } from '@dalguji/core/actions/runAction.js';
+import { withSubjectName } from '@dalguji/core/attention/describe.js';
 import { Problem } from '@dalguji/core/Problem.js';
 import { MAX_PAYLOAD_BYTES } from '@dalguji/core/store/protocol.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
@@ -22,9 +23,15 @@ export async function perform(execute, user, action) {
   if (!ready) {
     throw new Problem('sync.notReady');
   }
-  const row = { ...action, payload: asSent(action.payload) };
+  const store = createUndoableStore(execute);
+  // A driver's clients leave his phone with their lists, but his refused work stays.
+  const payload =
+    cursor.role === 'driver'
+      ? await withSubjectName(store, action)
+      : action.payload;
+  const row = { ...action, payload: asSent(payload) };
   const side = {
-    store: createUndoableStore(execute),
+    store,
     user: { id: user.id, role: cursor.role },
     nextNumber: async () => null,
     keepsStock: cursor.role !== 'driver',

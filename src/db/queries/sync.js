@@ -1,11 +1,16 @@
-import { describeAction } from '@dalguji/core/attention/describe.js';
+import { describeAction, nameOf } from '@dalguji/core/attention/describe.js';
 import { MAX_LINES } from '@dalguji/core/fields.js';
+
+/** A flag has no payload, only the record that it points to. */
+const flaggedName = async ({ store }, { refCollection, refId }) =>
+  refId ? nameOf(store, await store.get(refCollection, refId)) : null;
 
 async function described(db, rows) {
   const results = [];
   for (const { payload, ...row } of rows) {
     const about = await describeAction(db.store, { op: row.op, payload });
-    results.push({ ...row, about });
+    const name = about.name ?? (await flaggedName(db, row));
+    results.push({ ...row, about: { ...about, name } });
   }
   return results;
 }

@@ -55,3 +55,24 @@ test('the owner applies refused work after a confirmation', async () => {
   await screen.findByText('Nothing to look at');
   expect(await db.store.find('clients')).toMatchObject([{ name: '바다횟집' }]);
 });
+
+test('a flag names the client of the order that it is about', async () => {
+  async function seed({ add, users }) {
+    const client = await add('clients', { name: '바다횟집' });
+    const order = await add('orders', { clientId: client.id });
+    await add('attention', {
+      kind: 'flagged',
+      state: 'open',
+      code: 'deliveries.leftOut',
+      details: { driver: '김기사' },
+      op: 'saveLists',
+      refCollection: 'orders',
+      refId: order.id,
+      userId: users.clerk.id,
+      at: '2027-01-08T00:00:00.000Z',
+    });
+  }
+  await renderScreen(AttentionScreen, { seed });
+
+  expect(await screen.findByText(/바다횟집/)).toBeOnTheScreen();
+});
