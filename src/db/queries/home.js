@@ -100,6 +100,23 @@ async function currentRound(db, { userId, today }) {
   return list && listWithStops(db, { listId: list.id });
 }
 
+/** The round that waits behind the one on show: a second trip, today's or tomorrow's. */
+async function roundAfter(db, round) {
+  const list = await db.first(
+    `SELECT id FROM deliveryLists INDEXED BY deliveryListsByState
+     WHERE state IN ('inProgress', 'planned') AND driverId = ? AND NOT deleted
+       AND id <> ? AND date >= ?
+     ORDER BY date, id LIMIT 1`,
+    [round.driverId, round.id, round.date],
+  );
+  return list && listWithStops(db, { listId: list.id });
+}
+
+async function driverRounds(db, who) {
+  const round = await currentRound(db, who);
+  return { round, nextRound: round && (await roundAfter(db, round)) };
+}
+
 /** Only the owner issues invoices, and last month's are due by the 10th. */
 function isMonthEndDue(db, today) {
   const month = monthToClose(today);
@@ -127,7 +144,7 @@ export const officeHome = async (db, { userId, today }) => ({
 });
 
 export const driverHome = async (db, { userId, today }) => ({
-  round: await currentRound(db, { userId, today }),
+  ...(await driverRounds(db, { userId, today })),
   collected: await db.first(
     `SELECT
        coalesce(sum(amount) FILTER (WHERE method = 'cash'), 0) AS cash,

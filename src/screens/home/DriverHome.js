@@ -21,7 +21,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { formatWon } from '../../i18n/format.js';
 import { HomeBody } from './HomeBody.js';
 import { HomeTitle } from './HomeTitle.js';
-import { RoundButton, RoundCard } from './RoundCard.js';
+import { NextRoundCard, RoundButton, RoundCard } from './RoundCard.js';
 
 /** A delivery that the server refused shows as still to do, and must not be made twice. */
 function RefusedNotice({ count }) {
@@ -118,6 +118,7 @@ export function DriverHome({ userId, today }) {
           ) : (
             <NoRound />
           )}
+          {home.nextRound && <NextRoundCard round={home.nextRound} />}
           <CashCollected collected={home.collected} />
           <WorkLogCard workLog={home.workLog} />
         </HomeBody>

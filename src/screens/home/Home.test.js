@@ -1,4 +1,4 @@
-import { dayOf } from '@dalguji/core/days.js';
+import { addDays, dayOf } from '@dalguji/core/days.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { anId } from '../../../test/builders.js';
 import { renderScreen } from '../../../test/renderScreen.js';
@@ -20,8 +20,10 @@ async function aSaleWithNoStock({ add, perform }) {
   });
 }
 
-async function aPlannedRound({ add, perform, driver }) {
-  const date = dayOf(Date.now());
+async function aPlannedRound(
+  { add, perform, driver },
+  date = dayOf(Date.now()),
+) {
   const client = await add('clients');
   const order = await add('orders', {
     clientId: client.id,
@@ -117,6 +119,20 @@ test("a driver's big button leads from a planned round to loading the van", asyn
     seed: aPlannedRound,
   });
   await tap('Load and start');
+
+  expect(route()).toEqual({ name: 'LoadingSheet', params: seeded });
+});
+
+test("a round left open yesterday does not hide today's", async () => {
+  const { route, seeded } = await renderScreen(HomeScreen, {
+    as: 'driver',
+    async seed(business) {
+      await aPlannedRound(business, addDays(dayOf(Date.now()), -1));
+      return aPlannedRound(business);
+    },
+  });
+
+  fireEvent.press(await screen.findByText('Next round'));
 
   expect(route()).toEqual({ name: 'LoadingSheet', params: seeded });
 });

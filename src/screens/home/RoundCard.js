@@ -1,6 +1,7 @@
 import { followVan } from '@dalguji/core/deliveries/followVan.js';
 import { isPending } from '@dalguji/core/deliveries/stops.js';
 import { useNavigation } from '@react-navigation/native';
+import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { TruckPicture } from '../../assets/illustrations.js';
 import {
@@ -8,13 +9,19 @@ import {
   Button,
   Card,
   ListRow,
+  MenuCard,
   NumberBadge,
   ProgressBar,
   Row,
   Stack,
 } from '../../components/index.js';
 import { useNow } from '../../hooks/useNow.js';
-import { formatDistance, formatTime, joinParts } from '../../i18n/format.js';
+import {
+  formatDay,
+  formatDistance,
+  formatTime,
+  joinParts,
+} from '../../i18n/format.js';
 import { drivingTime, lateChip, streetOf } from '../deliveries/stopWords.js';
 
 const SCREEN_BY_STATE = {
@@ -32,6 +39,24 @@ export function RoundButton({ round, today, large }) {
     <Button
       large={large}
       label={t(`home.round.open.${isForLater ? 'later' : round.state}`)}
+      onPress={() =>
+        navigate(SCREEN_BY_STATE[round.state], { listId: round.id })
+      }
+    />
+  );
+}
+
+export function NextRoundCard({ round }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <MenuCard
+      icon={Truck}
+      title={t('home.round.next')}
+      subtitle={joinParts(
+        formatDay(round.date),
+        t('home.round.stops', { count: round.stopCount }),
+      )}
       onPress={() =>
         navigate(SCREEN_BY_STATE[round.state], { listId: round.id })
       }
