@@ -68,6 +68,18 @@ export async function departingLoad(db, { listId }) {
   }));
 }
 
+/** How many of a round's entries the server has refused, and the owner not yet decided. */
+async function countUnrecorded(db, { id, driverId }, stops) {
+  const refused = await db.store.find('attention', {
+    state: 'open',
+    kind: 'refused',
+    userId: driverId,
+  });
+  const isOfRound = ({ payload }) =>
+    payload?.listId === id || stops.some(stop => stop.id === payload?.stopId);
+  return refused.filter(isOfRound).length;
+}
+
 export async function roundSummary(db, { listId }) {
   const list = await listWithStops(db, { listId });
   if (!list) {
@@ -84,6 +96,7 @@ export async function roundSummary(db, { listId }) {
     delivered: list.doneCount,
     failed: list.failedCount,
     pending: list.pendingCount,
+    unrecorded: await countUnrecorded(db, list, stops),
     ...takingsOf(posted, payments),
     comingBack: leftInVan(named(load, await productsOf(db, load)), posted),
   };
@@ -100,18 +113,35 @@ export async function unfinishedLists(db, { date, driverIds }) {
   return lists.filter(Boolean);
 }
 
-/** The clients whose stop has gone to another van, or was taken off after loading. */
+/**
+ * The clients whose stop has gone to another van, or was taken off after loading.
+ * A stop with no `seq` never joined the list.
+ */
 export const takenOffClients = (db, { listId }) =>
   db.all(
     `SELECT DISTINCT clients.name FROM stops
      JOIN clients ON clients.id = stops.clientId
      JOIN orders ON orders.id = stops.orderId
-     WHERE listId = ?
+     WHERE listId = ? AND seq IS NOT NULL
        AND (loadedLines IS NOT NULL OR orders.state IN ('assigned', 'delivered'))
        AND orderId NOT IN (
          SELECT orderId FROM stops WHERE listId = ? AND result <> 'removed'
        )`,
     [listId, listId],
+  );
+
+/** The clients still to be visited whose goods did not leave with the van. */
+export const addedClients = (db, { listId }) =>
+  db.all(
+    `WITH loaded AS (
+       SELECT orderId FROM stops WHERE listId = ?1 AND loadedLines IS NOT NULL
+     )
+     SELECT DISTINCT clients.name FROM stops
+     JOIN clients ON clients.id = stops.clientId
+     WHERE listId = ?1 AND result = 'pending'
+       AND EXISTS (SELECT 1 FROM loaded) AND orderId NOT IN loaded
+     ORDER BY seq`,
+    [listId],
   );
 
 /** A stop with its ordered products, and any added at the door, at the client's prices. */

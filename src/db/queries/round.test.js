@@ -101,3 +101,12 @@ describe('a van that left with two orders of 3', () => {
     expect(await comingBack()).toMatchObject([{ qty: 3000 }]);
   });
 });
+
+test('an order that never joined a list is not said to be taken off it', async () => {
+  const order = await day.addOrder();
+  await day.deliver((await day.assign([order])).stops[0]);
+
+  const list = await day.assign([order, await day.addOrder()], day.clerk);
+
+  expect(await takenOffClients(day.db, { listId: list.id })).toEqual([]);
+});

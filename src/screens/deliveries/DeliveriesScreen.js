@@ -4,6 +4,7 @@ import Route from 'lucide-react-native/icons/route';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import {
+  AppText,
   Button,
   ButtonRow,
   DayStrip,
@@ -16,6 +17,18 @@ import { useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useUser } from '../../hooks/useUser.js';
 import { ListCard } from './ListCard.js';
+import { lateNote } from './stopWords.js';
+import { useLiveList } from './useLiveList.js';
+
+function RunningLate({ listId }) {
+  const { data: list } = useLiveList(listId);
+  const note = list && lateNote(list);
+  return note ? (
+    <AppText variant="label" tone="error" numberOfLines={2}>
+      {note}
+    </AppText>
+  ) : null;
+}
 
 export function DeliveriesScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
@@ -78,7 +91,9 @@ export function DeliveriesScreen({ navigation, route: { params } }) {
             onPress={() =>
               navigation.navigate('DeliveryList', { listId: list.id })
             }
-          />
+          >
+            <RunningLate listId={list.id} />
+          </ListCard>
         )}
         empty={{
           icon: Truck,

@@ -25,7 +25,7 @@ export function ListProgress({ list: { doneCount, failedCount, stopCount } }) {
 }
 
 /** A driver's list and how far he has come. */
-export function ListCard({ list, onPress }) {
+export function ListCard({ list, onPress, children }) {
   const { t } = useTranslation();
   return (
     <ListRow
@@ -47,6 +47,7 @@ export function ListCard({ list, onPress }) {
       onPress={onPress}
     >
       <ListProgress list={list} />
+      {children}
     </ListRow>
   );
 }

@@ -40,6 +40,7 @@ export function PlanDayScreen({ navigation, route: { params } }) {
   const dayPlan = useDayPlan();
   const driverIds = chosenIds ?? likelyCrew(drivers).map(({ id }) => id);
   const unlocated = orders.filter(needsPin);
+  const unlocatedClients = new Set(unlocated.map(order => order.clientId)).size;
 
   const planning = usePress(start =>
     dayPlan.make({
@@ -106,7 +107,12 @@ export function PlanDayScreen({ navigation, route: { params } }) {
       )}
       {unlocated.length > 0 && (
         <Notice
-          message={t('deliveries.plan.unlocated', { name: unlocated[0].name })}
+          message={t(
+            unlocatedClients > 1
+              ? 'deliveries.plan.severalUnlocated'
+              : 'deliveries.plan.unlocated',
+            { name: unlocated[0].name, others: unlocatedClients - 1 },
+          )}
           action={{
             label: t('deliveries.plan.placeIt'),
             onPress: () =>

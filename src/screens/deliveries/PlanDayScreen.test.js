@@ -34,3 +34,15 @@ test('a client with no location can be placed before planning', async () => {
 
   await waitFor(() => expect(route().name).toBe('ClientPin'));
 });
+
+test('the warning counts every client with no location', async () => {
+  await planAfter(async day => {
+    const other = await day.add('clients');
+    await day.addOrder({ deliveryDate: date });
+    await day.addOrder({ deliveryDate: date, clientId: other.id });
+  });
+
+  expect(
+    await screen.findByText(/and 1 more have no location/),
+  ).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { isPending } from '@dalguji/core/deliveries/stops.js';
 import { isLocated } from '@dalguji/core/routing/isLocated.js';
 import {
   formatDistance,
@@ -38,6 +39,17 @@ function hoursOf({ receiveFrom: from, receiveUntil: until }) {
 }
 
 export const needsPin = stop => !isLocated(stop) || stop.warning === 'offMap';
+
+const isLate = stop => isPending(stop) && stop.warning === 'late';
+
+/** The string at `key` with these clients' names in it, or null if there are none. */
+export function namingClients(key, clients) {
+  const names = [...new Set(clients.map(client => client.name))].join(', ');
+  return clients.length > 0 ? i18n.t(key, { names }) : null;
+}
+
+export const lateNote = list =>
+  namingClients('deliveries.runningLate', list.stops.filter(isLate));
 
 export const lateChip = stop =>
   stop.warning === 'late' && {

@@ -3,6 +3,8 @@ import {
   withOrders,
   withoutOrders,
 } from '@dalguji/core/deliveries/drafts.js';
+import { isPending } from '@dalguji/core/deliveries/stops.js';
+import { Problem } from '@dalguji/core/Problem.js';
 import { MAX_STOPS } from '@dalguji/core/routing/limits.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +13,10 @@ import { newId } from '../../db/newId.js';
 import { listsOfDay, listWithStops } from '../../db/queries/deliveries.js';
 import { useDb } from '../../hooks/useDb.js';
 import { useRouter } from './useRouter.js';
+
+// A van that set out offline is still planned, as far as the office knows.
+const mayHaveLeft = ({ state, departAt }) =>
+  state !== 'planned' || Date.parse(departAt) <= Date.now();
 
 /** What the office can do with a saved list's pending stops. */
 export function useListChanges(list) {
@@ -45,30 +51,48 @@ export function useListChanges(list) {
     };
   }
 
-  async function saveWithout(stops, otherDrafts) {
+  /** The list, and those of the stops still on it: a sync may have come during a question. */
+  async function readAgain(chosen) {
+    const current = await listWithStops(db, { listId: list.id });
+    const ids = chosen.map(stop => stop.stopId);
+    const stops = (current?.stops ?? []).filter(
+      stop => isPending(stop) && ids.includes(stop.stopId),
+    );
+    if (stops.length === 0) {
+      throw new Problem('deliveries.nothingToMove');
+    }
+    return { current, stops };
+  }
+
+  async function saveWithout({ current, stops }, otherDrafts) {
     const rest = withoutOrders(
-      toDraft(list),
+      toDraft(current),
       stops.map(stop => stop.orderId),
     );
     await router.save([...otherDrafts, await router.timed(rest)]);
-    if (stops.length === list.stopCount) {
+    if (stops.length === current.stopCount) {
       navigation.goBack();
     }
   }
 
-  async function handOver(stops, driverId) {
+  async function handOver(chosen, driverId) {
+    const name = list.driverName;
     const isSure =
-      list.state === 'planned' ||
+      !mayHaveLeft(list) ||
       (await confirm({
-        title: t('deliveries.handOver.onTheRoad', { name: list.driverName }),
+        title:
+          list.state === 'planned'
+            ? t('deliveries.handOver.mayHaveLeft', { name })
+            : t('deliveries.handOver.onTheRoad', { name }),
         message: t('deliveries.handOver.callFirst'),
         confirmLabel: t('deliveries.handOver.confirm'),
       }));
     if (!isSure) {
       return;
     }
+    const { current, stops } = await readAgain(chosen);
     const target = await listOfDriver(driverId, stops.length);
-    await saveWithout(stops, [
+    await saveWithout({ current, stops }, [
       await router.optimised(withOrders(target, stops)),
     ]);
     showToast(t('deliveries.handOver.done', { count: stops.length }));
@@ -82,7 +106,7 @@ export function useListChanges(list) {
       danger: true,
     });
     if (isSure) {
-      await saveWithout(stops, []);
+      await saveWithout(await readAgain(stops), []);
     }
   }
 

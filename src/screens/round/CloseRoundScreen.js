@@ -7,6 +7,7 @@ import {
   Card,
   Divider,
   KeyValue,
+  Notice,
   Screen,
   StatStrip,
   SuccessTick,
@@ -80,7 +81,8 @@ export function CloseRoundScreen({ navigation, route }) {
   if (!query.data) {
     return <ListMissing title={t('round.close.title')} query={query} />;
   }
-  const { list, delivered, failed, pending, comingBack } = query.data;
+  const { list, delivered, failed, pending, unrecorded, comingBack } =
+    query.data;
   const isClosed = list.state === 'closed';
 
   async function close() {
@@ -148,6 +150,16 @@ export function CloseRoundScreen({ navigation, route }) {
           { label: t('round.close.left'), value: pending },
         ]}
       />
+      {unrecorded > 0 && (
+        <Notice
+          tone="error"
+          message={t('round.close.unrecorded', { count: unrecorded })}
+          action={{
+            label: t('deliveries.view'),
+            onPress: () => navigation.navigate('Attention'),
+          }}
+        />
+      )}
       <Takings summary={query.data} />
       <ComingBack goods={comingBack} />
     </Screen>

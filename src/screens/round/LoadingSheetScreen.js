@@ -20,7 +20,7 @@ import { formatDay, formatQuantity, joinParts } from '../../i18n/format.js';
 import { CheckRow } from '../deliveries/CheckRow.js';
 import { ListMissing } from '../deliveries/ListMissing.js';
 import { Goods } from './Goods.js';
-import { useLoaded } from './useLoaded.js';
+import { tickIdOf, useLoaded } from './useLoaded.js';
 
 function StopLoad({ stop: { seq, clientName, note, lines } }) {
   return (
@@ -46,7 +46,7 @@ export function LoadingSheetScreen({ navigation, route }) {
     return <ListMissing title={t('round.loading.title')} query={query} />;
   }
   const { list, totals, stops } = query.data;
-  const loaded = totals.filter(total => loadedIds.includes(total.productId));
+  const loaded = totals.filter(total => loadedIds.includes(tickIdOf(total)));
   const progress = t('round.loading.progress', {
     loaded: loaded.length,
     all: totals.length,
@@ -56,13 +56,13 @@ export function LoadingSheetScreen({ navigation, route }) {
     <PagedList
       query={{ rows: totals }}
       keyOf={total => total.productId}
-      renderRow={({ productId, name, qty, unit }) => (
+      renderRow={total => (
         <CheckRow
-          id={productId}
+          id={tickIdOf(total)}
           chosenIds={loadedIds}
           onChange={setLoadedIds}
-          title={name}
-          value={formatQuantity(qty, unit)}
+          title={total.name}
+          value={formatQuantity(total.qty, total.unit)}
         />
       )}
     />

@@ -3,22 +3,32 @@ import List from 'lucide-react-native/icons/list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, Row, Stack } from '../../components/index.js';
-import { takenOffClients } from '../../db/queries/round.js';
+import { addedClients, takenOffClients } from '../../db/queries/round.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { space } from '../../theme/tokens.js';
 import { ListProgress } from '../deliveries/ListCard.js';
+import { lateNote, namingClients } from '../deliveries/stopWords.js';
+
+/** What the driver should know beyond his next stop. */
+function useNotes(list) {
+  const listId = list.id;
+  const { data: takenOff = [] } = useQuery(takenOffClients, { listId });
+  const { data: added = [] } = useQuery(addedClients, { listId });
+  return [
+    { tone: 'warning', text: namingClients('round.takenOff', takenOff) },
+    { tone: 'active', text: namingClients('round.added', added) },
+    { tone: 'error', text: lateNote(list) },
+  ].filter(note => note.text);
+}
 
 /**
- * How far the round has come, and where no longer to go. It lies over the map,
+ * How far the round has come, and what has changed. It lies over the map,
  * and tells `onCover` how much of its top it hides.
  */
-export function RoundProgress({ list, onCover }) {
+export function RoundProgress({ list, chosenStopId, onCover }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { data: takenOff = [] } = useQuery(takenOffClients, {
-    listId: list.id,
-  });
-  const names = takenOff.map(client => client.name).join(', ');
+  const notes = useNotes(list);
   return (
     <View
       style={styles.card}
@@ -28,7 +38,9 @@ export function RoundProgress({ list, onCover }) {
     >
       <Card
         label={t('round.stops.title')}
-        onPress={() => navigate('RoundStops', { listId: list.id })}
+        onPress={() =>
+          navigate('RoundStops', { listId: list.id, stopId: chosenStopId })
+        }
       >
         <Row gap="md">
           <AppText variant="strong">
@@ -42,11 +54,16 @@ export function RoundProgress({ list, onCover }) {
           </Stack>
           <Icon icon={List} tone="brand" />
         </Row>
-        {takenOff.length > 0 && (
-          <AppText variant="label" tone="warning" numberOfLines={2}>
-            {t('round.takenOff', { names })}
+        {notes.map(({ tone, text }) => (
+          <AppText
+            key={tone}
+            variant="label"
+            tone={tone}
+            numberOfLines={notes.length > 1 ? 1 : 2}
+          >
+            {text}
           </AppText>
-        )}
+        ))}
       </Card>
     </View>
   );

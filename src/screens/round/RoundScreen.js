@@ -61,7 +61,11 @@ function Round({ list, chosenStopId }) {
         onLocate={askForPosition}
         onStopPress={openStop}
       />
-      <RoundProgress list={list} onCover={setCovered} />
+      <RoundProgress
+        list={list}
+        chosenStopId={chosenStopId}
+        onCover={setCovered}
+      />
     </Screen>
   );
 }

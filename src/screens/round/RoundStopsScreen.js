@@ -93,7 +93,7 @@ function RoundStops({ list }) {
 
 export function RoundStopsScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const query = useLiveList(params.listId);
+  const query = useLiveList(params.listId, params.stopId);
   return query.data ? (
     <RoundStops list={query.data} />
   ) : (

@@ -57,3 +57,22 @@ test('closing a round with a stop left asks first', async () => {
 
   expect(await screen.findByText('1 stop is still left')).toBeOnTheScreen();
 });
+
+test('the summary says when a delivery of the round was not recorded', async () => {
+  await renderScreen(CloseRoundScreen, {
+    as: 'driver',
+    async seed(business) {
+      const params = await seed(business);
+      await business.add('attention', {
+        kind: 'refused',
+        state: 'open',
+        op: 'completeStop',
+        payload: { stopId: params.stopId },
+        userId: business.driver.id,
+      });
+      return params;
+    },
+  });
+
+  expect(await screen.findByText(/1 entry was not recorded/)).toBeOnTheScreen();
+});

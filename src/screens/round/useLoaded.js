@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useDraft } from '../../hooks/useDraft.js';
 
-/** The ids of the products ticked as loaded. The latest list's outlive the screen and the app. */
+/** A tick is for one quantity, so it comes off when the office changes an order. */
+export const tickIdOf = ({ productId, qty }) => `${productId}:${qty}`;
+
+/** The ids of the totals ticked as loaded. The latest list's outlive the screen and the app. */
 export function useLoaded(listId) {
   const kept = useDraft('loading');
   const [tickedIds, setTickedIds] = useState(null);
