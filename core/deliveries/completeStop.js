@@ -8,6 +8,7 @@ import { Problem } from '../Problem.js';
 import { EVERYONE } from '../roles.js';
 import { markOrders } from './orderStates.js';
 import { markUnderWay, ownStop } from './rounds.js';
+import { takeSecondReport } from './secondReport.js';
 import { isPending, isRemoved, removeStopsOf } from './stops.js';
 
 /** What the office should hear about a delivery that it did not expect. */
@@ -94,10 +95,8 @@ export const completeStop = {
     }
 
     const stop = await ownStop(context, stopId);
-    // One stop never makes two sales. The refusal keeps the second report,
-    // with its payment, where the office can compare it with the first.
     if (stop.result === 'done') {
-      throw new Problem('round.alreadyDelivered');
+      return takeSecondReport(context, stop, sale);
     }
 
     const { clientId, orderId, listId } = stop;

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { spotPaymentIdOf } from '@dalguji/core/books/payments.js';
 
 const BEFORE_RESTORE = 'sync.beforeRestore';
 
@@ -19,6 +20,7 @@ const REASONS_TO_REFUSE_A_FACT = [
   'common.notAllowed',
   'common.notFound',
   'round.alreadyDelivered',
+  'round.paymentMissing',
 ];
 
 function checkAnswersAgree(action, answers) {
@@ -56,8 +58,13 @@ function checkEffect({ id, op, payload }, { status }, books) {
   );
   if (op in RECORD_OF) {
     const [collection, recordId] = RECORD_OF[op](payload);
+    // A stop's second report leaves only its payment.
+    const isInBooks =
+      books[collection].some(row => row.id === recordId) ||
+      (entry?.op === 'completeStop' &&
+        books.payments.some(row => row.id === spotPaymentIdOf(recordId)));
     assert.equal(
-      books[collection].some(row => row.id === recordId),
+      isInBooks,
       status === 'accepted' || entry.state === 'applied',
       `The books are wrong about a ${op} that was ${status}`,
     );
