@@ -10,8 +10,6 @@ if [ "$CONFIGURATION" = Release ]; then
   # With no source map to put it in, Hermes leaves its debug information in the app.
   export SOURCEMAP_FILE="$DERIVED_FILE_DIR/main.jsbundle.map"
   mkdir -p "$DERIVED_FILE_DIR"
-  export HERMESC="${HERMES_CLI_PATH:?is not set. Run pod install.}"
-  export HERMES_CLI_PATH="$SRCROOT/hermesc.sh"
 fi
 
 "$NODE_BINARY" "$root/scripts/packAssets.js" "$TARGET_BUILD_DIR/$UNLOCALIZED_RESOURCES_FOLDER_PATH"

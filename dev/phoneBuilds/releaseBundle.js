@@ -6,13 +6,6 @@ import { gzipSync } from 'node:zlib';
 import { reactNative } from '../metro.js';
 import { hermesTool, ROOT } from '../paths.js';
 
-/** What Gradle and Xcode compile a release with. */
-export const HERMES_FLAGS = [
-  '-O',
-  '-output-source-map',
-  '-fstrip-function-names',
-];
-
 const NEVER_SHIPPED = [
   'dev/',
   'test/',
@@ -22,6 +15,9 @@ const NEVER_SHIPPED = [
   'node_modules/react-native-web/',
   'node_modules/sql.js/',
 ];
+
+// Those of React Native's Gradle plugin.
+const HERMES_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 
 const mustNotShip = file =>
   file.endsWith('.test.js') ||
@@ -49,10 +45,7 @@ export async function checkReleaseBundle(platform, folder) {
 
   const hermesc = hermesTool('hermes-compiler/hermesc', 'hermesc');
   const output = `${bundle}.hbc`;
-  execFileSync(hermesc, [
-    ...HERMES_FLAGS,
-    ...['-w', '-emit-binary', '-out', output, bundle],
-  ]);
+  execFileSync(hermesc, [...HERMES_FLAGS, '-out', output, bundle]);
   const bytecode = readFileSync(output);
   console.log(
     `${platform}: ${modules.length} modules, ${megabytes(bytecode)} of Hermes bytecode, ${megabytes(gzipSync(bytecode))} gzipped`,
