@@ -17,7 +17,7 @@ const anyStep = fc.record({
   move: fc.constantFrom(
     ...['buy', 'buy', 'sell', 'sell', 'sell', 'takeBack', 'sendBack', 'adjust'],
     ...['returnPart', 'returnPart', 'void', 'void', 'pay', 'pay', 'reverse'],
-    'count',
+    ...['count', 'correct', 'correct'],
   ),
   lines: fc.array(
     fc.record({
@@ -47,9 +47,24 @@ export const anyTrade = fc.array(anyStep, {
 
 const pick = (rows, which) => rows[which % rows.length];
 
-async function returnPart(shop, { which, lines: [{ qty, scrapped }] }) {
+async function aSaleOrPurchase(shop, which) {
   const where = { status: 'posted', kind: Object.keys(RETURN_OF) };
-  const original = pick(await shop.store.find('documents', where), which);
+  return pick(await shop.store.find('documents', where), which);
+}
+
+// The copy is for more, so that the original's returns still fit.
+async function correct(shop, { which, lines: [{ qty, unitPrice }] }) {
+  const original = await aSaleOrPurchase(shop, which);
+  const changed = line => ({
+    ...line,
+    qty: fromQty(line.qty) + qty,
+    unitPrice,
+  });
+  return original && shop.correct(original, original.lines.map(changed));
+}
+
+async function returnPart(shop, { which, lines: [{ qty, scrapped }] }) {
+  const original = await aSaleOrPurchase(shop, which);
   if (!original) {
     return;
   }
@@ -85,6 +100,7 @@ const MOVES = {
   takeBack: (shop, { lines, fields }) => shop.takeBack(lines, fields),
   sendBack: (shop, { lines, fields }) => shop.sendBack(lines, fields),
   returnPart,
+  correct,
   count,
   adjust: (shop, { lines: [{ qty, productId, scrapped }] }) =>
     shop.adjust(scrapped ? -qty : qty, productId),
