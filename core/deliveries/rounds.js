@@ -61,6 +61,19 @@ async function failStops(context, stops, { reason, arrivedAt }) {
   );
 }
 
+/** Those not yet loaded, less any handed over since `leftAt`: their goods went with them. */
+async function stopsAwaitingLoad(store, listId, leftAt) {
+  const stops = await store.find('stops', { listId });
+  const handOvers = await store.find('orderEvents', {
+    orderId: stops.filter(isRemoved).map(stop => stop.orderId),
+    kind: 'assigned',
+    at: { gt: leftAt },
+  });
+  const isHandedOver = stop =>
+    handOvers.some(event => event.orderId === stop.orderId);
+  return stops.filter(stop => !stop.loadedLines && !isHandedOver(stop));
+}
+
 /** The van leaves with `load`, whatever the office does to those orders later. */
 export const startRound = {
   op: 'startRound',
@@ -73,9 +86,8 @@ export const startRound = {
   async run(context, { listId, load }) {
     const { store, at } = context;
     const list = await ownList(context, listId);
-    const stops = await store.find('stops', { listId });
-    const awaitsLoad = ({ id }) =>
-      stops.some(stop => stop.id === id && !stop.loadedLines);
+    const stops = await stopsAwaitingLoad(store, listId, at);
+    const awaitsLoad = ({ id }) => stops.some(stop => stop.id === id);
     // The office may have finished a stop, or closed the list, while he was offline.
     await store.update('stops', load.filter(awaitsLoad));
     if (list.state === 'planned') {

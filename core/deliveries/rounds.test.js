@@ -1,4 +1,6 @@
+import { anId, TODAY } from '../../test/builders.js';
 import { aDeliveryDay } from '../../test/deliveryDay.js';
+import { timeAt } from '../days.js';
 import { stopsOf } from './stops.js';
 
 let day, orders, list;
@@ -110,4 +112,26 @@ test('a second start does not change the load', async () => {
   await asDriver('startRound', { load: [loadOf(5000)] });
 
   expect(await day.stored('stops', { id })).toMatchObject(loadOf(1000));
+});
+
+describe('a stop handed over before the office hears that the van left at 14:00', () => {
+  async function loadAfterHandOverAt(clock) {
+    const [{ id }] = list.stops;
+    const stops = [day.stopFor(orders[0])];
+    const lists = [{ id: anId(), date: TODAY, driverId: day.owner.id, stops }];
+    await day.perform('saveLists', { lists }, { at: timeAt(TODAY, clock) });
+
+    const load = [{ id, loadedLines: orders[0].lines }];
+    const at = timeAt(TODAY, '14:00');
+    await day.perform('startRound', { listId: list.id, load }, { at });
+    return (await day.stored('stops', { id })).loadedLines;
+  }
+
+  test('takes its goods along if that was after he left', async () => {
+    expect(await loadAfterHandOverAt('15:00')).toBeNull();
+  });
+
+  test('leaves him the goods that he loaded afterwards', async () => {
+    expect(await loadAfterHandOverAt('13:00')).toEqual(orders[0].lines);
+  });
 });
