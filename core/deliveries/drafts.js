@@ -2,7 +2,8 @@
 //   {id, date, driverId, start, departAt, returnToStart, stops, route, savedStopIds, resume}
 // Its stops are those still to be made; one that is already saved has a stopId.
 import { latest } from '../days.js';
-import { pointOf } from '../routing/isLocated.js';
+import { isLocated, pointOf } from '../routing/isLocated.js';
+import { secondsAfter, SERVICE_SECONDS } from '../routing/timetable.js';
 import { isPending, lastVisited } from './stops.js';
 
 export const startOf = list =>
@@ -92,6 +93,21 @@ export const withOrders = (draft, stops) =>
     ...draft,
     stops: [...draft.stops, ...stops.map(stop => ({ ...stop, stopId: null }))],
   });
+
+/** The stop that a van on the road is driving to, unless it has no place on the map. */
+export function stopAhead({ resume, stops, savedStopIds }) {
+  const next = resume && stops.find(stop => stop.stopId === savedStopIds[0]);
+  return next?.stopId && isLocated(next) ? next : null;
+}
+
+/** What is left of a round under way once one of its stops is made. */
+export const draftAfter = (draft, stop) => ({
+  ...withoutOrders(draft, [stop.orderId]),
+  resume: {
+    start: pointOf(stop),
+    departAt: secondsAfter(draft.resume.departAt, SERVICE_SECONDS),
+  },
+});
 
 /** What the saveLists action takes for a draft. */
 export const listPayloadOf = (draft, newId) => ({

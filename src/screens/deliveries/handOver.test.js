@@ -45,3 +45,33 @@ test('a stop that goes while the question is open is not handed over', async () 
 
   expect(await screen.findByText('1 stop handed over')).toBeOnTheScreen();
 });
+
+test('a van on the road keeps the stop that it is driving to', async () => {
+  const { db, users, seeded } = await renderScreen(DeliveryListScreen, {
+    async seed(business) {
+      const day = await aDeliveryDay(business);
+      async function orderAt(lat) {
+        const client = await day.add('clients', { lat, lng: 127 });
+        return day.addOrder({ clientId: client.id });
+      }
+      const farStop = day.stopFor(await orderAt(37.6));
+      const running = await day.saveList({
+        driverId: day.clerk.id,
+        startLat: 37.5,
+        startLng: 127,
+        stops: [farStop],
+      });
+      await day.perform('startRound', { listId: running.id });
+      const nearby = await day.assign([await orderAt(37.51)]);
+      return { listId: nearby.id, farStop };
+    },
+  });
+
+  fireEvent.press(await screen.findByText('Hand over'));
+  fireEvent.press(await screen.findByText(users.clerk.displayName));
+
+  await screen.findByText('1 stop handed over');
+  expect(await db.store.get('stops', seeded.farStop.id)).toMatchObject({
+    seq: 1,
+  });
+});

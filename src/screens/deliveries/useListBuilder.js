@@ -75,7 +75,7 @@ export function useListBuilder({ list, firstDate }) {
   async function optimise() {
     const start = await departure.requireStart();
     if (start) {
-      const best = await router.optimised({ ...draft, start });
+      const best = await router.optimisedAfterNext({ ...draft, start });
       setRouted(best);
       setOrderIds(orderIdsOf(best));
       setTab(tab === 'map' ? 'map' : 'route');

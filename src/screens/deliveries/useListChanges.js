@@ -93,7 +93,7 @@ export function useListChanges(list) {
     const { current, stops } = await readAgain(chosen);
     const target = await listOfDriver(driverId, stops.length);
     await saveWithout({ current, stops }, [
-      await router.optimised(withOrders(target, stops)),
+      await router.optimisedAfterNext(withOrders(target, stops)),
     ]);
     showToast(t('deliveries.handOver.done', { count: stops.length }));
   }

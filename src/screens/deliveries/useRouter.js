@@ -1,6 +1,8 @@
 import {
+  draftAfter,
   listPayloadOf,
   routeRequestOf,
+  stopAhead,
   withRoute,
 } from '@dalguji/core/deliveries/drafts.js';
 import { optimiseRoute } from '../../api/roads.js';
@@ -24,9 +26,23 @@ export function useRouter() {
     );
   }
 
+  const optimised = draft => route(draft, { keepOrder: false });
+  const timed = draft => route(draft, { keepOrder: true });
+
+  /** For someone else's van: were his next stop to change, he would sell to the wrong client. */
+  async function optimisedAfterNext(draft) {
+    const next = stopAhead(draft);
+    if (!next) {
+      return optimised(draft);
+    }
+    const rest = await optimised(draftAfter(draft, next));
+    return timed({ ...draft, stops: [next, ...rest.stops] });
+  }
+
   return {
-    optimised: draft => route(draft, { keepOrder: false }),
-    timed: draft => route(draft, { keepOrder: true }),
+    optimised,
+    optimisedAfterNext,
+    timed,
     save: drafts =>
       perform('saveLists', {
         lists: drafts.map(draft => listPayloadOf(draft, newId)),
