@@ -24,6 +24,25 @@ test('the chosen drivers share the day evenly', async () => {
   expect(sizesOf(await plan(manyStops(8)))).toEqual([4, 4]);
 });
 
+describe('from a start that is hours away', () => {
+  const start = { ...AT_EIGHT.start, lat: AT_EIGHT.start.lat - 1 };
+
+  test('the drivers still share the day evenly', async () => {
+    expect(sizesOf(await plan(manyStops(21), { start }))).toEqual([10, 11]);
+  });
+
+  test('a driver still goes out for his one usual client', async () => {
+    const stops = [
+      aStop('mart', 10, { usualDriverId: 'park' }),
+      aStop('cafe', 11, { usualDriverId: 'kim' }),
+      aStop('school', 12, { usualDriverId: 'kim' }),
+      aStop('bakery', 13, { usualDriverId: 'kim' }),
+    ];
+
+    expect(sizesOf(await plan(stops, { start }))).toEqual([1, 3]);
+  });
+});
+
 test('a client is on the list of its usual driver', async () => {
   const { routes } = await plan([aStop('mart', 10, { usualDriverId: 'park' })]);
 

@@ -1,8 +1,3 @@
-// What the search would rather drive, in seconds, than break each wish. A client
-// keeps its usual driver even if that gives him more than his share.
-const OTHER_VAN_COST = 20_000;
-const OVER_SHARE_COST = 3_000;
-
 /**
  * One van's stops with their timetable, from which the cost of adding a stop
  * anywhere is read without walking the trip again.
@@ -38,7 +33,7 @@ export class Trip {
   timeForwards() {
     const { path, leaveAt, rules } = this;
     const { seconds, opens, closes, serviceSeconds } = rules;
-    let cost = OVER_SHARE_COST * Math.max(0, this.size - rules.fairShare);
+    let cost = rules.overShareCost * Math.max(0, this.size - rules.fairShare);
     let arrival = 0;
     leaveAt[0] = 0;
     this.isOnTime = true;
@@ -83,8 +78,9 @@ export class Trip {
   }
 
   costOfServing(place) {
-    const usualVan = this.rules.usualVans[place];
-    return usualVan === null || usualVan === this.van ? 0 : OTHER_VAN_COST;
+    const { usualVans, otherVanCost } = this.rules;
+    const usualVan = usualVans[place];
+    return usualVan === null || usualVan === this.van ? 0 : otherVanCost;
   }
 
   /**
@@ -99,7 +95,7 @@ export class Trip {
     }
     const surcharge =
       this.costOfServing(stop) +
-      (this.size >= rules.fairShare ? OVER_SHARE_COST : 0);
+      (this.size >= rules.fairShare ? rules.overShareCost : 0);
     let best = null;
     let bestCost = costToBeat;
     for (let index = 1; index < path.length; index += 1) {

@@ -1,6 +1,17 @@
 /** Later than any day. Unlike Infinity, it keeps the searches' arithmetic in integers. */
 const NEVER = 500_000_000;
 
+// What the search would rather drive, in seconds, than break each wish. A client
+// keeps its usual driver even if that gives him more than his share.
+const OTHER_VAN_COST = 20_000;
+const OVER_SHARE_COST = 3_000;
+
+/** The least that sending out one more van costs. However far the start, it breaks no wish. */
+function outingCostOf(seconds, stops, finishWeight) {
+  const thereAndBack = stops.map(stop => seconds[0][stop] + seconds[stop][0]);
+  return Math.ceil((1 + finishWeight) * Math.min(NEVER, ...thereAndBack));
+}
+
 /**
  * A problem with its defaults filled in, in the form that the searches read.
  * Times are seconds after departure. Place 0 is where every van starts and ends.
@@ -25,6 +36,7 @@ export function rulesOf({
 }) {
   const places = seconds.map((_, place) => place);
   const stops = places.slice(1);
+  const outingCost = outingCostOf(seconds, stops, finishWeight);
   return {
     seconds,
     stops,
@@ -33,6 +45,8 @@ export function rulesOf({
     maxStopsPerVan,
     fairShare,
     finishWeight,
+    otherVanCost: OTHER_VAN_COST + outingCost,
+    overShareCost: OVER_SHARE_COST + outingCost,
     opens: [0, ...stops.map(stop => windows[stop]?.[0] ?? 0)],
     closes: [
       shiftSeconds,
