@@ -1,4 +1,7 @@
 import { addDays } from '@dalguji/core/days.js';
+import { newId } from '../../src/db/newId.js';
+import { documentPaper } from '../../src/db/queries/papers.js';
+import { roundSummary } from '../../src/db/queries/round.js';
 import { aClient } from '../builders.js';
 import { onBothStores } from '../server/sharedServer.js';
 import { aSyncedTeam, syncAll } from './team.js';
@@ -43,6 +46,70 @@ onBothStores(server => {
     expect(await driver.find('ledger')).toMatchObject([
       { direction: 'receivable', amount: 1210 },
     ]);
+  });
+
+  test('a driver sees an adjusted balance, but not the office’s reason for it', async () => {
+    const { owner, driver, client, today, aStop } = await aSyncedTeam(server);
+    await owner.perform('adjustBalance', {
+      id: newId(),
+      clientId: client.id,
+      direction: 'receivable',
+      date: today,
+      amount: 5000,
+      reason: '기사 수금 누락 의심',
+    });
+
+    await aStop();
+
+    expect(await driver.find('ledger')).toMatchObject([
+      { amount: 5000, reason: null, adjustedBy: null },
+    ]);
+  });
+
+  describe('once the office has billed his cash sale to another client', () => {
+    let driver, stop, other;
+
+    beforeEach(async () => {
+      const { owner, aDocument, ...team } = await aSyncedTeam(server);
+      driver = team.driver;
+      stop = await team.aStop();
+      other = aClient();
+      const payment = { method: 'cash', amount: 1210 };
+      const sale = await team.deliver(driver, stop, { payment });
+      await syncAll(driver, owner);
+      await owner.perform('saveClients', { clients: [other] });
+      await owner.perform(
+        'correctDocument',
+        aDocument(1, { kind: 'sale', correctsId: sale.id, clientId: other.id }),
+      );
+      await syncAll(owner, driver);
+    });
+
+    test('his round still has the cash to hand in', async () => {
+      expect((await roundSummary(driver.db, stop)).received.cash).toBe(1210);
+    });
+
+    test('its goods are not expected back', async () => {
+      expect((await roundSummary(driver.db, stop)).comingBack).toEqual([]);
+    });
+
+    test('he can print the corrected receipt', async () => {
+      const { saleDocId: id } = await driver.get('stops', stop.id);
+
+      expect(await documentPaper(driver.db, { id })).toMatchObject({
+        total: 1210,
+      });
+    });
+
+    test('that client’s record does not reach him', async () => {
+      expect(await driver.get('clients', other.id)).toBeNull();
+    });
+
+    test('its payment comes without its balance', async () => {
+      expect(
+        await driver.find('payments', { clientId: other.id }),
+      ).toMatchObject([{ previousBalance: null }]);
+    });
   });
 
   test('a driver sees neither his colleagues nor the office’s flags', async () => {

@@ -28,36 +28,40 @@ async function roundsOf(store, driverId, recent) {
   return { deliveryLists, stops, orders };
 }
 
+// Why the office adjusted a balance, and who did, is its own affair.
+const withoutReason = entry => ({ ...entry, reason: null, adjustedBy: null });
+
 async function clientsOf(store, clientId) {
+  const receivables = await store.find('ledger', {
+    clientId,
+    direction: 'receivable',
+    state: ['open', 'partial'],
+  });
   return {
     clients: await store.find('clients', { id: clientId }),
     clientPrices: await store.find('clientPrices', { clientId }),
-    ledger: await store.find('ledger', {
-      clientId,
-      direction: 'receivable',
-      state: ['open', 'partial'],
-    }),
+    ledger: receivables.map(withoutReason),
   };
 }
 
-// Only what he sold and collected: he may once have been a clerk, and bought.
+// Only what he sold and collected: he may once have been a clerk, and bought. A sale
+// or payment that the office moves to another client still counts on his round.
 async function tradeOf(store, { driverId, clientId, listId, recent }) {
-  const sold = {
-    clientId,
-    kind: ['sale', 'saleReturn'],
-    status: { not: 'draft' },
-  };
-  const collected = { clientId, direction: 'receivable' };
-  return {
-    documents: await findAny(store, 'documents', [
-      { ...sold, listId },
-      { ...sold, createdBy: driverId, date: recent },
-    ]),
-    payments: await findAny(store, 'payments', [
-      { ...collected, listId },
-      { ...collected, userId: driverId, date: recent },
-    ]),
-  };
+  const sold = { kind: ['sale', 'saleReturn'], status: { not: 'draft' } };
+  const documents = await findAny(store, 'documents', [
+    { kind: 'sale', listId },
+    { kind: 'saleReturn', listId, clientId },
+    { ...sold, clientId, createdBy: driverId, date: recent },
+  ]);
+  const payments = await findAny(store, 'payments', [
+    { direction: 'receivable', listId },
+    { direction: 'receivable', clientId, userId: driverId, date: recent },
+  ]);
+  const withoutOthersBalance = payment =>
+    clientId.includes(payment.clientId)
+      ? payment
+      : { ...payment, previousBalance: null };
+  return { documents, payments: payments.map(withoutOthersBalance) };
 }
 
 /**
