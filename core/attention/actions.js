@@ -5,11 +5,15 @@ import { Problem } from '../Problem.js';
 import { OFFICE, OWNER } from '../roles.js';
 import { canBeApplied, mayDismiss } from './rules.js';
 
-/** A document that a restore took away comes back under its number, which may be on paper. */
-const numberingFor = (entry, nextNumber) => async (series, day) =>
-  series === 'documents' && entry.details?.formerNumber
-    ? entry.details.formerNumber
-    : nextNumber(series, day);
+/**
+ * A document that a restore took away comes back under its number, which may be on
+ * paper. Any that follow it, as a correction's returns do, get new ones.
+ */
+function numberingFor(entry, nextNumber) {
+  const unused = [entry.details?.formerNumber];
+  return async (series, day) =>
+    (series === 'documents' && unused.pop()) || nextNumber(series, day);
+}
 
 /** What an entry cannot find, such as a new client, may be in one that is still waiting. */
 async function explained(store, { userId, at }, error) {

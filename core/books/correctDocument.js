@@ -1,4 +1,3 @@
-import { dayOf } from '../days.js';
 import * as field from '../fields.js';
 import { Problem } from '../Problem.js';
 import { OFFICE } from '../roles.js';
@@ -53,12 +52,12 @@ async function carryOver(context, returned, copy, id) {
 
 /** Enters a payment again for another client, and gives the new one's id. */
 async function payAgainAs(context, paid, { id, clientId }) {
-  const { direction, method, amount } = paid;
+  const { date, direction, method, amount } = paid;
   await reversePayment.run(context, paid);
   await recordPayment.run(context, {
     id,
     clientId,
-    date: dayOf(context.at),
+    date,
     direction,
     method,
     amount,
@@ -93,14 +92,12 @@ async function replace(context, original, { kind, keepPrices, ...fields }) {
   const struck = original
     ? await strikeOutWithReturns(context, original, 'correction')
     : [];
-  const returns = struck.filter(({ id }) => id !== original.id);
+  const returns = struck.filter(document => document.kind !== kind);
 
   // A new lot comes in before the one that it replaces goes, so its sales move to it.
   if (kind === 'sale') {
-    await putGoodsBack(
-      context,
-      struck.filter(({ id }) => id === original.id),
-    );
+    const sales = struck.filter(document => document.kind === kind);
+    await putGoodsBack(context, sales);
     await postSale.run(context, { ...fields, keepPrices });
     await carryAllOver(context, returns, fields.id);
     await putGoodsBack(context, returns);
@@ -122,6 +119,9 @@ export const correctDocument = {
   async run(context, fields) {
     const { store } = context;
     const original = await store.get('documents', fields.correctsId);
+    if (original && original.kind !== fields.kind) {
+      throw new Problem('common.invalid');
+    }
     await asOneMovement(context, `${fields.id}:corrected`, moving =>
       replace(moving, original, fields),
     );

@@ -1,5 +1,7 @@
+import { anId, TODAY } from '../../test/builders.js';
 import { aShop } from '../../test/shop.js';
 import { sumOf, toQty } from '../amounts.js';
+import { addDays, timeAt } from '../days.js';
 
 let shop, purchase, sale;
 
@@ -130,4 +132,43 @@ describe('cash paid on a sale to the wrong client', () => {
 
     expect(await balancesOf(second, right)).toEqual([0, 0]);
   });
+});
+
+test('cash that moves to another client a day later keeps the day it was taken', async () => {
+  const payment = { method: 'cash', amount: 2000 };
+  const mistake = await shop.sell({ qty: 2 }, { payment });
+  const { id: clientId } = await shop.add('clients');
+  const at = timeAt(addDays(TODAY, 1), '09:00');
+
+  await shop.correct(mistake, { qty: 2 }, { clientId, at });
+
+  expect(await shop.store.find('payments', { clientId })).toMatchObject([
+    { date: TODAY },
+  ]);
+});
+
+test('a sale cannot be corrected into a purchase', async () => {
+  await expect(
+    shop.correct(sale, { qty: 10 }, { kind: 'purchase' }),
+  ).rejects.toThrow('common.invalid');
+});
+
+test('of a correction that a restore undid, only the copy gets its former number', async () => {
+  await shop.returnPartOf(sale, { qty: 3 });
+  const formerNumber = '20270108-077';
+  const { id } = await shop.add('attention', {
+    kind: 'refused',
+    state: 'open',
+    details: { formerNumber },
+    op: 'correctDocument',
+    payload: { ...sale, id: anId(), correctsId: sale.id },
+    userId: shop.clerk.id,
+    at: sale.at,
+  });
+
+  await shop.perform('applyAttention', { id });
+
+  expect(
+    await shop.store.find('documents', { number: formerNumber }),
+  ).toMatchObject([{ kind: 'sale' }]);
 });

@@ -85,8 +85,8 @@ export const spotPaymentIdOf = docId => `${docId}:payment`;
 export const reversalIdOf = paymentId => `${paymentId}:reversal`;
 
 /** What was paid on the spot for a document, and has not been reversed. */
-export async function paymentsOn(store, { id, clientId }) {
-  const payments = await store.find('payments', { clientId, docId: id });
+export async function paymentsOn(store, { id }) {
+  const payments = await store.find('payments', { docId: id });
   const reversedIds = payments.map(payment => payment.reversesId);
   return payments.filter(
     payment => !payment.reversesId && !reversedIds.includes(payment.id),

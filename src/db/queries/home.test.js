@@ -161,6 +161,14 @@ describe("the reminder of January's month end", () => {
     expect(await showsOn(today)).toBe(shows);
   });
 
+  test('stays when a correction only amends one of January’s invoices', async () => {
+    await shop.file(await shop.issue(saleId));
+
+    await shop.correct(saleId, 2, { at: '2027-02-01T01:00:00.000Z' });
+
+    expect(await showsOn('2027-02-01')).toBe(true);
+  });
+
   test('goes once it is done, even with a sale left out', async () => {
     await shop.sell(2);
     await shop.issueMonth([saleId], { at: '2027-02-01T01:00:00.000Z' });

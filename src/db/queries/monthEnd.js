@@ -8,6 +8,10 @@ const AWAITS_INVOICE = `d.kind IN ('sale', 'saleReturn') AND d.date BETWEEN ? AN
 const TOTAL_AFTER_RETURNS = `d.total + (SELECT total(r.total) FROM documents r
   WHERE r.originalId = d.id AND r.status = 'posted')`;
 
+// By its payments, since a correction moves them and a reversal cancels one.
+const IS_PAID_BY_CARD = `(SELECT total(p.amount) FROM payments p
+  WHERE p.docId = d.id AND p.method = 'card') > 0`;
+
 const OF_CLIENTS_NOT_LEFT_OUT = `
   FROM documents d INDEXED BY documentsByDate CROSS JOIN clients c ON c.id = d.clientId
   WHERE ${AWAITS_INVOICE} AND c.id NOT IN (SELECT value FROM json_each(?))`;
@@ -25,7 +29,7 @@ export function clientsToInvoice(
   const { from, to } = monthRange(month);
   return db.all(
     `SELECT c.id, c.name, c.regNo, count(*) AS saleCount, sum(${TOTAL_AFTER_RETURNS}) AS total,
-       count(*) FILTER (WHERE d.paidMethod = 'card') AS cardCount
+       count(*) FILTER (WHERE ${IS_PAID_BY_CARD}) AS cardCount
      FROM clients c INDEXED BY clientsByName
        CROSS JOIN documents d INDEXED BY documentsByClient ON d.clientId = c.id
      WHERE ${AWAITS_INVOICE} ${onlyWithoutRegNo ? 'AND c.regNo IS NULL' : ''}
@@ -60,7 +64,8 @@ export async function documentsToInvoice(db, choice) {
 export async function awaitsMonthEnd(db, { month }) {
   const { from, to } = monthRange(month);
   const issued = await db.first(
-    'SELECT 1 FROM taxInvoices WHERE date BETWEEN ? AND ? AND issuedAt >= ? LIMIT 1',
+    `SELECT 1 FROM taxInvoices
+     WHERE date BETWEEN ? AND ? AND issuedAt >= ? AND amendsId IS NULL LIMIT 1`,
     [from, to, timeAt(to, '00:00')],
   );
   if (issued) {

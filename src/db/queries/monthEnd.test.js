@@ -1,3 +1,4 @@
+import { spotPaymentIdOf } from '@dalguji/core/books/payments.js';
 import { anInvoicingBusiness } from '../../../test/invoicing.js';
 import { aPhoneBusiness } from '../../../test/phone.js';
 import {
@@ -82,4 +83,21 @@ test('month end says how many of a client’s sales were paid by card', async ()
   await shop.sell(1, { payment: { method: 'cash', amount: 1100 } });
 
   expect(await ask(clientsToInvoice)).toMatchObject([{ cardCount: 1 }]);
+});
+
+test('a card sale that was corrected still counts as paid by card', async () => {
+  const payment = { method: 'card', amount: 1100 };
+
+  await shop.correct(await shop.sell(2, { payment }), 1);
+
+  expect(await ask(clientsToInvoice)).toMatchObject([{ cardCount: 1 }]);
+});
+
+test('a card payment that was reversed does not count', async () => {
+  const payment = { method: 'card', amount: 1100 };
+  const id = spotPaymentIdOf(await shop.sell(1, { payment }));
+
+  await shop.perform('reversePayment', { id });
+
+  expect(await ask(clientsToInvoice)).toMatchObject([{ cardCount: 0 }]);
 });

@@ -11,8 +11,10 @@ export const employees = (db, { limit, offset }) =>
 export async function countStopsLeft(db, { userId }) {
   const { count } = await db.first(
     `SELECT count(*) AS count
-     FROM deliveryLists list CROSS JOIN stops ON stops.listId = list.id
-     WHERE list.driverId = ? AND list.state <> 'closed' AND stops.result = 'pending'`,
+     FROM deliveryLists list INDEXED BY deliveryListsByState
+     CROSS JOIN stops ON stops.listId = list.id
+     WHERE list.state IN ('planned', 'inProgress') AND list.driverId = ?
+       AND stops.result = 'pending'`,
     [userId],
   );
   return count;
