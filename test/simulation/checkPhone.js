@@ -36,9 +36,27 @@ function driverRules(books, me, today) {
       entry.direction === 'receivable' &&
       isUnsettled(entry),
     documents: row =>
-      row.kind.startsWith('sale') && isMyTrade(row, row.createdBy),
+      (row.kind === 'sale' && isMyList(row.listId)) ||
+      (row.kind.startsWith('sale') && isMyTrade(row, row.createdBy)),
     payments: row =>
-      row.direction === 'receivable' && isMyTrade(row, row.userId),
+      row.direction === 'receivable' &&
+      (isMyList(row.listId) || isMyTrade(row, row.userId)),
+  };
+}
+
+function withoutOfficeFields(view) {
+  const isMyClient = id => view.clients.some(client => client.id === id);
+  return {
+    ...view,
+    products: view.products.map(row => ({ ...row, buyPrice: null })),
+    ledger: view.ledger.map(row => ({
+      ...row,
+      reason: null,
+      adjustedBy: null,
+    })),
+    payments: view.payments.map(row =>
+      isMyClient(row.clientId) ? row : { ...row, previousBalance: null },
+    ),
   };
 }
 
@@ -59,12 +77,7 @@ function viewOf(books, { id, role }, today) {
       rows.filter(rules[name] ?? otherwise),
     ]),
   );
-  return role === 'driver'
-    ? {
-        ...view,
-        products: view.products.map(row => ({ ...row, buyPrice: null })),
-      }
-    : view;
+  return role === 'driver' ? withoutOfficeFields(view) : view;
 }
 
 // The running totals must have followed every write that sync made and undid.
