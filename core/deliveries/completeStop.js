@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { ONE, sumOf } from '../amounts.js';
+import { ONE } from '../amounts.js';
 import { resultOf } from '../books/documents.js';
 import { recordSale, saleFields } from '../books/sales.js';
 import * as field from '../fields.js';
 import { areSameLines } from '../orders/lines.js';
+import { restLinesOf } from '../orders/rest.js';
 import { Problem } from '../Problem.js';
 import { EVERYONE } from '../roles.js';
 import { markOrders } from './orderStates.js';
@@ -36,10 +37,7 @@ function missedChangeIn({ loadedLines }, order, sale) {
 
 /** Weighed goods seldom match the order, so only a whole unit missing counts. */
 const isShort = (order, sale) =>
-  order.lines.some(({ productId, qty }) => {
-    const sold = sale.lines.filter(line => line.productId === productId);
-    return qty - sumOf(sold, 'qty') >= ONE;
-  });
+  restLinesOf(order, sale).some(line => line.qty >= ONE);
 
 async function markDelivered(context, order, saleDocId) {
   await removeStopsOf(context, [order.id]);

@@ -5,6 +5,7 @@ import { Problem } from '../Problem.js';
 import { OFFICE } from '../roles.js';
 import { recordOrderEvents } from './events.js';
 import { mergeLines } from './lines.js';
+import { markRestOrdered } from './rest.js';
 
 export const MAX_NOTE_LENGTH = 500;
 
@@ -65,9 +66,15 @@ export const addOrder = {
   roles: OFFICE,
   payload: orderFields.extend({
     state: field.oneOf('new', 'confirmed').default('confirmed'),
+    // The order whose short delivery this one makes up for.
+    restOf: field.optional(field.id),
   }),
-  run: (context, order) =>
-    insertOrders(context, [{ ...order, source: 'manual' }]),
+  async run(context, { restOf, ...order }) {
+    if (restOf) {
+      await markRestOrdered(context, restOf, order);
+    }
+    await insertOrders(context, [{ ...order, source: 'manual' }]);
+  },
 };
 
 /** The day and the state have ops of their own, so a stale form cannot undo them. */

@@ -11,6 +11,7 @@ export const orderCollections = {
     createdAt: 'time',
     createdBy: 'text',
     deleted: 'bool',
+    restOrderId: 'text', // the order for what it was delivered short
   },
   // What happened to an order after it was made.
   orderEvents: {

@@ -14,11 +14,15 @@ const hasLeftTheOffice = order =>
 /** Sheets for one order are undone from the last backwards, or the last would be lost. */
 async function assertNotRevisedSince(store, record, orders) {
   const ids = new Set(orders.map(order => order.id));
-  const later = await store.find('imports', {
-    at: { gt: record.at },
-    replaced: { not: null },
-    undone: false,
-  });
+  const later = await store.find(
+    'imports',
+    {
+      at: { gt: record.at },
+      replaced: { not: null },
+      undone: false,
+    },
+    { orderBy: ['-at'] },
+  );
   const revision = later.find(({ replaced }) =>
     replaced.some(order => ids.has(order.id)),
   );

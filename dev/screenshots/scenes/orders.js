@@ -85,6 +85,15 @@ export const scenes = [
     params: anOrderThatIs('delivered'),
   },
   { name: 'detail-short', screen: 'Order', params: anOrderDeliveredShort },
+  {
+    name: 'detail-rest-ordered',
+    screen: 'Order',
+    params: anOrderDeliveredShort,
+    async act(phone) {
+      await phone.tap('Order the rest');
+      await phone.tap('Save order');
+    },
+  },
   { name: 'needs', screen: 'OrderNeeds', params: tomorrow },
   {
     name: 'needs-suppliers',

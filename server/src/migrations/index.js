@@ -8,9 +8,11 @@ import * as businesses from './businesses.js';
 import * as catalog from './catalog.js';
 import * as deliveries from './deliveries.js';
 import * as files from './files.js';
+import * as lookupIndexes from './lookupIndexes.js';
 import * as neighbourhoodSpots from './neighbourhoodSpots.js';
 import * as orders from './orders.js';
 import * as replacedOrders from './replacedOrders.js';
+import * as restOrders from './restOrders.js';
 import * as stockCounts from './stockCounts.js';
 import * as tax from './tax.js';
 import * as team from './team.js';
@@ -33,6 +35,8 @@ const migrations = {
   stockCounts,
   balanceAdjustments,
   arrivalTimes,
+  lookupIndexes,
+  restOrders,
 };
 
 async function down() {

@@ -12,7 +12,9 @@ import { statements as hometaxExports } from './hometaxExports.js';
 import { statements as local } from './local.js';
 import { statements as orders } from './orders.js';
 import { statements as paper } from './paper.js';
+import { statements as paymentsByDocument } from './paymentsByDocument.js';
 import { statements as replacedOrders } from './replacedOrders.js';
+import { statements as restOrders } from './restOrders.js';
 import { statements as stockCounts } from './stockCounts.js';
 import { statements as tax } from './tax.js';
 import { statements as team } from './team.js';
@@ -40,4 +42,6 @@ export const migrations = [
   balanceAdjustments,
   correctedDocuments,
   arrivalTimes,
+  paymentsByDocument,
+  restOrders,
 ];

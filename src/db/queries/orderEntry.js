@@ -1,5 +1,6 @@
 import { requireRow } from '@dalguji/core/actions/rows.js';
-import { linesBeyond, mergeLines } from '@dalguji/core/orders/lines.js';
+import { mergeLines } from '@dalguji/core/orders/lines.js';
+import { restLinesOf } from '@dalguji/core/orders/rest.js';
 import { halfEntered } from './halfEntered.js';
 import { productsByIds } from './products.js';
 import { usualProducts } from './usualProducts.js';
@@ -53,7 +54,7 @@ async function freshStart(
   if (restOf) {
     const order = await requireRow(db.store, 'orders', restOf);
     const sale = await requireRow(db.store, 'documents', order.saleDocId);
-    const rest = linesBeyond(mergeLines(sale.lines), order.lines);
+    const rest = restLinesOf(order, sale);
     return { clientId: order.clientId, lines: await stillSold(db, rest) };
   }
   const last = repeatLast ? await lastTime(db, clientId) : null;

@@ -3,6 +3,7 @@ import { priceLine, priceLines } from '@dalguji/core/books/lines.js';
 import { priceFor } from '@dalguji/core/catalog/prices.js';
 import { addDays } from '@dalguji/core/days.js';
 import { OPEN_STATES } from '@dalguji/core/orders/orders.js';
+import { restLinesOf, restOrderOf } from '@dalguji/core/orders/rest.js';
 import { documentRows } from './documents.js';
 import { productsByIds } from './products.js';
 import { matching } from './search.js';
@@ -154,6 +155,8 @@ export async function orderDetail(db, { orderId }) {
   return {
     order,
     sale,
+    isShort: Boolean(sold) && restLinesOf(order, sold).length > 0,
+    restOrder: await restOrderOf(db.store, order),
     client: await db.store.get('clients', order.clientId),
     totals: priceLines(await linesOf(db, order, sold)),
     history: await historyOf(db, orderId),

@@ -29,7 +29,7 @@ export function OrderScreen({ navigation, route }) {
     label: t('orders.actions.rest'),
     onPress: () => navigation.push('OrderForm', { restOf: orderId }),
   };
-  const isShort = detail.totals.lines.some(line => line.qty < line.orderedQty);
+  const mayOrderRest = detail.isShort && !detail.restOrder;
   const footers = {
     new: (
       <ButtonRow>
@@ -41,7 +41,7 @@ export function OrderScreen({ navigation, route }) {
     assigned: <Button {...edit} />,
     delivered: (
       <ButtonRow>
-        {isShort && <Button variant="secondary" {...orderRest} />}
+        {mayOrderRest && <Button variant="secondary" {...orderRest} />}
         <Button {...repeat} />
       </ButtonRow>
     ),

@@ -25,7 +25,7 @@ import { orderChip } from './wording.js';
 
 /** Whose order it is, what can be done with it, and where it has gone. */
 export function OrderSummary({
-  detail: { order, client, stop, sale },
+  detail: { order, client, stop, sale, restOrder },
   changes,
   onRepeat,
 }) {
@@ -74,6 +74,15 @@ export function OrderSummary({
           chip={chipOf(sale)}
           subtitle={formatDayTime(sale.at)}
           onPress={() => navigation.push('Document', { docId: sale.id })}
+        />
+      )}
+      {restOrder && (
+        <MenuCard
+          icon={Repeat}
+          title={t('orders.detail.rest')}
+          chip={orderChip(restOrder)}
+          subtitle={t('orders.detail.due', { date: restOrder.deliveryDate })}
+          onPress={() => navigation.push('Order', { orderId: restOrder.id })}
         />
       )}
       <DateDialog

@@ -1,0 +1,3 @@
+export async function up(knex) {
+  await knex.raw('alter table orders add rest_order_id plain_text');
+}

@@ -1,0 +1,3 @@
+export const statements = [
+  'CREATE INDEX paymentsByDocument ON payments (docId) WHERE docId IS NOT NULL',
+];

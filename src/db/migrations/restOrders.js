@@ -1,0 +1,1 @@
+export const statements = ['ALTER TABLE orders ADD restOrderId TEXT'];
