@@ -1,5 +1,6 @@
 import { actionsByOp } from '../actions/index.js';
 import { priceLines } from '../books/lines.js';
+import { signedAmountOf } from '../books/payments.js';
 import { text } from '../fields.js';
 
 const NOTHING = {
@@ -81,7 +82,7 @@ export async function describeAction(store, { op, payload }) {
     : null;
   // A count or an adjustment is its own one line.
   const ownLine = 'qty' in data ? [data] : [];
-  const { lines = ownLine, payment = null, amount } = data.sale ?? data;
+  const { lines = ownLine, payment = null } = data.sale ?? data;
   const isPriced = lines.some(line => 'unitPrice' in line);
   return {
     name:
@@ -91,7 +92,7 @@ export async function describeAction(store, { op, payload }) {
     count: records.length,
     amount: isPriced
       ? priceLines(lines).total
-      : (amount ?? stored?.total ?? stored?.amount ?? null),
+      : (signedAmountOf(data) ?? stored?.total ?? stored?.amount ?? null),
     payment,
     lines: await namedLines(store, lines),
   };

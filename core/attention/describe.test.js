@@ -33,6 +33,23 @@ test('a void is told by the document that it names', async () => {
   });
 });
 
+test('a refund is told as money going the other way', async () => {
+  const { store, add } = await aBusiness();
+  const payload = {
+    id: anId(),
+    clientId: (await add('clients')).id,
+    date: TODAY,
+    direction: 'receivable',
+    method: 'cash',
+    amount: 5000,
+    isRefund: true,
+  };
+
+  expect(
+    await describeAction(store, { op: 'recordPayment', payload }),
+  ).toMatchObject({ amount: -5000 });
+});
+
 test('a stock count is told by what was counted', async () => {
   const { store, add } = await aBusiness();
   const product = await add('products', { name: '간장' });

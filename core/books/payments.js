@@ -33,6 +33,9 @@ export const paymentFields = spotPaymentFields.extend({
   correctsId: field.optional(field.rowId),
 });
 
+export const signedAmountOf = ({ amount, isRefund }) =>
+  isRefund ? -amount : amount;
+
 export function paymentKindOf({ amount, reversesId }) {
   if (reversesId) {
     return 'reversal';
@@ -74,7 +77,7 @@ export const recordPayment = {
     await reviveRows(context, 'clients', [payment.clientId]);
     const account = await Account.open(context.store, payment, payment.id);
     const takenOver = await takenOverFrom(context, payment);
-    const amount = payment.isRefund ? -payment.amount : payment.amount;
+    const amount = signedAmountOf(payment);
     await enterPayment(context, account, { ...payment, ...takenOver, amount });
     await account.save();
   },
