@@ -40,6 +40,7 @@ export { Input } from './inputs/Input.js';
 export { MonthStepper } from './inputs/MonthStepper.js';
 export { AmountInput, QtyInput } from './inputs/numberInputs.js';
 export { PickerButton } from './inputs/PickerButton.js';
+export { ReasonField } from './inputs/ReasonField.js';
 export { Select } from './inputs/Select.js';
 export { Stepper } from './inputs/Stepper.js';
 export { SwitchRow } from './inputs/SwitchRow.js';

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import {
   Choice,
-  FilterChips,
   FormSheet,
   Notice,
   QtyField,
+  ReasonField,
   showToast,
-  TextField,
 } from '../../components/index.js';
 import { newId } from '../../db/newId.js';
 import { useDb } from '../../hooks/useDb.js';
@@ -88,17 +87,10 @@ export function AdjustSheet({ product, onClose }) {
             : t('inventory.adjust.result', { before, after })
         }
       />
-      <TextField
+      <ReasonField
         control={control}
-        name="reason"
         label={t('inventory.adjust.reason')}
-      />
-      <FilterChips
-        options={reasons.map(label => ({ value: label, label }))}
-        value={values.reason}
-        onChange={reason =>
-          form.setValue('reason', reason, { shouldValidate: true })
-        }
+        usual={reasons}
       />
     </FormSheet>
   );

@@ -6,10 +6,9 @@ import {
   AmountField,
   AppText,
   ChoiceField,
-  FilterChips,
   FormSheet,
+  ReasonField,
   showToast,
-  TextField,
 } from '../../components/index.js';
 import { newId } from '../../db/newId.js';
 import { unsettledEntries } from '../../db/queries/payments.js';
@@ -80,17 +79,10 @@ export function AdjustBalanceSheet({ account, onClose }) {
             : t('money.adjust.result', { before, after })
         }
       />
-      <TextField
+      <ReasonField
         control={control}
-        name="reason"
         label={t('money.adjust.reason')}
-      />
-      <FilterChips
-        options={reasons.map(label => ({ value: label, label }))}
-        value={values.reason}
-        onChange={reason =>
-          form.setValue('reason', reason, { shouldValidate: true })
-        }
+        usual={reasons}
       />
       <AppText variant="secondary">{t('money.adjust.effect')}</AppText>
     </FormSheet>

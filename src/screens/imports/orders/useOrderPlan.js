@@ -1,3 +1,4 @@
+import { earliest } from '@dalguji/core/days.js';
 import { groupOrders } from '@dalguji/core/imports/orders/groupOrders.js';
 import { MAX_FILE_NAME_LENGTH } from '@dalguji/core/imports/orders/importOrders.js';
 import { planOrders } from '@dalguji/core/imports/orders/planOrders.js';
@@ -48,7 +49,7 @@ export function useOrderPlan(preview) {
     });
     return {
       replacingCount,
-      firstDay: orders.map(order => order.deliveryDate).sort()[0],
+      firstDay: earliest(orders.map(order => order.deliveryDate)),
       undoable: {
         ...record,
         orderCount: orders.length,
