@@ -27,7 +27,7 @@ export const orderCollections = {
     at: 'time',
     userId: 'text',
     undone: 'bool',
-    replaced: 'json', // what undoing it puts back: [{id, lines, note} or {id, state}]
+    replaced: 'json', // what undoing it puts back: [{id, lines, note, became} or {id, state}]
   },
   // Columns that a user pointed out, by the header they belong to.
   sheetLayouts: {

@@ -58,10 +58,11 @@ async function replaceEarlier(context, orders, fileName) {
   await editOrders(context, edits, fileName);
   await markCancelled(context, dropped, fileName);
   return [
-    ...replacements.map(({ kept: { id, lines, note } }) => ({
+    ...replacements.map(({ kept: { id, lines, note }, edit }) => ({
       id,
       lines,
       note,
+      became: edit,
     })),
     ...dropped.map(order => ({ id: order.id, state: stateOffList(order) })),
   ];

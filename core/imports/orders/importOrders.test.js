@@ -197,6 +197,14 @@ describe('undoing an import', () => {
     await expect(undo(revised)).rejects.toThrow('orders.alreadyDelivered');
   });
 
+  test('is refused once an order that it replaced was edited by hand', async () => {
+    const first = await imported(2);
+    const revised = await imported(3, replacing(first));
+    await business.perform('editOrder', anOrder(4, { id: first.id }));
+
+    await expect(undo(revised)).rejects.toThrow('imports.editedSince');
+  });
+
   test('is refused while a later sheet’s revision would go with it', async () => {
     const first = await imported(2);
     await imported(3, replacing(first));

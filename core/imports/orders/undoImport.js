@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { requireRow } from '../../actions/rows.js';
 import * as field from '../../fields.js';
 import { recordOrderEvents } from '../../orders/events.js';
+import { areSameLines } from '../../orders/lines.js';
 import { editOrders } from '../../orders/orders.js';
 import { Problem } from '../../Problem.js';
 import { OFFICE } from '../../roles.js';
@@ -31,6 +32,16 @@ async function assertNotRevisedSince(store, record, orders) {
   }
 }
 
+/** Putting the earlier lines back would lose what someone has typed since. */
+function assertNotEditedSince(replaced, current) {
+  const isUntouched = ({ id, lines, note }) =>
+    areSameLines(current.get(id).lines, lines) && current.get(id).note === note;
+  const revisions = replaced.flatMap(order => order.became ?? []);
+  if (!revisions.every(isUntouched)) {
+    throw new Problem('imports.editedSince');
+  }
+}
+
 /** Gives orders their lines back, and reopens those that are still as the import cancelled them. */
 async function putBack(context, replaced, current) {
   const reopened = replaced.filter(
@@ -38,7 +49,7 @@ async function putBack(context, replaced, current) {
   );
   await editOrders(
     context,
-    replaced.filter(order => order.lines),
+    replaced.filter(order => order.lines).map(({ became, ...order }) => order),
   );
   await context.store.update('orders', reopened);
   await recordOrderEvents(
@@ -72,6 +83,7 @@ export const undoImport = {
       throw new Problem('orders.alreadyDelivered');
     }
     await assertNotRevisedSince(store, record, [...made, ...replaced]);
+    assertNotEditedSince(replaced, current);
 
     await store.update(
       'orders',
