@@ -2,6 +2,7 @@ import { actionsByOp } from '../actions/index.js';
 import { priceLines } from '../books/lines.js';
 import { signedAmountOf } from '../books/payments.js';
 import { text } from '../fields.js';
+import { namesOf } from './names.js';
 
 const NOTHING = {
   name: null,
@@ -10,26 +11,6 @@ const NOTHING = {
   payment: null,
   lines: [],
 };
-
-// The ids in a payload that lead to a name, the most telling first.
-const REFERENCES = {
-  clientId: 'clients',
-  productId: 'products',
-  stopId: 'stops',
-  docId: 'documents',
-  driverId: 'users',
-  listId: 'deliveryLists',
-};
-
-/** The name of whoever or whatever a payload, or a row, is about. */
-export async function nameOf(store, record) {
-  const own = record?.name ?? record?.displayName ?? record?.fileName;
-  const key = Object.keys(REFERENCES).find(field => record?.[field]);
-  if (own || !key) {
-    return own ?? null;
-  }
-  return nameOf(store, await store.get(REFERENCES[key], record[key]));
-}
 
 const carriedName = ({ subjectName }) =>
   text(100).safeParse(subjectName).data ?? null;
@@ -84,11 +65,9 @@ export async function describeAction(store, { op, payload }) {
   const ownLine = 'qty' in data ? [data] : [];
   const { lines = ownLine, payment = null } = data.sale ?? data;
   const isPriced = lines.some(line => 'unitPrice' in line);
+  const [sentName, storedName] = await namesOf(store, [first, stored]);
   return {
-    name:
-      (await nameOf(store, first)) ??
-      (await nameOf(store, stored)) ??
-      carriedName(payload),
+    name: sentName ?? storedName ?? carriedName(payload),
     count: records.length,
     amount: isPriced
       ? priceLines(lines).total

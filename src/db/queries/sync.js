@@ -1,15 +1,13 @@
-import { describeAction, nameOf } from '@dalguji/core/attention/describe.js';
+import { describeAction } from '@dalguji/core/attention/describe.js';
+import { namesOf } from '@dalguji/core/attention/names.js';
 import { MAX_LINES } from '@dalguji/core/fields.js';
 
-/** A flag has no payload, only the record that it points to. */
-const flaggedName = async ({ store }, { refCollection, refId }) =>
-  refId ? nameOf(store, await store.get(refCollection, refId)) : null;
-
 async function described(db, rows) {
+  const flaggedNames = await namesOf(db.store, rows);
   const results = [];
-  for (const { payload, ...row } of rows) {
+  for (const [index, { payload, ...row }] of rows.entries()) {
     const about = await describeAction(db.store, { op: row.op, payload });
-    const name = about.name ?? (await flaggedName(db, row));
+    const name = about.name ?? flaggedNames[index];
     results.push({ ...row, about: { ...about, name } });
   }
   return results;
@@ -34,9 +32,11 @@ const DEALT_WITH = "state <> 'open' ORDER BY at DESC, attention.id DESC";
 
 /** Needs attention: what is `open`, or what has been dealt with. */
 export async function attentionEntries(db, { open, limit, offset }) {
+  // A flagged document is large, and its client is all that is needed of it.
   const rows = await db.rows(
     'attention',
-    `SELECT attention.*, users.displayName AS userName
+    `SELECT attention.*, users.displayName AS userName,
+       (SELECT clientId FROM documents WHERE refCollection = 'documents' AND id = refId) AS clientId
      FROM attention LEFT JOIN users ON users.id = attention.userId
      WHERE ${open ? OPEN : DEALT_WITH} LIMIT ? OFFSET ?`,
     [limit, offset],
