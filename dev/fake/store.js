@@ -22,6 +22,9 @@ export function createFakeStore() {
     return result;
   }
 
+  const findUser = async (businessId, userId) =>
+    businesses.get(businessId)?.store.get('users', userId) ?? null;
+
   return {
     ...parts,
 
@@ -46,9 +49,16 @@ export function createFakeStore() {
       return epoch ? { id, epoch, version } : null;
     },
 
-    findSession: parts.sessions.find,
+    async findSession(tokenHash) {
+      const session = await parts.sessions.find(tokenHash);
+      return (
+        session && {
+          ...session,
+          user: await findUser(session.businessId, session.userId),
+        }
+      );
+    },
 
-    findUser: async (businessId, userId) =>
-      businesses.get(businessId)?.store.get('users', userId) ?? null,
+    findUser,
   };
 }

@@ -25,15 +25,10 @@ export async function openSession({ store, clock, secret }, { email, user }) {
   return token;
 }
 
-/** The user that an account or a token names, with the role that they have now. */
-async function userOf(store, { businessId, userId }) {
+export async function userWithEmail(store, email) {
+  const { businessId, userId } = (await store.accounts.find(email)) ?? {};
   const user = userId && (await store.findUser(businessId, userId));
   return user ? { businessId, ...user } : null;
-}
-
-export async function userWithEmail(store, email) {
-  const account = await store.accounts.find(email);
-  return account && userOf(store, account);
 }
 
 // A phone erases its copy on hearing that the business was deleted. So that is
@@ -56,11 +51,12 @@ export async function resumeSession({ store, clock, secret }, token) {
   }
   // Extending once a day spares every other request a write.
   const isDue = session.expiresAt < timeIn(clock, (IDLE_DAYS - 1) * DAY_MS);
-  if (session.userId && isDue) {
+  if (session.user && isDue) {
     const expiresAt = timeIn(clock, IDLE_DAYS * DAY_MS);
     await store.sessions.extend(session.tokenHash, expiresAt);
   }
-  return { token, email: session.email, user: await userOf(store, claims) };
+  const { email, businessId, user } = session;
+  return { token, email, user: user && { businessId, ...user } };
 }
 
 export const endSession = (store, token) =>

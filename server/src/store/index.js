@@ -8,8 +8,15 @@ import { inTransaction, SNAPSHOT, WRITE } from './transaction.js';
 
 const HEAD = 'select id, epoch, version from businesses where id = ?';
 
-const SESSION = `select token_hash as "tokenHash", email, user_id as "userId",
-  expires_at as "expiresAt" from sessions where token_hash = ?`;
+const SESSION = `
+  select token_hash as "tokenHash", email, business_id as "businessId",
+    expires_at as "expiresAt", (
+      select to_json(found) from (
+        select ${tables.users.selection} from users
+        where business_id = sessions.business_id and id = sessions.user_id
+      ) as found
+    ) as user
+  from sessions where token_hash = ?`;
 
 async function findBusiness(query, sql, id) {
   const [head] = await query(sql, [id]);
@@ -78,7 +85,7 @@ export function createPostgresStore(knex) {
       return head;
     },
 
-    // Every request asks these two, so they skip knex's builder.
+    /** A session with its `user` as they are now. Every request asks this, so it is one statement. */
     async findSession(tokenHash) {
       const [session = null] = await queryAlone(SESSION, [tokenHash]);
       return session;
