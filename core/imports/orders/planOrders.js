@@ -75,7 +75,7 @@ export function planOrders(sheetOrders, existing, answers) {
     const choice = compared.choices.includes(answer.choice)
       ? answer.choice
       : (CHOICE_UNASKED[compared.standing] ?? null);
-    const item = { ...order, ...compared, choice };
+    const item = { choice, ...compared, ...order };
     planned.set(day, after(ordersOfDay, item));
     return item;
   });
