@@ -55,8 +55,12 @@ export async function anEmployee({ server, chance, journal }, user) {
   }
 
   async function doAnyWork() {
-    const { cursor } = await readSyncState(phone.db.all);
-    const choices = WORK_BY_ROLE[cursor?.role ?? user.role];
+    const { cursor, ready } = await readSyncState(phone.db.all);
+    // A half-loaded phone shows only its progress.
+    if (!ready) {
+      return;
+    }
+    const choices = WORK_BY_ROLE[cursor.role];
     await perform(
       ...chance.weighted(choices.map(([weight, ...work]) => [weight, work])),
     );
